@@ -1,0 +1,4 @@
+export * from './history/index.ts';
+export * from './ride/index.ts';
+export * from './segments/index.ts';
+export * from './weather/index.ts';

@@ -1,0 +1,2 @@
+export * from './tiers.ts';
+export * from './types.ts';

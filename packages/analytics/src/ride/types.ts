@@ -1,0 +1,81 @@
+export const RIDE_KINDS = ['outdoor', 'indoor', 'virtual', 'ebike'] as const;
+export type RideKind = (typeof RIDE_KINDS)[number];
+
+export const CHANNELS = [
+  'lat',
+  'lon',
+  'altM',
+  'distanceM',
+  'speedMs',
+  'powerW',
+  'hr',
+  'cadence',
+  'tempC',
+] as const;
+export type Channel = (typeof CHANNELS)[number];
+
+/**
+ * The one shape of every recording, whatever its source. `t` is seconds from the start. A channel
+ * is null when the ride has no such sensor, and holds NaN where one sample is missing.
+ */
+export type RideStream = { t: Float64Array } & Record<Channel, Float64Array | null>;
+
+export interface Position {
+  lat: number;
+  lon: number;
+}
+
+/** What a file or a provider says of a ride as a whole. Unknown is null, never zero. */
+export interface RideSummary {
+  name: string | null;
+  kind: RideKind;
+  startAt: Date;
+  /** An IANA zone name. */
+  timezone: string | null;
+  utcOffsetS: number | null;
+  distanceM: number | null;
+  movingS: number | null;
+  elapsedS: number | null;
+  climbM: number | null;
+  /** Measured power only: a provider's estimate is null. */
+  avgPowerW: number | null;
+  npW: number | null;
+  avgHr: number | null;
+  avgCadence: number | null;
+  start: Position | null;
+  /** Precision 5. */
+  polyline: string | null;
+  deviceName: string | null;
+  /** The FTP that the recording device was set to. */
+  ftpW: number | null;
+  /** `name` is null when the source names its bikes in a separate call. */
+  bike: { externalId: string; name: string | null } | null;
+}
+
+export interface BestPower {
+  durationS: number;
+  powerW: number;
+  startIdx: number;
+  endIdx: number;
+}
+
+/** Everything measured from a stream that does not depend on the rider's settings. */
+export interface RideFacts {
+  formulaVersion: number;
+  movingS: number;
+  elapsedS: number;
+  distanceM: number | null;
+  climbM: number | null;
+  avgPowerW: number | null;
+  npW: number | null;
+  avgHr: number | null;
+  avgCadence: number | null;
+  workKj: number | null;
+  /** Moving seconds that have a power value. */
+  powerS: number;
+  bestPowers: BestPower[];
+  /** Moving seconds at each whole watt; the index is the wattage. */
+  secondsAtWatt: Uint32Array | null;
+  /** Moving seconds at each heart rate; the index is the bpm. */
+  secondsAtHr: Uint32Array | null;
+}

@@ -1,0 +1,170 @@
+import { RIDE_KINDS, TIERS } from '@terrain/analytics';
+import { z } from 'zod';
+import { defineRoutes, idParams, pageQuery, riderText } from './route.ts';
+import { credit, sourceId } from './sources.ts';
+import { datedValue } from './thresholds.ts';
+
+export const tier = z.enum(TIERS);
+export const rideKind = z.enum(RIDE_KINDS);
+export const visibility = z.enum(['private', 'followers']);
+export type Visibility = z.infer<typeof visibility>;
+
+const figure = z.number().nullable();
+
+export const ride = z.object({
+  id: z.uuid(),
+  userId: z.uuid(),
+  provider: sourceId,
+  /** For the owner only, as it leads to the whole track at the provider. */
+  externalId: z.string().nullable(),
+  name: z.string().nullable(),
+  kind: rideKind,
+  startAt: z.iso.datetime(),
+  timezone: z.string(),
+  utcOffsetS: z.number(),
+  localDate: z.iso.date(),
+  distanceM: figure,
+  movingS: figure,
+  elapsedS: figure,
+  climbM: figure,
+  climbPerKm: figure,
+  tier: tier.nullable(),
+  avgSpeedMs: figure,
+  avgPowerW: figure,
+  npW: figure,
+  avgHr: figure,
+  avgCadence: figure,
+  tss: figure,
+  ifactor: figure,
+  bikeId: z.uuid().nullable(),
+  polyline: z.string().nullable(),
+  startLat: figure,
+  startLon: figure,
+  visibility,
+  /** `pending` while the samples are still being imported; `none` when no source has any. */
+  streamState: z.enum(['pending', 'ready', 'none']),
+  credits: z.array(credit),
+});
+export type Ride = z.infer<typeof ride>;
+
+export const rideSource = z.object({
+  provider: sourceId,
+  label: z.string(),
+  deviceName: z.string().nullable(),
+  /** Whether the ride shows this source's figures. */
+  isShown: z.boolean(),
+  link: credit.nullable(),
+});
+export type RideSource = z.infer<typeof rideSource>;
+
+export const rideDetail = ride.extend({
+  riderName: z.string(),
+  isOwn: z.boolean(),
+  /** The ride has a route that this viewer may not see. */
+  isRouteHidden: z.boolean(),
+  bikeName: z.string().nullable(),
+  powerZoneS: z.array(z.number()).nullable(),
+  hrZoneS: z.array(z.number()).nullable(),
+  coastingS: figure,
+  workKj: figure,
+  /** The share of moving time that has power, from 0 to 1. */
+  powerCoverage: figure,
+  droppedSpikes: z.number(),
+  /** The settings that held on the ride's date. */
+  ftp: datedValue.nullable(),
+  maxHr: datedValue.nullable(),
+  mass: datedValue.nullable(),
+  sources: z.array(rideSource),
+  /** Why followers and links cannot see this ride whatever its visibility; for the owner. */
+  ownerOnlyBecauseOf: z.string().nullable(),
+});
+export type RideDetail = z.infer<typeof rideDetail>;
+
+const channel = z.array(figure).nullable();
+export const stream = z.object({
+  rideId: z.uuid(),
+  t: z.array(z.number()),
+  lat: channel,
+  lon: channel,
+  altM: channel,
+  distanceM: channel,
+  speedMs: channel,
+  powerW: channel,
+  hr: channel,
+  cadence: channel,
+  tempC: channel,
+});
+export type Stream = z.infer<typeof stream>;
+
+export const rideChanges = z
+  .object({ name: riderText(120), kind: rideKind, bikeId: z.uuid().nullable(), visibility })
+  .partial();
+export type RideChanges = z.infer<typeof rideChanges>;
+
+export const ridePage = z.object({ rides: z.array(ride), nextCursor: z.string().nullable() });
+export type RidePage = z.infer<typeof ridePage>;
+
+export const likelyPair = z.object({ id: z.uuid(), rides: z.array(ride) });
+export type LikelyPair = z.infer<typeof likelyPair>;
+
+export const rideRoutes = defineRoutes({
+  listRides: {
+    method: 'GET',
+    path: '/rides',
+    summary: 'Rides, newest first',
+    access: 'reader',
+    query: pageQuery.extend({
+      tier: z.enum([...TIERS, 'untiered']).optional(),
+      from: z.iso.date().optional(),
+      to: z.iso.date().optional(),
+    }),
+    reply: ridePage,
+  },
+  getRide: {
+    method: 'GET',
+    path: '/rides/:id',
+    summary: 'One ride with its load and zones; a stream still queued is fetched next',
+    access: 'reader',
+    params: idParams,
+    reply: rideDetail,
+  },
+  getStream: {
+    method: 'GET',
+    path: '/rides/:id/stream',
+    summary: "A ride's samples",
+    access: 'reader',
+    params: idParams,
+    reply: stream,
+  },
+  updateRide: {
+    method: 'PATCH',
+    path: '/rides/:id',
+    summary: 'Correct a ride or set who sees it',
+    access: 'rider',
+    params: idParams,
+    body: rideChanges,
+    reply: rideDetail,
+  },
+  setAllVisibility: {
+    method: 'PUT',
+    path: '/me/ride-visibility',
+    summary: 'Set who sees every ride',
+    access: 'rider',
+    body: z.object({ visibility }),
+  },
+  listLikelyPairs: {
+    method: 'GET',
+    path: '/likely-pairs',
+    summary: 'Pairs of rides that are probably one ride',
+    access: 'rider',
+    reply: z.object({ pairs: z.array(likelyPair) }),
+  },
+  settleLikelyPair: {
+    method: 'POST',
+    path: '/likely-pairs/:id',
+    summary: 'Merge a likely pair, or keep both rides',
+    access: 'rider',
+    params: idParams,
+    body: z.object({ decision: z.enum(['merge', 'dismiss']) }),
+  },
+});
