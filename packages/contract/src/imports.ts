@@ -1,3 +1,65 @@
-import { defineRoutes } from './route.ts';
+import { z } from 'zod';
+import { defineRoutes, idParams } from './route.ts';
 
-export const importRoutes = defineRoutes({});
+/** Why one file gave no ride. The app translates the code; `reason` adds the particulars. */
+export const importFault = z.enum([
+  'empty',
+  'unrecognised',
+  'cut-short',
+  'damaged',
+  'no-times',
+  'no-activity',
+  'encrypted',
+  'over-limit',
+  'internal',
+]);
+export type ImportFault = z.infer<typeof importFault>;
+
+export const failedFile = z.object({ file: z.string(), code: importFault, reason: z.string() });
+export type FailedFile = z.infer<typeof failedFile>;
+
+export const fileImport = z.object({
+  id: z.uuid(),
+  fileName: z.string(),
+  createdAt: z.iso.datetime(),
+  /** The figures of every imported ride can be read. */
+  done: z.boolean(),
+  /** Files in the upload, photos included; null until they are counted. */
+  totalFiles: z.number().nullable(),
+  readFiles: z.number(),
+  imported: z.number(),
+  /** Rides that the rider already had. */
+  duplicates: z.number(),
+  /** Activities of other sports. */
+  skipped: z.number(),
+  failedCount: z.number(),
+  /** The first 200 of `failedCount`. */
+  failed: z.array(failedFile),
+});
+export type FileImport = z.infer<typeof fileImport>;
+
+export const importRoutes = defineRoutes({
+  createImport: {
+    method: 'POST',
+    path: '/imports',
+    summary: 'Upload a FIT, TCX or GPX file, plain or gzipped, or a ZIP archive of them',
+    access: 'rider',
+    upload: true,
+    reply: z.object({ id: z.uuid() }),
+  },
+  getImport: {
+    method: 'GET',
+    path: '/imports/:id',
+    summary: "An import's progress and results",
+    access: 'rider',
+    params: idParams,
+    reply: fileImport,
+  },
+  listImports: {
+    method: 'GET',
+    path: '/imports',
+    summary: "The rider's 20 latest imports, newest first",
+    access: 'rider',
+    reply: z.object({ imports: z.array(fileImport) }),
+  },
+});
