@@ -1,0 +1,3 @@
+import type { Mount } from '../kit/mount.ts';
+
+export const appleRoutes: Mount = () => {};
