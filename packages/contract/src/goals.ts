@@ -1,3 +1,69 @@
-import { defineRoutes } from './route.ts';
+import { GOAL_TYPES, PERIOD_UNITS } from '@terrain/analytics';
+import { z } from 'zod';
+import { defineRoutes, idParams } from './route.ts';
 
-export const goalRoutes = defineRoutes({});
+export const FREE_GOALS = 1;
+export const MAX_GOALS = 50;
+
+/** Far above the records for a year, so that only a slip of the thumb meets them. */
+export const MAX_GOAL_TARGET = { distance: 200_000, hours: 8784, elevation: 5_000_000 } as const;
+
+const goalFields = z.object({
+  type: z.enum(GOAL_TYPES),
+  target: z.number().positive().describe('Kilometres, hours or metres of climb, by type'),
+  period: z.enum(PERIOD_UNITS),
+});
+
+export const goal = goalFields.extend({
+  id: z.uuid(),
+  /** The goal holds from the period of this date, and counts that period whole. */
+  startDate: z.iso.date(),
+});
+export type Goal = z.infer<typeof goal>;
+
+export const goalDraft = goalFields
+  .extend({
+    startDate: z.iso
+      .date()
+      .refine((date) => date >= '1970', 'Must be in 1970 or later')
+      .optional(),
+  })
+  .refine(({ type, target }) => target <= MAX_GOAL_TARGET[type], {
+    path: ['target'],
+    message: 'More than anyone can ride',
+  });
+export type GoalDraft = z.infer<typeof goalDraft>;
+
+export const goalRoutes = defineRoutes({
+  listGoals: {
+    method: 'GET',
+    path: '/goals',
+    summary: 'Goals, oldest first; their progress follows from the history',
+    access: 'reader',
+    reply: z.object({ goals: z.array(goal) }),
+  },
+  addGoal: {
+    method: 'POST',
+    path: '/goals',
+    summary: 'Set a goal; a second one needs the subscription',
+    access: 'rider',
+    body: goalDraft,
+    reply: goal,
+  },
+  changeGoal: {
+    method: 'PUT',
+    path: '/goals/:id',
+    summary: 'Change a goal',
+    access: 'rider',
+    params: idParams,
+    body: goalDraft,
+    reply: goal,
+  },
+  deleteGoal: {
+    method: 'DELETE',
+    path: '/goals/:id',
+    summary: 'Delete a goal',
+    access: 'rider',
+    params: idParams,
+  },
+});

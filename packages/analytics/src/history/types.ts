@@ -25,3 +25,9 @@ export interface HistoryRide {
 
 /** The same rides, oldest first, as one array per field: the form that travels and is cached. */
 export type HistoryColumns = { [Field in keyof HistoryRide]: HistoryRide[Field][] };
+
+/** Both ends are included. */
+export interface DayRange {
+  from: Day;
+  to: Day;
+}

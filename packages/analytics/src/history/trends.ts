@@ -1,0 +1,83 @@
+import { TIERS, type Tier } from '../ride/tiers.ts';
+import { averageOf, isComparable, speedOf, type Average, type Measure } from './averages.ts';
+import { isWithin } from './days.ts';
+import type { Day, DayRange, HistoryRide } from './types.ts';
+
+export const TREND_WINDOW_DAYS = 90;
+export const MIN_TREND_RIDES = 3;
+const FLAT_BELOW = 0.02;
+/** Keeps a change of exactly 2% from counting as flat through binary rounding. */
+const ROUNDING = 1e-9;
+
+export interface Trend {
+  direction: 'up' | 'down' | 'flat';
+  /** 0.05 is 5% higher. */
+  change: number;
+}
+
+export interface MeasureTrend {
+  current: Average;
+  prior: Average;
+  /** Null means "Not enough rides". */
+  trend: Trend | null;
+}
+
+export type TierTrend = Record<Measure, MeasureTrend> & {
+  tier: Tier;
+  rideCount: number;
+  priorRideCount: number;
+};
+
+function trendBetween(value: number | null, baseline: Average): Trend | null {
+  if (value === null || !baseline.value || baseline.rideCount < MIN_TREND_RIDES) return null;
+  const change = value / baseline.value - 1;
+  if (Math.abs(change) < FLAT_BELOW - ROUNDING) return { direction: 'flat', change };
+  return { direction: change > 0 ? 'up' : 'down', change };
+}
+
+const comparableRides = (rides: readonly HistoryRide[], tier: Tier | null, range: DayRange) =>
+  rides.filter((ride) => ride.tier === tier && isWithin(ride.day, range) && isComparable(ride));
+
+/** Each of the five tiers, flat first, in one range against another. */
+export function tierTrendsBetween(
+  rides: readonly HistoryRide[],
+  currentRange: DayRange,
+  priorRange: DayRange,
+): TierTrend[] {
+  return TIERS.map((tier) => {
+    const currentRides = comparableRides(rides, tier, currentRange);
+    const priorRides = comparableRides(rides, tier, priorRange);
+    const trendOf = (measure: Measure): MeasureTrend => {
+      const current = averageOf(currentRides, measure);
+      const prior = averageOf(priorRides, measure);
+      const isEnough = current.rideCount >= MIN_TREND_RIDES;
+      return { current, prior, trend: isEnough ? trendBetween(current.value, prior) : null };
+    };
+    return {
+      tier,
+      rideCount: currentRides.length,
+      priorRideCount: priorRides.length,
+      speed: trendOf('speed'),
+      power: trendOf('power'),
+      hr: trendOf('hr'),
+    };
+  });
+}
+
+/** The last 90 days, today included, against the 90 before. */
+export function tierTrends(rides: readonly HistoryRide[], today: Day): TierTrend[] {
+  const from = today - TREND_WINDOW_DAYS + 1;
+  // A ride east of the viewer can already carry tomorrow's date.
+  const current = { from, to: today + 1 };
+  return tierTrendsBetween(rides, current, { from: from - TREND_WINDOW_DAYS, to: from - 1 });
+}
+
+/** A ride's badge: its speed against its tier's in the 90 days before its date. */
+export function rideTrend(
+  rides: readonly HistoryRide[],
+  ride: Pick<HistoryRide, 'day' | 'kind' | 'tier' | 'distanceM' | 'movingS'>,
+): Trend | null {
+  if (!isComparable(ride)) return null;
+  const before = { from: ride.day - TREND_WINDOW_DAYS, to: ride.day - 1 };
+  return trendBetween(speedOf(ride), averageOf(comparableRides(rides, ride.tier, before), 'speed'));
+}
