@@ -1,0 +1,121 @@
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import { CHANNELS, type Channel, type RideStream } from '@terrain/analytics';
+
+/*
+ * A packed stream is a format byte, then deflated varints: the sample count and, for `t` and each
+ * channel, its encoding followed by its samples. A sample is 0 when missing, else 1 + the zigzag
+ * difference from its prediction. Each column names its own precision, so stored streams still
+ * open if the table below changes.
+ */
+const FORMAT = 1;
+const MAX_VARINT_BYTES = 8;
+
+interface Encoding {
+  decimals: number;
+  /** 1 predicts the last value; 2 predicts that the last change repeats. */
+  order: number;
+}
+
+const ENCODINGS: Record<'t' | Channel, Encoding> = {
+  t: { decimals: 0, order: 1 },
+  lat: { decimals: 6, order: 2 },
+  lon: { decimals: 6, order: 2 },
+  altM: { decimals: 1, order: 1 },
+  distanceM: { decimals: 1, order: 2 },
+  speedMs: { decimals: 2, order: 1 },
+  powerW: { decimals: 0, order: 1 },
+  hr: { decimals: 0, order: 1 },
+  cadence: { decimals: 0, order: 1 },
+  tempC: { decimals: 1, order: 1 },
+};
+const COLUMNS = ['t', ...CHANNELS] as const;
+const ABSENT = 0;
+
+class Varints {
+  readonly bytes: Uint8Array;
+  offset = 0;
+
+  constructor(bytes: Uint8Array) {
+    this.bytes = bytes;
+  }
+
+  write(value: number): void {
+    for (; value >= 128; value = Math.floor(value / 128)) {
+      this.bytes[this.offset++] = (value & 127) | 128;
+    }
+    this.bytes[this.offset++] = value;
+  }
+
+  read(): number {
+    let value = 0;
+    for (let weight = 1; ; weight *= 128) {
+      const byte = this.bytes[this.offset++];
+      value += (byte & 127) * weight;
+      if (!(byte & 128)) return value;
+    }
+  }
+}
+
+function writeColumn(out: Varints, column: Float64Array, { decimals, order }: Encoding): void {
+  const scale = 10 ** decimals;
+  let last = 0;
+  let trend = 0;
+  out.write(order);
+  out.write(decimals);
+  for (let i = 0; i < column.length; i++) {
+    const value = Math.round(column[i] * scale);
+    if (!(Math.abs(value) < 2 ** 48)) {
+      out.write(0);
+      continue;
+    }
+    const miss = value - last - trend;
+    out.write(miss < 0 ? -2 * miss : 2 * miss + 1);
+    if (order === 2) trend = value - last;
+    last = value;
+  }
+}
+
+function readColumn(input: Varints, length: number): Float64Array | null {
+  const order = input.read();
+  if (order === ABSENT) return null;
+  const scale = 10 ** input.read();
+  const column = new Float64Array(length);
+  let last = 0;
+  let trend = 0;
+  for (let i = 0; i < length; i++) {
+    const code = input.read();
+    if (code === 0) {
+      column[i] = NaN;
+      continue;
+    }
+    const change = trend + (code & 1 ? (code - 1) / 2 : -code / 2);
+    if (order === 2) trend = change;
+    last += change;
+    column[i] = last / scale;
+  }
+  return column;
+}
+
+/** Lossless for a cleaned stream, whose values are already rounded to these steps. */
+export function packStream(stream: RideStream): Uint8Array {
+  const capacity = (stream.t.length + 1) * COLUMNS.length * MAX_VARINT_BYTES;
+  const out = new Varints(Buffer.allocUnsafe(capacity));
+  out.write(stream.t.length);
+  for (const name of COLUMNS) {
+    const column = stream[name];
+    if (column) writeColumn(out, column, ENCODINGS[name]);
+    else out.write(ABSENT);
+  }
+  const deflated = deflateRawSync(out.bytes.subarray(0, out.offset), { level: 4 });
+  const packed = new Uint8Array(deflated.length + 1);
+  packed[0] = FORMAT;
+  packed.set(deflated, 1);
+  return packed;
+}
+
+export function unpackStream(bytes: Uint8Array): RideStream {
+  if (bytes[0] !== FORMAT) throw new Error(`Stream format ${bytes[0]} needs a newer release`);
+  const input = new Varints(inflateRawSync(bytes.subarray(1)));
+  const length = input.read();
+  return Object.fromEntries(COLUMNS.map((name) => [name, readColumn(input, length)])) as RideStream;
+}
