@@ -1,0 +1,34 @@
+import type { RideStream } from './types.ts';
+
+/** A longer gap between samples is a pause, not sparse recording. */
+export const MAX_SAMPLE_GAP_S = 25;
+const STANDSTILL_MS = 0.5;
+
+/**
+ * The moving seconds that each sample of a clean stream stands for: those since the sample before
+ * it, one after a pause, and none at a standstill. Every average and zone is weighted by these.
+ */
+export function movingSecondsOf({ t, distanceM, speedMs, powerW }: RideStream): Uint8Array {
+  const seconds = new Uint8Array(t.length);
+  const isAlwaysMoving = !distanceM && !speedMs;
+  let measuredIdx = 0;
+  for (let i = 1; i < t.length; i++) {
+    const gapS = t[i] - t[i - 1];
+    let paceMs = NaN;
+    if (distanceM && !Number.isNaN(distanceM[i])) {
+      // Whole millimetres, so that a pace of exactly 0.5 m/s does not hang on a rounding error.
+      const gainedM = Math.round((distanceM[i] - distanceM[measuredIdx]) * 1000) / 1000;
+      paceMs = gainedM / (t[i] - t[measuredIdx]);
+      measuredIdx = i;
+    }
+    const filledS = gapS > MAX_SAMPLE_GAP_S || paceMs <= STANDSTILL_MS ? 1 : gapS;
+    const speed = speedMs && !Number.isNaN(speedMs[i]) ? speedMs[i] : paceMs;
+    const isMoving =
+      isAlwaysMoving ||
+      (powerW !== null && powerW[i] > 0) ||
+      speed > STANDSTILL_MS ||
+      (filledS > 1 && paceMs > STANDSTILL_MS);
+    if (isMoving) seconds[i] = filledS;
+  }
+  return seconds;
+}

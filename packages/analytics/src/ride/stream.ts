@@ -1,0 +1,66 @@
+import { CHANNELS, type Channel, type RideStream, type RideSummary } from './types.ts';
+
+/** A stream as it travels: JSON has no NaN, so a missing sample is null. */
+export type StreamJson = { t: number[] } & Record<Channel, (number | null)[] | null>;
+
+export function mapChannels<Value>(valueOf: (channel: Channel) => Value): Record<Channel, Value> {
+  const entries = CHANNELS.map((channel) => [channel, valueOf(channel)]);
+  return Object.fromEntries(entries) as Record<Channel, Value>;
+}
+
+/** Both ends are included. The slice shares its memory with the stream. */
+export function sliceStream(stream: RideStream, startIdx: number, endIdx: number): RideStream {
+  return {
+    t: stream.t.subarray(startIdx, endIdx + 1),
+    ...mapChannels((channel) => stream[channel]?.subarray(startIdx, endIdx + 1) ?? null),
+  };
+}
+
+function toJsonValues(samples: Float64Array | null): (number | null)[] | null {
+  if (!samples) return null;
+  const values: (number | null)[] = [];
+  for (let i = 0; i < samples.length; i++)
+    values.push(Number.isNaN(samples[i]) ? null : samples[i]);
+  return values;
+}
+
+function fromJsonValues(values: (number | null)[] | null): Float64Array | null {
+  if (!values) return null;
+  const samples = new Float64Array(values.length);
+  for (let i = 0; i < values.length; i++) samples[i] = values[i] ?? NaN;
+  return samples;
+}
+
+export function streamToJson(stream: RideStream): StreamJson {
+  return { t: Array.from(stream.t), ...mapChannels((channel) => toJsonValues(stream[channel])) };
+}
+
+export function streamFromJson(json: StreamJson): RideStream {
+  return {
+    t: new Float64Array(json.t),
+    ...mapChannels((channel) => fromJsonValues(json[channel])),
+  };
+}
+
+export function emptySummary(startAt: Date): RideSummary {
+  return {
+    name: null,
+    kind: 'outdoor',
+    startAt,
+    timezone: null,
+    utcOffsetS: null,
+    distanceM: null,
+    movingS: null,
+    elapsedS: null,
+    climbM: null,
+    avgPowerW: null,
+    npW: null,
+    avgHr: null,
+    avgCadence: null,
+    start: null,
+    polyline: null,
+    deviceName: null,
+    ftpW: null,
+    bike: null,
+  };
+}
