@@ -1,4 +1,5 @@
-import { daysIn, isWithin } from './days.ts';
+import { daysIn } from './days.ts';
+import { ridesIn } from './filters.ts';
 import { periodOf, type PeriodUnit } from './periods.ts';
 import { totalOf, type Quantity } from './totals.ts';
 import type { Day, DayRange, HistoryRide } from './types.ts';
@@ -41,8 +42,7 @@ export function goalProgress(
   today: Day,
 ): GoalProgress {
   const period = periodOf(today, goal.period);
-  const inPeriod = rides.filter((ride) => isWithin(ride.day, period));
-  const done = totalOf(inPeriod, GOAL_SCALES[goal.type].quantity);
+  const done = totalOf(ridesIn(rides, period), GOAL_SCALES[goal.type].quantity);
   const target = targetOf(goal);
   return {
     period,

@@ -1,4 +1,4 @@
-import { dateOfDay, dayOfDate, weekdayOf } from './days.ts';
+import { dateOfDay, dayOfDate, daysIn, weekdayOf } from './days.ts';
 import type { Day, DayRange } from './types.ts';
 
 export const PERIOD_UNITS = ['week', 'month', 'year'] as const;
@@ -26,3 +26,18 @@ export function periodsIn(range: DayRange, unit: PeriodUnit): DayRange[] {
   }
   return periods;
 }
+
+export const MEAN_PERIOD_DAYS: Record<PeriodUnit, number> = {
+  week: 7,
+  month: 365.25 / 12,
+  year: 365.25,
+};
+
+/** The shortest period that cuts a range into about `maxPeriods` at most. */
+export function finestUnitFor(range: DayRange, maxPeriods: number): PeriodUnit {
+  const fits = (unit: PeriodUnit) => daysIn(range) / MEAN_PERIOD_DAYS[unit] <= maxPeriods;
+  return PERIOD_UNITS.find(fits) ?? 'year';
+}
+
+/** The `days` days that end on `to`. */
+export const daysUpTo = (to: Day, days: number): DayRange => ({ from: to - days + 1, to });

@@ -1,0 +1,61 @@
+import { TIERS } from '../ride/tiers.ts';
+import type { RideKind } from '../ride/types.ts';
+import { isWithin } from './days.ts';
+import type { Day, DayRange, HistoryRide } from './types.ts';
+
+/** The tiers and a place for the rides that have none, so that a split loses no ride. */
+export const TIER_GROUPS = [...TIERS, 'untiered'] as const;
+export type TierGroup = (typeof TIER_GROUPS)[number];
+
+export const tierGroupOf = (ride: HistoryRide): TierGroup => ride.tier ?? 'untiered';
+
+/** An empty list lets every ride through. A null bike stands for rides without one. */
+export interface RideFilter {
+  tiers: readonly TierGroup[];
+  bikeIds: readonly (string | null)[];
+  kinds: readonly RideKind[];
+}
+
+export const NO_FILTER: RideFilter = { tiers: [], bikeIds: [], kinds: [] };
+
+export const isFiltering = ({ tiers, bikeIds, kinds }: RideFilter): boolean =>
+  tiers.length + bikeIds.length + kinds.length > 0;
+
+const allows = <Value>(chosen: readonly Value[], value: Value) =>
+  chosen.length === 0 || chosen.includes(value);
+
+export function filterRides(rides: readonly HistoryRide[], filter: RideFilter): HistoryRide[] {
+  return rides.filter(
+    (ride) =>
+      allows(filter.tiers, tierGroupOf(ride)) &&
+      allows(filter.bikeIds, ride.bikeId) &&
+      allows(filter.kinds, ride.kind),
+  );
+}
+
+export const ridesIn = (rides: readonly HistoryRide[], range: DayRange): HistoryRide[] =>
+  rides.filter((ride) => isWithin(ride.day, range));
+
+/** The days from the first ride to today, or to the last ride if that is dated later. */
+export function spanOf(rides: readonly HistoryRide[], today: Day): DayRange {
+  const span = { from: today, to: today };
+  for (const { day } of rides) {
+    if (day < span.from) span.from = day;
+    if (day > span.to) span.to = day;
+  }
+  return span;
+}
+
+export function groupRides<Key>(
+  rides: readonly HistoryRide[],
+  keyOf: (ride: HistoryRide) => Key,
+): Map<Key, HistoryRide[]> {
+  const groups = new Map<Key, HistoryRide[]>();
+  for (const ride of rides) {
+    const key = keyOf(ride);
+    const group = groups.get(key);
+    if (group) group.push(ride);
+    else groups.set(key, [ride]);
+  }
+  return groups;
+}
