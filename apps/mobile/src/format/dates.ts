@@ -1,0 +1,54 @@
+import { DateTime } from 'luxon';
+import { t } from '../i18n';
+
+const PATTERNS = {
+  weekday: 'ccc d LLL yyyy',
+  date: 'd LLL yyyy',
+  dayMonth: 'd LLL',
+  monthYear: 'LLL yyyy',
+  month: 'LLL',
+  year: 'yyyy',
+};
+export type DateStyle = keyof typeof PATTERNS;
+
+// Local dates and clock times are read as UTC, so that the phone's zone cannot shift them.
+const AS_WRITTEN = { zone: 'utc', locale: 'en-US' };
+
+/** A calendar date such as a ride's `localDate`: "7 Jun 2026". */
+export const formatDate = (isoDate: string, style: DateStyle = 'date'): string =>
+  DateTime.fromMillis(Date.parse(isoDate), AS_WRITTEN).toFormat(PATTERNS[style]);
+
+/** "1 Jun – 7 Jun 2026". Both ends are included. */
+export function formatDateRange(from: string, to: string): string {
+  if (from === to) return formatDate(from);
+  const isOneYear = from.slice(0, 4) === to.slice(0, 4);
+  return t('common.date-range', {
+    from: formatDate(from, isOneYear ? 'dayMonth' : 'date'),
+    to: formatDate(to),
+  });
+}
+
+/** The time on the rider's clock, where the ride took place, `afterS` seconds into it. */
+export const formatRideClock = (
+  ride: { startAt: string; utcOffsetS: number },
+  afterS = 0,
+): string =>
+  DateTime.fromMillis(
+    Date.parse(ride.startAt) + (ride.utcOffsetS + afterS) * 1000,
+    AS_WRITTEN,
+  ).toFormat('HH:mm');
+
+/** An instant that belongs to no ride, such as a comment's, in the phone's zone. */
+export const formatInstant = (iso: string, style: DateStyle | 'time' | 'dateTime'): string =>
+  DateTime.fromMillis(Date.parse(iso), { locale: 'en-US' }).toFormat(
+    { ...PATTERNS, time: 'HH:mm', dateTime: `${PATTERNS.date}, HH:mm` }[style],
+  );
+
+/** The calendar date of a moment in the phone's zone. */
+export const isoDateOf = (moment: Date): string => DateTime.fromJSDate(moment).toISODate() ?? '';
+
+export const todayIso = (): string => isoDateOf(new Date());
+
+/** Noon on a calendar date in the phone's zone, for date pickers. */
+export const noonOf = (isoDate: string): Date =>
+  DateTime.fromISO(isoDate).set({ hour: 12 }).toJSDate();

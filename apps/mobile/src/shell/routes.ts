@@ -1,0 +1,37 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { Tier } from '@terrain/analytics';
+import type { ThresholdKind } from '@terrain/contract';
+
+export type TabKey = 'home' | 'segments' | 'progress' | 'community';
+
+export type RootParams = {
+  Tabs: { tab?: TabKey } | undefined;
+  Connect: undefined;
+  Linked: { ticket?: string; error?: string; provider?: string } | undefined;
+  /** `from` and `to` are ISO dates, both included. */
+  Rides: { tier?: Tier | 'untiered'; from?: string; to?: string } | undefined;
+  /** Given rides of the history, such as those behind a bar. */
+  PickedRides: { title: string; rideIds: string[] };
+  RideDetail: { rideId: string };
+  Thresholds: { kind: ThresholdKind };
+  Segment: { segmentId: string };
+  DrawSegment: { rideId?: string } | undefined;
+  Flyover: { rideId: string };
+  Replay: { rideId: string; startIdx?: number; endIdx?: number };
+  RiderSearch: undefined;
+  Followers: undefined;
+  Comments: { rideId: string };
+  ShareLinks: undefined;
+  Settings: undefined;
+  Bikes: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParams> = StackScreenProps<RootParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this name.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from 'react-native-paper';
+import { SIZES } from '../theme/tokens';
+
+/** Paper's button at the height of a thumb. */
+const ActionButton = ({ contentStyle, ...rest }: ButtonProps): ReactElement => (
+  <Button
+    contentStyle={[styles.content, contentStyle]}
+    accessibilityLabel={typeof rest.children === 'string' ? rest.children : undefined}
+    {...rest}
+  />
+);
+
+const styles = StyleSheet.create({ content: { minHeight: SIZES.touch } });
+
+export default ActionButton;

@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, TYPE, useColors } from '../theme/tokens';
+import ActionButton from './ActionButton';
+
+export type DialogAction = {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  isBusy?: boolean;
+  isDestructive?: boolean;
+};
+
+type Props = {
+  title: string;
+  onDismiss: () => void;
+  dismissLabel?: string;
+  confirm?: DialogAction;
+  /** Why the last attempt failed. */
+  error?: string | null;
+  /** Rises from the bottom edge. */
+  isSheet?: boolean;
+  children?: ReactNode;
+};
+
+/**
+ * Every dialog's frame; it is open while mounted. It scrolls, rises above the keyboard, and closes
+ * on Android's back button. A stray tap outside closes it only when there is nothing to confirm.
+ */
+const DialogFrame = (props: Props): ReactElement => {
+  const { title, onDismiss, dismissLabel, confirm, error, isSheet, children } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+        <View style={[styles.stage, { marginTop: insets.top }, isSheet && styles.sheetStage]}>
+          {!confirm && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              style={StyleSheet.absoluteFill}
+              onPress={onDismiss}
+            />
+          )}
+          <View
+            style={[
+              styles.dialog,
+              { backgroundColor: colors.surface },
+              isSheet && [styles.sheet, { paddingBottom: insets.bottom }],
+            ]}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Text role="heading" style={styles.title}>
+                {title}
+              </Text>
+              {children}
+              {!!error && (
+                <Text role="alert" style={[TYPE.body, { color: colors.error }]}>
+                  {error}
+                </Text>
+              )}
+            </ScrollView>
+            <View style={styles.actions}>
+              <ActionButton onPress={onDismiss}>{dismissLabel ?? t('common.cancel')}</ActionButton>
+              {confirm && (
+                <ActionButton
+                  mode="contained"
+                  buttonColor={confirm.isDestructive ? colors.error : undefined}
+                  disabled={confirm.disabled || confirm.isBusy}
+                  loading={confirm.isBusy}
+                  onPress={() => confirm.onPress()}>
+                  {confirm.label}
+                </ActionButton>
+              )}
+            </View>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
+  sheetStage: { justifyContent: 'flex-end', paddingHorizontal: 0, paddingBottom: 0 },
+  dialog: { width: '100%', maxWidth: 440, flexShrink: 1, borderRadius: 35, overflow: 'hidden' },
+  sheet: { maxWidth: 520, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  content: { padding: 24, paddingBottom: 8, gap: SIZES.inset },
+  title: { fontSize: 20, fontWeight: '600' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    padding: 20,
+    paddingTop: 8,
+  },
+});
+
+export default DialogFrame;

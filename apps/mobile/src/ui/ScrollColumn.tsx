@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Column from './Column';
+
+/** A screen's body: a `Column` that scrolls, clear of the home bar and the keyboard. */
+const ScrollColumn = (props: ViewProps): ReactElement => (
+  <ScrollView
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    automaticallyAdjustKeyboardInsets
+    contentContainerStyle={{ paddingBottom: useSafeAreaInsets().bottom }}>
+    <Column {...props} />
+  </ScrollView>
+);
+
+export default ScrollColumn;

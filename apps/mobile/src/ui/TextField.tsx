@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { TYPE, useColors } from '../theme/tokens';
+
+export type TextFieldProps = Omit<TextInputProps, 'error' | 'label'> & {
+  label: string;
+  hint?: string;
+  error?: string | null;
+};
+
+/** A labelled input with its hint or error beneath. */
+const TextField = ({ label, hint, error, ...input }: TextFieldProps): ReactElement => {
+  const colors = useColors();
+  const note = error ?? hint;
+  return (
+    <View style={styles.field}>
+      <TextInput
+        mode="outlined"
+        label={label}
+        accessibilityLabel={label}
+        error={!!error}
+        {...input}
+      />
+      {note !== undefined && (
+        <Text
+          role={error ? 'alert' : undefined}
+          style={[TYPE.caption, { color: error ? colors.error : colors.onSurfaceVariant }]}>
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ field: { gap: 6 } });
+
+export default TextField;

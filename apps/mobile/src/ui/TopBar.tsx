@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar, Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '../stores/session';
+import { SIZES, useColors } from '../theme/tokens';
+import IconAction from './IconAction';
+
+type Props = {
+  title?: string;
+  subtitle?: string;
+  /** A tab's bar has Settings; any other screen's has a back arrow. */
+  isTab?: boolean;
+  isLoading?: boolean;
+  onRefresh?: () => void;
+  /** Filter buttons, after the title or in its place. */
+  children?: ReactNode;
+  actions?: ReactNode;
+};
+
+const TopBar = (props: Props): ReactElement => {
+  const { title, subtitle, isTab, isLoading, onRefresh, children, actions } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const navigation = useNavigation();
+  const { top } = useSafeAreaInsets();
+  const hasSettings = useSession(({ session }) => isTab && session.kind !== 'link');
+  const goBack = (): void =>
+    navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Tabs');
+
+  return (
+    <View style={{ paddingTop: top, backgroundColor: colors.elevation.level2 }}>
+      <View style={styles.row}>
+        {!isTab && <IconAction icon="arrow-left" label={t('common.back')} onPress={goBack} />}
+        <View style={[styles.middle, isTab && styles.tabMiddle]}>
+          {title !== undefined && (
+            <View style={styles.titles}>
+              <Text role="heading" numberOfLines={1} style={styles.title}>
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="bodySmall" numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+          )}
+          {children}
+        </View>
+        {actions}
+        {onRefresh && <IconAction icon="refresh" label={t('common.refresh')} onPress={onRefresh} />}
+        {hasSettings && (
+          <IconAction
+            icon="cog-outline"
+            label={t('common.settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        )}
+      </View>
+      {isLoading && (
+        <View style={styles.loading} aria-hidden>
+          <ProgressBar indeterminate style={styles.line} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    width: '100%',
+    maxWidth: SIZES.column,
+    alignSelf: 'center',
+    paddingHorizontal: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  middle: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
+  tabMiddle: { paddingLeft: 8 },
+  titles: { flexShrink: 1 },
+  title: { fontSize: 17, fontWeight: '600' },
+  loading: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2 },
+  line: { height: 2 },
+});
+
+export default TopBar;
