@@ -1,0 +1,1 @@
+export type AppleTables = Record<never, never>;

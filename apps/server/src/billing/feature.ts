@@ -1,0 +1,4 @@
+import type { Feature } from '../platform/feature.ts';
+import type { Services } from '../platform/services.ts';
+
+export const billingFeature: (services: Services) => Feature = () => ({});

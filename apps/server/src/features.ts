@@ -1,0 +1,33 @@
+import { accountsFeature } from './accounts/feature.ts';
+import { appleFeature } from './apple/feature.ts';
+import { billingFeature } from './billing/feature.ts';
+import { communityFeature } from './community/feature.ts';
+import { comparisonFeature } from './comparison/feature.ts';
+import { goalsFeature } from './goals/feature.ts';
+import { historyFeature } from './history/feature.ts';
+import { importsFeature } from './imports/feature.ts';
+import { providersFeature } from './providers/feature.ts';
+import { ridesFeature } from './rides/feature.ts';
+import { segmentsFeature } from './segments/feature.ts';
+import { serviceFeature } from './service/feature.ts';
+import { sharingFeature } from './sharing/feature.ts';
+import { thresholdsFeature } from './thresholds/feature.ts';
+import { weatherFeature } from './weather/feature.ts';
+
+export const FEATURES = [
+  accountsFeature,
+  appleFeature,
+  billingFeature,
+  communityFeature,
+  comparisonFeature,
+  goalsFeature,
+  historyFeature,
+  importsFeature,
+  providersFeature,
+  ridesFeature,
+  segmentsFeature,
+  serviceFeature,
+  sharingFeature,
+  thresholdsFeature,
+  weatherFeature,
+];

@@ -1,0 +1,26 @@
+import accounts from './0001-accounts.ts';
+import providers from './0002-providers.ts';
+import rides from './0003-rides.ts';
+import thresholds from './0004-thresholds.ts';
+import imports from './0005-imports.ts';
+import weather from './0006-weather.ts';
+import segments from './0007-segments.ts';
+import goals from './0008-goals.ts';
+import community from './0009-community.ts';
+import sharing from './0010-sharing.ts';
+import apple from './0011-apple.ts';
+
+/** Forward only, in the order of their names. A released migration never changes. */
+export const MIGRATIONS: Record<string, string> = {
+  '0001-accounts': accounts,
+  '0002-providers': providers,
+  '0003-rides': rides,
+  '0004-thresholds': thresholds,
+  '0005-imports': imports,
+  '0006-weather': weather,
+  '0007-segments': segments,
+  '0008-goals': goals,
+  '0009-community': community,
+  '0010-sharing': sharing,
+  '0011-apple': apple,
+};

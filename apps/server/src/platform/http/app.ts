@@ -1,0 +1,83 @@
+import type { Server } from 'node:http';
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { VERSION, WEB_APP_DIR } from '../../release.ts';
+import type { Feature } from '../feature.ts';
+import { notFound } from '../refusal.ts';
+import type { Services } from '../services.ts';
+import { serveContract } from './contractRoutes.ts';
+import { sendError } from './errors.ts';
+import { serveWebApp } from './webApp.ts';
+
+const hidden = { schema: { hide: true } };
+
+async function describeApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Cycling Terrain Analytics', version: VERSION },
+      components: {
+        securitySchemes: {
+          session: { type: 'http', scheme: 'bearer' },
+          shareLink: { type: 'http', scheme: 'share' },
+        },
+      },
+    },
+  });
+  app.get('/openapi.json', hidden, async () => app.swagger());
+}
+
+export async function buildApp(
+  server: Server,
+  services: Services,
+  features: Feature[],
+): Promise<FastifyInstance> {
+  const app = Fastify({
+    serverFactory: () => server,
+    loggerInstance: services.log as FastifyBaseLogger,
+    frameworkErrors: sendError,
+    routerOptions: { maxParamLength: 500 },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => {
+    throw notFound('address');
+  });
+
+  app.get('/health', hidden, async () => {
+    await services.pool.query('select 1');
+    return { status: 'ready' };
+  });
+
+  if (services.config.role !== 'worker') {
+    await app.register(compress, {
+      encodings: ['br', 'gzip'],
+      globalDecompression: false,
+      brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+    });
+    await describeApi(app);
+    await app.register((scope) => serveContract(scope, features));
+    for (const { outsideRoutes } of features) {
+      // A scope of its own lets a feature read bodies its own way, as signed webhooks need.
+      await app.register(async (scope) => {
+        scope.addHook('onRoute', (route) => {
+          route.schema = { ...route.schema, hide: true };
+        });
+        await outsideRoutes?.(scope);
+      });
+    }
+    await serveWebApp(app, WEB_APP_DIR);
+  }
+
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import type { Db } from '../schema.ts';
+
+// What pg-boss has no call for. Its version is pinned because these queries read its table.
+
+export async function queuesWithReadyJobs(db: Db, names: string[]): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    select queue.name from unnest(${names}::text[]) as queue(name)
+    where exists (
+      select from pgboss.job_common job
+      where job.name = queue.name and state < 'active' and not blocked and start_after <= now()
+    )`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+/**
+ * Gives the waiting job with this key the earlier start and higher priority of the two. The row
+ * lock also keeps it from running before the sender's transaction commits.
+ */
+export async function joinWaitingJob(
+  db: Db,
+  job: { name: string; key: string; delayS: number; priority: number },
+): Promise<boolean> {
+  const { rows } = await sql`
+    update pgboss.job_common
+    set start_after = least(start_after, now() + make_interval(secs => ${job.delayS})),
+        priority = greatest(priority, ${job.priority})
+    where name = ${job.name} and policy = 'short' and state = 'created'
+      and coalesce(singleton_key, '') = ${job.key}
+    returning id`.execute(db);
+  return rows.length > 0;
+}
+
+export async function deleteJobsOf(db: Db, userId: string): Promise<void> {
+  await sql`delete from pgboss.job_common where group_id = ${userId}`.execute(db);
+}
+
+/** Only for a database that no other process uses: what is active was cut off. */
+export async function requeueActiveJobs(db: Db): Promise<void> {
+  await sql`
+    update pgboss.job_common
+    set state = (case when retry_count < retry_limit then 'retry' else 'failed' end)::pgboss.job_state,
+        completed_on = case when retry_count >= retry_limit then now() end
+    where state = 'active'`.execute(db);
+}
+
+export interface QueueDepth {
+  name: string;
+  ready: number;
+  active: number;
+  deferred: number;
+}
+
+export async function queueDepths(db: Db): Promise<QueueDepth[]> {
+  const { rows } = await sql<QueueDepth>`
+    select name,
+      count(*) filter (where state < 'active' and start_after <= now()) as ready,
+      count(*) filter (where state = 'active') as active,
+      count(*) filter (where state < 'active' and start_after > now()) as deferred
+    from pgboss.job_common where state <= 'active' group by name`.execute(db);
+  return rows;
+}

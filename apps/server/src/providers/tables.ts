@@ -1,0 +1,1 @@
+export type ProvidersTables = Record<never, never>;

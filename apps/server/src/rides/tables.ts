@@ -1,0 +1,1 @@
+export type RidesTables = Record<never, never>;

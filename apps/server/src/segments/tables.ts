@@ -1,0 +1,1 @@
+export type SegmentsTables = Record<never, never>;

@@ -1,0 +1,18 @@
+import { describeAppleSignIn } from '../apple/settings.ts';
+import type { Feature } from '../platform/feature.ts';
+import type { Services } from '../platform/services.ts';
+import { VERSION } from '../release.ts';
+
+export function serviceFeature({ config }: Services): Feature {
+  const mapboxToken = config.env.MAPBOX_TOKEN ?? null;
+  if (mapboxToken && !mapboxToken.startsWith('pk.')) {
+    config.problems.push('MAPBOX_TOKEN is sent to every app, so it must be a public token (pk.).');
+  }
+  const info = {
+    version: VERSION,
+    apple: describeAppleSignIn(config),
+    mapboxToken,
+    hasSampleTiles: config.mode === 'local' && !mapboxToken,
+  };
+  return { handlers: { getServiceInfo: async () => info } };
+}

@@ -1,0 +1,3 @@
+export { ApiError, type Client, type Rider } from './client.ts';
+export { testClock } from './clock.ts';
+export { startTestServer, type TestServer } from './testServer.ts';

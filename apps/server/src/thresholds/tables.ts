@@ -1,0 +1,1 @@
+export type ThresholdsTables = Record<never, never>;
