@@ -1,0 +1,71 @@
+// What every plot stands on: it measures itself, draws the grid and labels, and gives the scales.
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import Svg, { Path } from 'react-native-svg';
+import { LABEL_HEIGHT } from './labels';
+import { LABEL_GAP, layOutPlot, type PlotArea, type PlotSpace } from './layout';
+import PlotLabel from './PlotLabel';
+import TouchLayer from './TouchLayer';
+import { useWidth } from './useWidth';
+
+type Props = Omit<PlotSpace, 'width'> & {
+  /** What a screen reader says in place of the picture. */
+  label: string;
+  /** The marks, as SVG. */
+  children: (area: PlotArea) => ReactNode;
+  /** Views laid over the plot. */
+  overlay?: (area: PlotArea) => ReactNode;
+  /** A tap or a sideways drag, in pixels. */
+  onTouch?: (x: number, y: number, area: PlotArea) => void;
+};
+
+const TICK_LENGTH = 4;
+
+const PlotFrame = (props: Props): ReactElement => {
+  const { height, x, y, gutter, endGutter, label, children, overlay, onTouch } = props;
+  const { colors } = useTheme();
+  const [width, onLayout] = useWidth();
+  const layout = useMemo(
+    () => (width ? layOutPlot({ width, height, x, y, gutter, endGutter }) : null),
+    [width, height, x, y, gutter, endGutter],
+  );
+
+  // Kept apart from the marks, so that moving a cursor does not draw the labels again.
+  const axes = useMemo(() => {
+    if (!layout) return null;
+    const { area, xTicks, yTicks } = layout;
+    const grid = [...yTicks.map((tick) => tick.at), area.bottom]
+      .map((at) => `M${area.left} ${Math.round(at) + 0.5}H${area.right}`)
+      .concat(xTicks.map((tick) => `M${area.x(tick.value)} ${area.bottom}v${TICK_LENGTH}`));
+    const xLabelY = area.bottom + LABEL_GAP + LABEL_HEIGHT / 2;
+    return (
+      <>
+        <Path d={grid.join('')} stroke={colors.outlineVariant} strokeOpacity={0.6} />
+        {yTicks.map(({ at, label: text }, i) => (
+          <PlotLabel key={i} x={area.left - LABEL_GAP} y={at} text={text} anchor="end" />
+        ))}
+        {xTicks.map(({ at, label: text }, i) => (
+          <PlotLabel key={i} x={at} y={xLabelY} text={text} />
+        ))}
+      </>
+    );
+  }, [layout, colors.outlineVariant]);
+
+  return (
+    <View style={{ height }} onLayout={onLayout}>
+      <View accessible role="img" aria-label={label} style={{ height }}>
+        {layout && (
+          <Svg width={width} height={height} style={{ position: 'absolute' }}>
+            {axes}
+            {children(layout.area)}
+          </Svg>
+        )}
+      </View>
+      {layout && overlay?.(layout.area)}
+      {layout && onTouch && <TouchLayer onTouch={(atX, atY) => onTouch(atX, atY, layout.area)} />}
+    </View>
+  );
+};
+
+export default PlotFrame;
