@@ -3,11 +3,11 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
+import { useContainerWidth } from '../ui/useContainerWidth';
 import { LABEL_HEIGHT } from './labels';
 import { LABEL_GAP, layOutPlot, type PlotArea, type PlotSpace } from './layout';
 import PlotLabel from './PlotLabel';
 import TouchLayer from './TouchLayer';
-import { useWidth } from './useWidth';
 
 type Props = Omit<PlotSpace, 'width'> & {
   /** What a screen reader says in place of the picture. */
@@ -25,7 +25,7 @@ const TICK_LENGTH = 4;
 const PlotFrame = (props: Props): ReactElement => {
   const { height, x, y, gutter, endGutter, label, children, overlay, onTouch } = props;
   const { colors } = useTheme();
-  const [width, onLayout] = useWidth();
+  const [width, onLayout] = useContainerWidth();
   const layout = useMemo(
     () => (width ? layOutPlot({ width, height, x, y, gutter, endGutter }) : null),
     [width, height, x, y, gutter, endGutter],
