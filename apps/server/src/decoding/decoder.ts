@@ -1,7 +1,50 @@
-import type { Config } from '../platform/config.ts';
+import { availableParallelism } from 'node:os';
+import type { RideStream } from '@terrain/analytics';
+import { RideFileError, type Listing, type PreparedStream } from '@terrain/ride-files';
+import { Piscina } from 'piscina';
+import type { DecodedRide, FileOutcome, FileTask } from './worker.ts';
 
+export type { DecodedRide };
+
+/** Runs the work that is heavy on the CPU in worker threads, so that requests never wait on it. */
 export interface Decoder {
+  readonly threads: number;
+  /** No rides means another sport. Rejects with a `RideFileError` when the file is at fault. */
+  readFile(bytes: Uint8Array, listing?: Listing): Promise<DecodedRide[]>;
+  prepare(raw: RideStream): Promise<PreparedStream>;
   close(): Promise<void>;
 }
 
-export const startDecoder: (config: Config) => Decoder = () => ({ close: async () => {} });
+/** One thread keeps pace with the database on FIT files; the others are for XML. */
+const MAX_THREADS = 4;
+const IDLE_MS = 30_000;
+
+function startPool(maxThreads: number): Piscina {
+  const isSource = import.meta.url.endsWith('.ts');
+  return new Piscina({
+    filename: new URL(isSource ? './worker.ts' : './worker.js', import.meta.url).href,
+    execArgv: isSource ? ['--import', 'tsx'] : [],
+    minThreads: 0,
+    maxThreads,
+    idleTimeout: IDLE_MS,
+  });
+}
+
+/** Threads start with the first task, and end when they have been idle a while. */
+export function createDecoder(): Decoder {
+  const threads = Math.min(availableParallelism(), MAX_THREADS);
+  let pool: Piscina | undefined;
+  const run = <Result>(name: string, task: unknown): Promise<Result> =>
+    (pool ??= startPool(threads)).run(task, { name }) as Promise<Result>;
+
+  return {
+    threads,
+    async readFile(bytes, listing) {
+      const outcome = await run<FileOutcome>('readFile', { bytes, listing } satisfies FileTask);
+      if ('rides' in outcome) return outcome.rides;
+      throw new RideFileError(outcome.code, outcome.message);
+    },
+    prepare: (raw) => run('default', raw),
+    close: async () => pool?.destroy(),
+  };
+}

@@ -1,7 +1,9 @@
 /** The part of the FIT profile that rides need: message and field numbers, and their units. */
 
 export const FIT_EPOCH_S = Date.UTC(1989, 11, 31) / 1000;
-export const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
+/** Smaller timestamps are not dates. */
+export const FIRST_REAL_TIME_S = FIT_EPOCH_S + 0x10000000;
+const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 
 export const MESSAGE = {
   fileId: 0,
@@ -91,7 +93,7 @@ export const FIELDS = {
 
 export type MessageName = keyof typeof FIELDS;
 
-export const ACTIVITY_FILE = 4;
+export const FILE_TYPE = { activity: 4, course: 6 };
 export const SPORT = { generic: 0, running: 1, cycling: 2, fitnessEquipment: 4, eBiking: 21 };
 export const SUB_SPORT = {
   generic: 0,

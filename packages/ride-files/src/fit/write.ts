@@ -2,9 +2,9 @@ import { CHANNELS, type RideKind } from '@terrain/analytics';
 import type { Recording } from '../recording.ts';
 import { crc16 } from './crc.ts';
 import {
-  ACTIVITY_FILE,
   BASE_TYPE,
   FIELDS,
+  FILE_TYPE,
   MESSAGE,
   SPORT,
   SUB_SPORT,
@@ -87,7 +87,7 @@ export function writeFit(
   const channels = Object.fromEntries(CHANNELS.map((name) => [name, stream[name]]));
   return framed([
     messages('fileId', {
-      type: [ACTIVITY_FILE],
+      type: [FILE_TYPE.activity],
       manufacturer: [DEVELOPMENT_MANUFACTURER],
       createdAt: [startS],
       productName: summary.deviceName,

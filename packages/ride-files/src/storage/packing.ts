@@ -1,34 +1,19 @@
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
-import { CHANNELS, type Channel, type RideStream } from '@terrain/analytics';
+import { CHANNEL_SCALES, CHANNELS, type RideStream } from '@terrain/analytics';
 
 /*
  * A packed stream is a format byte, then deflated varints: the sample count and, for `t` and each
- * channel, its encoding followed by its samples. A sample is 0 when missing, else 1 + the zigzag
- * difference from its prediction. Each column names its own precision, so stored streams still
- * open if the table below changes.
+ * channel, its order of prediction (0 when absent) and scale, followed by its samples. A sample is 0 when missing, else 1 + the zigzag
+ * difference from its prediction. As each column names its own scale, stored streams
+ * still open if a scale changes.
  */
 const FORMAT = 1;
 const MAX_VARINT_BYTES = 8;
 
-interface Encoding {
-  decimals: number;
-  /** 1 predicts the last value; 2 predicts that the last change repeats. */
-  order: number;
-}
-
-const ENCODINGS: Record<'t' | Channel, Encoding> = {
-  t: { decimals: 0, order: 1 },
-  lat: { decimals: 6, order: 2 },
-  lon: { decimals: 6, order: 2 },
-  altM: { decimals: 1, order: 1 },
-  distanceM: { decimals: 1, order: 2 },
-  speedMs: { decimals: 2, order: 1 },
-  powerW: { decimals: 0, order: 1 },
-  hr: { decimals: 0, order: 1 },
-  cadence: { decimals: 0, order: 1 },
-  tempC: { decimals: 1, order: 1 },
-};
+/** These change steadily, so the prediction is that the last change repeats; for others, none. */
+const STEADY: Column[] = ['lat', 'lon', 'distanceM'];
 const COLUMNS = ['t', ...CHANNELS] as const;
+type Column = (typeof COLUMNS)[number];
 const ABSENT = 0;
 
 class Varints {
@@ -56,12 +41,13 @@ class Varints {
   }
 }
 
-function writeColumn(out: Varints, column: Float64Array, { decimals, order }: Encoding): void {
-  const scale = 10 ** decimals;
+function writeColumn(out: Varints, name: Column, column: Float64Array): void {
+  const scale = name === 't' ? 1 : CHANNEL_SCALES[name];
+  const order = STEADY.includes(name) ? 2 : 1;
   let last = 0;
   let trend = 0;
   out.write(order);
-  out.write(decimals);
+  out.write(scale);
   for (let i = 0; i < column.length; i++) {
     const value = Math.round(column[i] * scale);
     if (!(Math.abs(value) < 2 ** 48)) {
@@ -78,7 +64,7 @@ function writeColumn(out: Varints, column: Float64Array, { decimals, order }: En
 function readColumn(input: Varints, length: number): Float64Array | null {
   const order = input.read();
   if (order === ABSENT) return null;
-  const scale = 10 ** input.read();
+  const scale = input.read();
   const column = new Float64Array(length);
   let last = 0;
   let trend = 0;
@@ -96,14 +82,14 @@ function readColumn(input: Varints, length: number): Float64Array | null {
   return column;
 }
 
-/** Lossless for a cleaned stream, whose values are already rounded to these steps. */
+/** Lossless for a cleaned stream, whose values are already rounded to their scales. */
 export function packStream(stream: RideStream): Uint8Array {
   const capacity = (stream.t.length + 1) * COLUMNS.length * MAX_VARINT_BYTES;
   const out = new Varints(Buffer.allocUnsafe(capacity));
   out.write(stream.t.length);
   for (const name of COLUMNS) {
     const column = stream[name];
-    if (column) writeColumn(out, column, ENCODINGS[name]);
+    if (column) writeColumn(out, name, column);
     else out.write(ABSENT);
   }
   const deflated = deflateRawSync(out.bytes.subarray(0, out.offset), { level: 4 });

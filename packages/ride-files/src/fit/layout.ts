@@ -1,0 +1,112 @@
+import { SLOT } from '../samples.ts';
+import { BASE_TYPE, FIELDS, MESSAGE, TIMESTAMP, type Field, type MessageName } from './profile.ts';
+
+/** One wanted field, and where it lies in its message. */
+export interface Cell {
+  key: string;
+  at: number;
+  size: number;
+  /** The low five bits of the base type, which name it. */
+  type: number;
+  scale: number;
+  offset: number;
+  /** Its place in a sample, if the message is a record. */
+  slot: number;
+}
+
+/** What a definition message says of the data messages that follow it. */
+export interface Layout {
+  name: MessageName | undefined;
+  size: number;
+  isLittleEndian: boolean;
+  timestamp: Cell | undefined;
+  cells: Cell[];
+}
+
+const TYPE_BITS = 0x1f;
+const STRING = BASE_TYPE.string;
+const WIDTHS = [1, 1, 1, 2, 2, 4, 4, 1, 4, 8, 1, 2, 4, 1];
+const SLOTS: Record<string, number> = {
+  ...SLOT,
+  enhancedSpeedMs: SLOT.speedMs,
+  enhancedAltM: SLOT.altM,
+};
+
+const NAMES = new Map(
+  Object.entries(MESSAGE).map(([name, number]) => [number as number, name as MessageName]),
+);
+
+/** `fields` holds three bytes for each field: its number, size and base type. */
+export function layoutOf(number: number, fields: Uint8Array, isLittleEndian: boolean): Layout {
+  const name = NAMES.get(number);
+  const wanted = Object.entries<Field>({ ...(name && FIELDS[name]), timestamp: TIMESTAMP });
+  const cells = new Map<string, Cell>();
+  let at = 0;
+  for (let i = 0; i < fields.length; i += 3) {
+    const size = fields[i + 1];
+    const type = fields[i + 2] & TYPE_BITS;
+    const [key, field] = wanted.find(([, { number }]) => number === fields[i]) ?? [];
+    if (key && field && size >= WIDTHS[type] && (type === STRING) === (field.type === 'string')) {
+      const { scale, offset } = field;
+      cells.set(key, { key, at, size, type, scale, offset, slot: SLOTS[key] ?? 0 });
+    }
+    at += size;
+  }
+  const timestamp = cells.get('timestamp');
+  // The profile's order puts the enhanced fields last, so that they win.
+  const others = wanted.flatMap(([key]) => (key !== 'timestamp' && cells.get(key)) || []);
+  return { name, size: at, isLittleEndian, timestamp, cells: others };
+}
+
+const unless = (invalid: number, value: number): number => (value === invalid ? NaN : value);
+
+function storedNumber(view: DataView, at: number, type: number, isLittle: boolean): number {
+  switch (type) {
+    case BASE_TYPE.sint8:
+      return unless(0x7f, view.getInt8(at));
+    case BASE_TYPE.sint16 & TYPE_BITS:
+      return unless(0x7fff, view.getInt16(at, isLittle));
+    case BASE_TYPE.uint16 & TYPE_BITS:
+      return unless(0xffff, view.getUint16(at, isLittle));
+    case BASE_TYPE.sint32 & TYPE_BITS:
+      return unless(0x7fffffff, view.getInt32(at, isLittle));
+    case BASE_TYPE.uint32 & TYPE_BITS:
+      return unless(0xffffffff, view.getUint32(at, isLittle));
+    case BASE_TYPE.float32 & TYPE_BITS:
+      return view.getFloat32(at, isLittle);
+    case BASE_TYPE.float64 & TYPE_BITS:
+      return view.getFloat64(at, isLittle);
+    case BASE_TYPE.uint8z:
+      return unless(0, view.getUint8(at));
+    case BASE_TYPE.uint16z & TYPE_BITS:
+      return unless(0, view.getUint16(at, isLittle));
+    case BASE_TYPE.uint32z & TYPE_BITS:
+      return unless(0, view.getUint32(at, isLittle));
+    default:
+      return unless(0xff, view.getUint8(at));
+  }
+}
+
+/** In the profile's units; NaN when the device had no value. */
+export function numberIn(view: DataView, start: number, cell: Cell, isLittle: boolean): number {
+  return storedNumber(view, start + cell.at, cell.type, isLittle) / cell.scale - cell.offset;
+}
+
+/** Every wanted field of a message that has a value. */
+export function valuesIn(
+  view: DataView,
+  start: number,
+  { cells, isLittleEndian }: Layout,
+): Record<string, number | string> {
+  const values: Record<string, number | string> = {};
+  for (const cell of cells) {
+    if (cell.type === STRING) {
+      const text = Buffer.from(view.buffer, view.byteOffset + start + cell.at, cell.size);
+      values[cell.key] = text.toString().split('\0')[0];
+    } else {
+      const value = numberIn(view, start, cell, isLittleEndian);
+      if (Number.isFinite(value)) values[cell.key] = value;
+    }
+  }
+  return values;
+}

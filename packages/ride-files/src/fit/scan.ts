@@ -1,0 +1,103 @@
+import { cutShort, damaged } from '../errors.ts';
+import { formatOf } from '../format.ts';
+import { enforce } from '../limits.ts';
+import { Samples, SLOT } from '../samples.ts';
+import { crc16 } from './crc.ts';
+import { layoutOf, numberIn, valuesIn, type Layout } from './layout.ts';
+import { FIT_EPOCH_S, type FIELDS, type MessageName } from './profile.ts';
+
+const COMPRESSED_TIMESTAMP = 0x80;
+const DEFINITION = 0x40;
+const HAS_DEVELOPER_FIELDS = 0x20;
+const CRC_BYTES = 2;
+
+export type Message<Name extends MessageName> = {
+  [Key in keyof (typeof FIELDS)[Name]]?: Key extends 'productName' ? string : number;
+};
+
+/** The records, the sessions, and of each other wanted message the first. */
+export interface FitContents {
+  samples: Samples;
+  sessions: Message<'session'>[];
+  first: { [Name in MessageName]?: Message<Name> };
+}
+
+const broken = (detail: string): Error => damaged('FIT file', detail);
+
+/** Reads the definition at `start`, and gives the place after it. */
+function define(body: Uint8Array, start: number, layouts: Layout[]): number {
+  const header = body[start];
+  const isLittleEndian = body[start + 2] === 0;
+  const [a, b] = [body[start + 3], body[start + 4]];
+  let end = start + 6 + 3 * body[start + 5];
+  const number = isLittleEndian ? a | (b << 8) : b | (a << 8);
+  const layout = layoutOf(number, body.subarray(start + 6, end), isLittleEndian);
+  if (header & HAS_DEVELOPER_FIELDS) {
+    for (let left = body[end++]; left > 0; left--, end += 3) layout.size += body[end + 1];
+  }
+  if (!(end <= body.length)) throw broken('its last definition is incomplete.');
+  layouts[header & 0x0f] = layout;
+  return end;
+}
+
+function addRecord(samples: Samples, view: DataView, start: number, layout: Layout): void {
+  const { cells, isLittleEndian } = layout;
+  for (let i = 0; i < cells.length; i++) {
+    const value = numberIn(view, start, cells[i], isLittleEndian);
+    if (!Number.isNaN(value)) samples.set(cells[i].slot, value);
+  }
+  samples.endRow();
+}
+
+function scanBody(body: Uint8Array, { samples, sessions, first }: FitContents): void {
+  const view = new DataView(body.buffer, body.byteOffset, body.length);
+  const layouts: Layout[] = [];
+  let clockS = NaN;
+  for (let at = 0; at < body.length;) {
+    const header = body[at];
+    const isCompressed = header >= COMPRESSED_TIMESTAMP;
+    if (!isCompressed && header & DEFINITION) {
+      at = define(body, at, layouts);
+      continue;
+    }
+    const layout = layouts[isCompressed ? (header >> 5) & 3 : header & 0x0f];
+    if (!layout) throw broken('a message has no definition.');
+    const start = at + 1;
+    at = start + layout.size;
+    if (at > body.length) throw broken('its last message is incomplete.');
+
+    let timeS = NaN;
+    // A compressed header holds the low five bits of the device's clock.
+    if (isCompressed) timeS = clockS + ((header - (clockS - FIT_EPOCH_S)) & 0x1f);
+    if (layout.timestamp) timeS = numberIn(view, start, layout.timestamp, layout.isLittleEndian);
+    if (!Number.isNaN(timeS)) clockS = timeS;
+
+    if (layout.name === 'record') {
+      samples.set(SLOT.time, timeS);
+      addRecord(samples, view, start, layout);
+    } else if (layout.name === 'session' || (layout.name && !first[layout.name])) {
+      const message = { ...valuesIn(view, start, layout), timestamp: timeS || undefined };
+      if (layout.name === 'session') enforce('activities', sessions.push(message));
+      else first[layout.name] = message;
+    }
+  }
+}
+
+/** Reads a FIT file, and any that are chained after it, straight into columns. */
+export function scanFit(bytes: Uint8Array): FitContents {
+  const contents: FitContents = { samples: new Samples(), sessions: [], first: {} };
+  let rest = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  while (formatOf(rest) === 'fit') {
+    const bodyBytes = rest.readUInt32LE(4);
+    const end = rest[0] + bodyBytes;
+    // A device writes the length last, so 0 means that it never finished the file.
+    if (bodyBytes === 0 || end + CRC_BYTES > rest.length) throw cutShort('FIT file');
+    const checksum = rest.readUInt16LE(end);
+    if (checksum !== 0 && checksum !== crc16(rest.subarray(0, end))) {
+      throw broken('its checksum does not match its content.');
+    }
+    scanBody(rest.subarray(rest[0], end), contents);
+    rest = rest.subarray(end + CRC_BYTES);
+  }
+  return contents;
+}

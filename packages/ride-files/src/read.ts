@@ -1,0 +1,72 @@
+import { gunzipSync } from 'node:zlib';
+import { RIDE_KINDS, type RideKind } from '@terrain/analytics';
+import type { Listing } from './archive/listings.ts';
+import { cutShort, damaged, RideFileError, unrecognised } from './errors.ts';
+import { readFit } from './fit/read.ts';
+import { formatOf } from './format.ts';
+import { enforce, LIMITS, overLimit } from './limits.ts';
+import type { Activity, Recording, Sport } from './recording.ts';
+import { isSimulator } from './sportLabels.ts';
+import { credibleOffsetS } from './utcOffset.ts';
+import { readXml } from './xml/read.ts';
+
+function gunzip(bytes: Uint8Array): Uint8Array {
+  try {
+    return gunzipSync(bytes, { maxOutputLength: LIMITS.fileBytes, chunkSize: 256 * 1024 });
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    if (code === 'ERR_BUFFER_TOO_LARGE') throw overLimit('fileBytes');
+    throw code === 'Z_BUF_ERROR' ? cutShort('gzip file') : damaged('gzip file', message);
+  }
+}
+
+function activitiesIn(file: Uint8Array): Activity[] {
+  enforce('fileBytes', file.length);
+  const bytes = formatOf(file) === 'gzip' ? gunzip(file) : file;
+  if (bytes.length === 0) throw new RideFileError('empty', 'The file is empty.');
+  const format = formatOf(bytes);
+  if (format === 'fit') return readFit(bytes);
+  if (format === 'xml') return readXml(bytes);
+  throw unrecognised();
+}
+
+const isRide = (sport: Sport): sport is RideKind => RIDE_KINDS.some((kind) => kind === sport);
+
+/** The rider's own word in an export outranks the device's, but a plain "Ride" hides no kind. */
+function settleSport(recorded: Sport, listed: Sport | undefined): Sport {
+  if (listed === undefined) return recorded === 'unstated' ? 'outdoor' : recorded;
+  if (listed === 'unstated' || (listed === 'outdoor' && isRide(recorded))) return recorded;
+  return listed;
+}
+
+function toRecording(activity: Activity, listing: Listing | undefined): Recording[] {
+  const { summary, stream } = activity;
+  const sport = settleSport(activity.sport, listing?.sport);
+  if (!isRide(sport)) return [];
+  const kind = isSimulator(summary.deviceName) ? 'virtual' : sport;
+  return [
+    {
+      stream,
+      summary: {
+        ...summary,
+        kind,
+        utcOffsetS: credibleOffsetS({ ...activity, sport: kind }),
+        name: listing?.name ?? summary.name,
+        distanceM: summary.distanceM || (listing?.distanceM ?? summary.distanceM),
+        climbM: summary.climbM || (listing?.climbM ?? summary.climbM),
+        bike: listing?.bike ? { externalId: listing.bike, name: listing.bike } : null,
+      },
+    },
+  ];
+}
+
+/**
+ * The rides in a FIT, TCX or GPX file, plain or gzipped; none when it holds only other sports.
+ * `listing` is what the export that held the file says of it. Throws a `RideFileError`.
+ */
+export function readRideFile(bytes: Uint8Array, listing?: Listing): Recording[] {
+  const activities = activitiesIn(bytes);
+  // A listing describes one activity, so it cannot be true of each leg of a multisport file.
+  const described = activities.length === 1 ? listing : undefined;
+  return activities.flatMap((activity) => toRecording(activity, described));
+}
