@@ -72,7 +72,7 @@ async function assemble(env: Env, options: ServerOptions, onStop: OnStop): Promi
   const secrets = createSecrets(
     config.secretKey ?? (config.mode === 'local' ? keptSecretKey(config) : ''),
   );
-  const decoder = startDecoder(config);
+  const decoder = startDecoder();
   onStop(() => decoder.close());
   const sources = describeSources(config);
   const services = { config, db, pool, jobs, clock, log, secrets, sources, decoder };

@@ -2,7 +2,8 @@ import { availableParallelism } from 'node:os';
 import type { RideStream } from '@terrain/analytics';
 import { RideFileError, type Listing, type PreparedStream } from '@terrain/ride-files';
 import { Piscina } from 'piscina';
-import type { DecodedRide, FileOutcome, FileTask } from './worker.ts';
+import { workerEntry } from '../platform/workerEntry.ts';
+import type { DecodedRide, FileOutcome, FileTask } from './decoder.worker.ts';
 
 export type { DecodedRide };
 
@@ -19,19 +20,16 @@ export interface Decoder {
 const MAX_THREADS = 4;
 const IDLE_MS = 30_000;
 
-function startPool(maxThreads: number): Piscina {
-  const isSource = import.meta.url.endsWith('.ts');
-  return new Piscina({
-    filename: new URL(isSource ? './worker.ts' : './worker.js', import.meta.url).href,
-    execArgv: isSource ? ['--import', 'tsx'] : [],
+const startPool = (maxThreads: number): Piscina =>
+  new Piscina({
+    ...workerEntry('decoder', import.meta.url),
     minThreads: 0,
     maxThreads,
     idleTimeout: IDLE_MS,
   });
-}
 
 /** Threads start with the first task, and end when they have been idle a while. */
-export function createDecoder(): Decoder {
+export function startDecoder(): Decoder {
   const threads = Math.min(availableParallelism(), MAX_THREADS);
   let pool: Piscina | undefined;
   const run = <Result>(name: string, task: unknown): Promise<Result> =>
