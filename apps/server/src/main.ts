@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { StartupRefusal } from './platform/startupRefusal.ts';
 import { startServer } from './server.ts';
 

@@ -1,3 +1,10 @@
 export { ApiError, type Client, type Rider } from './client.ts';
 export { testClock } from './clock.ts';
 export { startTestServer, type TestServer } from './testServer.ts';
+export {
+  importFile,
+  importSampleHistory,
+  linkSampleProvider,
+  subscribe,
+  until,
+} from './riderSteps.ts';

@@ -28,7 +28,10 @@ export interface TestServer {
 
 /** The whole server in this process, on a real port, with a database of its own. */
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const storage = await createStorage(process.env.TEST_DATABASE_URL);
+  const storage = await createStorage(process.env.TEST_DATABASE_URL, async (dataDir) => {
+    const empty = await startServer({ PORT: '0', DATA_DIR: dataDir }, { features: [] });
+    await empty.stop();
+  });
   const { LOG_LEVEL = 'error' } = process.env;
   const env = { PORT: '0', LOG_LEVEL, SAMPLE_RIDES: '20', ...storage.env, ...options.env };
   let running = await startServer(env, options).catch(async (error: unknown) => {

@@ -10,6 +10,7 @@ import {
 } from 'fastify-type-provider-zod';
 import { VERSION, WEB_APP_DIR } from '../../release.ts';
 import type { Feature } from '../feature.ts';
+import { queueDepths } from '../jobs/queueTable.ts';
 import { notFound } from '../refusal.ts';
 import type { Services } from '../services.ts';
 import { serveContract } from './contractRoutes.ts';
@@ -57,6 +58,9 @@ export async function buildApp(
     await services.pool.query('select 1');
     return { status: 'ready' };
   });
+  if (services.config.mode === 'local') {
+    app.get('/health/queues', hidden, () => queueDepths(services.db));
+  }
 
   if (services.config.role !== 'worker') {
     await app.register(compress, {

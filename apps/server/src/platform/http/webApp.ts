@@ -15,6 +15,7 @@ export async function serveWebApp(app: FastifyInstance, folder: string): Promise
       await scope.register(fastifyStatic, {
         root: folder,
         cacheControl: false,
+        preCompressed: true,
         // Expo keeps a library's assets under the path that they have in node_modules.
         dotfiles: 'allow',
         setHeaders(response, path) {

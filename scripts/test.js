@@ -1,0 +1,32 @@
+import { ensureBuilt } from './lib/build.js';
+import { ensureServer } from './lib/buildServer.js';
+import { ensureChromium } from './lib/chromium.js';
+import { ensureInstalled } from './lib/install.js';
+import { inRoot, runTool } from './lib/run.js';
+
+const SUITES = {
+  async server(args) {
+    await ensureServer();
+    runTool(['vitest', 'run', ...args]);
+  },
+  async app(args) {
+    runTool(['jest', ...args], { cwd: inRoot('apps/mobile') });
+  },
+  async browser(args) {
+    await ensureBuilt();
+    await ensureChromium();
+    runTool(['playwright', 'test', ...args]);
+  },
+  async soak(args) {
+    await ensureServer();
+    runTool(['vitest', 'run', '--mode', 'soak', ...args]);
+  },
+};
+
+const [suite, ...args] = process.argv.slice(2);
+if (suite && !(suite in SUITES)) {
+  console.error(`Name one suite, or none for all but soak: ${Object.keys(SUITES).join(', ')}`);
+  process.exit(2);
+}
+ensureInstalled();
+for (const name of suite ? [suite] : ['server', 'app', 'browser']) await SUITES[name](args);
