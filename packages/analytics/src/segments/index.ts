@@ -1,1 +1,13 @@
-export {};
+export * from './drawing.ts';
+export * from './efforts.ts';
+export * from './matching.ts';
+export * from './ranking.ts';
+export {
+  indexReaching,
+  interpolate,
+  MATCH_RADIUS_M,
+  METRES_PER_DEGREE,
+  positionAlong,
+  trackOf,
+  type Track,
+} from './track.ts';
