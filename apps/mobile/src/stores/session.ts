@@ -9,7 +9,8 @@ export type Session =
   | { kind: 'signedOut' }
   | RiderSession
   | { kind: 'demo' }
-  | { kind: 'link'; token: string };
+  | { kind: 'link'; token: string }
+  | { kind: 'linkEnded' };
 
 interface SessionState {
   session: Session;
@@ -53,3 +54,5 @@ export const exitDemo = (): void => enter({ kind: 'signedOut' });
 
 /** Stores nothing, so that a rider's own session in the same browser is left alone. */
 export const viewShareLink = (token: string): void => enter({ kind: 'link', token });
+
+export const noteLinkEnded = (): void => enter({ kind: 'linkEnded' });

@@ -1,0 +1,24 @@
+/** Tests run as on iOS. Those named `*.phones.test.tsx` run as on Android too. */
+const project = (platform, testMatch) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const babel = require('jest-expo/jest-preset').transform['\\.[jt]sx?$'];
+  const [transformer, options] = babel;
+  const forPlatform = [transformer, { ...options, caller: { ...options.caller, platform } }];
+  return {
+    displayName: platform,
+    preset: 'jest-expo',
+    haste: preset.haste,
+    testMatch: [`<rootDir>/src/**/${testMatch}`],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.[jt]sx?$': forPlatform, '\\.mjs$': forPlatform },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(@rnmapbox|d3-|internmap|color|'),
+    ),
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  };
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [project('ios', '*.test.{ts,tsx}'), project('android', '*.phones.test.{ts,tsx}')],
+};

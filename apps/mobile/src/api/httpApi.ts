@@ -1,0 +1,105 @@
+import { routes, type RouteName } from '@terrain/contract';
+import { noteServerReach } from '../stores/connection';
+import type { Api, PickedFile } from './api';
+import { ApiError, hasCode, isRefusal } from './errors';
+import type { ReplyCache } from './offline/replyCache';
+import { requestPath, type AnyInput } from './requestPath';
+import { exchange, failureOf, type HttpReply, type HttpRequest } from './transport';
+
+const PATIENCE_MS = { read: 15_000, write: 60_000, upload: 120_000 };
+
+interface Options {
+  serverUrl: string;
+  headers: () => Record<string, string>;
+  /** Hears of every refusal, before the caller does. */
+  onFailure?: (error: ApiError) => void;
+  cache?: ReplyCache;
+}
+
+function parsed(text: string): unknown {
+  try {
+    return text === '' ? undefined : JSON.parse(text);
+  } catch {
+    throw new ApiError('unreachable');
+  }
+}
+
+function formWith({ file, uri, name, mimeType }: PickedFile): FormData {
+  const form = new FormData();
+  if (file) form.append('file', file, name);
+  // React Native reads the file at `uri` itself, without loading it into JavaScript.
+  else form.append('file', { uri, name, type: mimeType ?? 'application/octet-stream' } as never);
+  return form;
+}
+
+export function createHttpApi({ serverUrl, headers, onFailure, cache }: Options): Api {
+  async function send(request: HttpRequest): Promise<HttpReply> {
+    try {
+      const reply = await exchange({ ...request, headers: { ...headers(), ...request.headers } });
+      if (reply.status >= 400) throw failureOf(reply);
+      noteServerReach(true);
+      return reply;
+    } catch (error) {
+      if (!hasCode(error, 'cancelled', 'timed-out'))
+        noteServerReach(!hasCode(error, 'unreachable'));
+      if (error instanceof ApiError) onFailure?.(error);
+      throw error;
+    }
+  }
+
+  async function read(name: RouteName, path: string, signal?: AbortSignal): Promise<unknown> {
+    const etag = await cache?.etagOf(path);
+    try {
+      const reply = await send({
+        method: 'GET',
+        url: serverUrl + path,
+        headers: etag ? { 'If-None-Match': etag } : {},
+        patienceMs: PATIENCE_MS.read,
+        signal,
+      });
+      if (reply.status === 304) return (await cache?.get(path)) ?? (await read(name, path, signal));
+      const value = parsed(reply.text);
+      cache?.put(name, path, { ...reply, value });
+      return value;
+    } catch (error) {
+      if (isRefusal(error)) await cache?.forget(path);
+      throw error;
+    }
+  }
+
+  async function call(name: RouteName, input: AnyInput, signal?: AbortSignal): Promise<unknown> {
+    const { method } = routes[name];
+    const path = requestPath(name, input);
+    if (method === 'GET') return read(name, path, signal);
+    const body = input.body === undefined ? undefined : JSON.stringify(input.body);
+    const reply = await send({
+      method,
+      url: serverUrl + path,
+      headers: body === undefined ? {} : { 'Content-Type': 'application/json' },
+      body,
+      patienceMs: PATIENCE_MS.write,
+      signal,
+    });
+    await cache?.afterWrite(name, input);
+    return parsed(reply.text);
+  }
+
+  const upload: Api['upload'] = async (name, file, { onProgress, signal } = {}) => {
+    const reply = await send({
+      method: routes[name].method,
+      url: serverUrl + routes[name].path,
+      headers: {},
+      body: formWith(file),
+      patienceMs: PATIENCE_MS.upload,
+      onUploadProgress: (share) => onProgress?.(share),
+      signal,
+    });
+    return parsed(reply.text) as never;
+  };
+
+  const saved = async (name: RouteName, input: AnyInput): Promise<unknown> =>
+    cache?.get(requestPath(name, input));
+
+  // The server checks its replies against the contract, so they are not parsed twice.
+  return { call, upload, saved } as Api;
+}

@@ -1,0 +1,95 @@
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryFunctionContext,
+  type UseInfiniteQueryResult,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { RouteInput, RouteName, RouteReply } from '@terrain/contract';
+import { useCallback } from 'react';
+import { useApi, type ReadRoute } from './api';
+import { isPassing, type ApiError } from './errors';
+
+export type QueryOptions<Name extends RouteName, Data = RouteReply<Name>> = Omit<
+  UseQueryOptions<RouteReply<Name>, ApiError, Data>,
+  'queryKey' | 'queryFn'
+>;
+
+/** Comparing these with their last version would cost more than drawing them again. */
+const LARGE_REPLIES: RouteName[] = ['getHistory', 'getStream'];
+
+/** A query with nothing to show gets the saved reply, marked stale, while the server is asked. */
+async function showSaved(
+  { client, queryKey }: Pick<QueryFunctionContext, 'client' | 'queryKey'>,
+  readSaved: () => Promise<unknown>,
+): Promise<void> {
+  if (client.getQueryData(queryKey) !== undefined) return;
+  const saved = await readSaved();
+  if (saved !== undefined) client.setQueryData(queryKey, saved, { updatedAt: 0 });
+}
+
+/** Reads a route. The query's key is `[name, input]`. */
+export function useApiQuery<Name extends ReadRoute, Data = RouteReply<Name>>(
+  name: Name,
+  input: RouteInput<Name>,
+  options?: QueryOptions<Name, Data>,
+): UseQueryResult<Data, ApiError> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [name, input],
+    queryFn: async (context) => {
+      await showSaved(context, async () => api.saved?.(name, input));
+      return api.call(name, input, context.signal);
+    },
+    structuralSharing: !LARGE_REPLIES.includes(name),
+    ...options,
+  });
+}
+
+type Page = { nextCursor: string | null };
+type PagedRoute = { [Name in ReadRoute]: RouteReply<Name> extends Page ? Name : never }[ReadRoute];
+
+/** Reads a route that has a `cursor`, page by page. The key is `[name, input, 'pages']`. */
+export function useApiPages<Name extends PagedRoute>(
+  name: Name,
+  input: RouteInput<Name>,
+  options?: { enabled?: boolean; staleTime?: number },
+): UseInfiniteQueryResult<InfiniteData<RouteReply<Name>>, ApiError> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: [name, input, 'pages'],
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => (page as Page).nextCursor,
+    queryFn: async (context) => {
+      const cursor = context.pageParam;
+      const pageInput = { ...input, query: { ...(input as { query?: object }).query, cursor } };
+      await showSaved(context, async () => {
+        const page = await api.saved?.(name, pageInput);
+        return page && { pages: [page], pageParams: [cursor] };
+      });
+      try {
+        return await api.call(name, pageInput, context.signal);
+      } catch (error) {
+        const saved = cursor && isPassing(error) && (await api.saved?.(name, pageInput));
+        if (saved) return saved;
+        throw error;
+      }
+    },
+    ...options,
+  });
+}
+
+/** Marks these routes' replies as old, or every reply with `'all'`, and reloads those on show. */
+export function useRefresh(): (names: readonly RouteName[] | 'all') => Promise<void> {
+  const client = useQueryClient();
+  return useCallback(
+    (names) =>
+      client.invalidateQueries({
+        predicate: ({ queryKey }) => names === 'all' || names.includes(queryKey[0] as RouteName),
+      }),
+    [client],
+  );
+}

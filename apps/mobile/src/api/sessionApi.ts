@@ -1,0 +1,60 @@
+import Constants from 'expo-constants';
+import { t } from '../i18n';
+import { showNotice } from '../stores/notices';
+import { pairingHeaders } from '../stores/pairing';
+import { endRiderSession, noteLinkEnded, useSession, type Session } from '../stores/session';
+import type { RiderSession } from '../stores/session';
+import type { Api } from './api';
+import { hasCode } from './errors';
+import { createHttpApi } from './httpApi';
+import { createReplyCache } from './offline/replyCache';
+import { deviceShelf } from './offline/shelf';
+import { readOnly } from './readOnly';
+import { SERVER_URL } from './serverUrl';
+
+function riderApi(session: RiderSession): Api {
+  const cache = createReplyCache(deviceShelf, `${session.userId} ${Constants.expoConfig?.version}`);
+  const stopWatching = useSession.subscribe((state) => {
+    if (state.session === session) return;
+    stopWatching();
+    void cache.close();
+  });
+  return createHttpApi({
+    serverUrl: SERVER_URL,
+    headers: () => ({ ...pairingHeaders(), Authorization: `Bearer ${session.token}` }),
+    cache,
+    onFailure(error) {
+      if (!hasCode(error, 'sign-in-required') || useSession.getState().session !== session) return;
+      showNotice(t('errors.sign-in-required'));
+      void endRiderSession();
+    },
+  });
+}
+
+const linkApi = (token: string): Api =>
+  createHttpApi({
+    serverUrl: SERVER_URL,
+    headers: () => ({ Authorization: `Share ${encodeURIComponent(token)}` }),
+    onFailure(error) {
+      if (hasCode(error, 'link-inactive', 'sign-in-required')) noteLinkEnded();
+    },
+  });
+
+/** The sample rider is loaded on first use, so that riders never download it. */
+function demoApi(): Api {
+  const loaded = import('../demo/createDemoApi').then(({ createDemoApi }) => createDemoApi());
+  return readOnly({ call: async (name, input) => (await loaded).call(name, input) });
+}
+
+export function apiFor(session: Session): Api {
+  switch (session.kind) {
+    case 'rider':
+      return riderApi(session);
+    case 'link':
+      return linkApi(session.token);
+    case 'demo':
+      return demoApi();
+    default:
+      return createHttpApi({ serverUrl: SERVER_URL, headers: pairingHeaders });
+  }
+}

@@ -1,0 +1,77 @@
+import type { PlanId } from '@terrain/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { SIZES, TYPE, useColors } from '../theme/tokens';
+import ActionButton from '../ui/ActionButton';
+import DialogFrame from '../ui/DialogFrame';
+import QueryView from '../ui/QueryView';
+import Skeleton from '../ui/Skeleton';
+import PlanTile from './PlanTile';
+import { useCheckout } from './useCheckout';
+
+const BENEFITS = ['flyover', 'segments', 'weather', 'goals', 'sharing', 'comparison'] as const;
+
+type Props = { onSubscribed: () => void; onDismiss: () => void };
+
+const PaywallSheet = ({ onSubscribed, onDismiss }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [planId, setPlanId] = useState<PlanId>('annual');
+  const { plans, buy, restore, isBusy, problem } = useCheckout(onSubscribed);
+  return (
+    <DialogFrame
+      isSheet
+      title={t('billing.title')}
+      dismissLabel={t('billing.not-now')}
+      onDismiss={onDismiss}
+      error={problem}
+      confirm={{
+        label: t('billing.subscribe'),
+        onPress: () => buy(planId),
+        disabled: !plans.data,
+        isBusy,
+      }}>
+      <View style={styles.benefits}>
+        {BENEFITS.map((benefit) => (
+          <View key={benefit} style={styles.benefit}>
+            <Icon source="check-circle" size={20} color={colors.good} />
+            <Text style={styles.text}>{t(`billing.benefits.${benefit}`)}</Text>
+          </View>
+        ))}
+      </View>
+      <QueryView query={plans} skeleton={<Skeleton count={1} height={100} />}>
+        {(offered) => (
+          <View role="radiogroup" aria-label={t('billing.plan')} style={styles.plans}>
+            {offered.map((plan) => (
+              <PlanTile
+                key={plan.id}
+                plan={plan}
+                isChosen={plan.id === planId}
+                onPress={() => setPlanId(plan.id)}
+              />
+            ))}
+          </View>
+        )}
+      </QueryView>
+      <View style={styles.benefit}>
+        <Text style={[styles.text, TYPE.caption, { color: colors.onSurfaceVariant }]}>
+          {t('billing.no-charge')}
+        </Text>
+        <ActionButton compact disabled={isBusy} onPress={restore}>
+          {t('billing.restore')}
+        </ActionButton>
+      </View>
+    </DialogFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  benefits: { gap: 8 },
+  benefit: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  text: { ...TYPE.body, flex: 1 },
+  plans: { flexDirection: 'row', gap: SIZES.inset, marginTop: 4 },
+});
+
+export default PaywallSheet;

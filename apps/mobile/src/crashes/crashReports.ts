@@ -1,0 +1,5 @@
+export function startCrashReports(): void {}
+
+export function reportCrash(error: Error): void {
+  console.error(error);
+}

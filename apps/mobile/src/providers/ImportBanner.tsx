@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+const ImportBanner = (): ReactElement | null => null;
+
+export default ImportBanner;

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+const LikelyPairBanner = (): ReactElement | null => null;
+
+export default LikelyPairBanner;

@@ -1,0 +1,42 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { resumeSession, useSession, viewShareLink } from '../stores/session';
+import { baseTheme } from '../theme/tokens';
+import CrashGuard from './CrashGuard';
+import SessionRoot from './SessionRoot';
+import { watchShareToken } from './shareToken';
+import { watchDevice } from './watchDevice';
+
+const App = (): ReactElement => {
+  const session = useSession((state) => state.session);
+  useEffect(watchDevice, []);
+  useEffect(
+    () =>
+      watchShareToken((token) => (token === null ? void resumeSession() : viewShareLink(token))),
+    [],
+  );
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <PaperProvider theme={baseTheme}>
+          <StatusBar style="dark" />
+          <CrashGuard>
+            {session.kind !== 'starting' && (
+              <SessionRoot key={JSON.stringify(session)} session={session} />
+            )}
+          </CrashGuard>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+};
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: baseTheme.colors.background },
+});
+
+export default App;

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Column from '../ui/Column';
+import EmptyBanner from '../ui/EmptyBanner';
+
+const LinkEndedScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <Column style={styles.middle}>
+      <EmptyBanner
+        icon="link-variant-off"
+        title={t('errors.link-inactive')}
+        hint={t('shell.link-ended-hint')}
+      />
+    </Column>
+  );
+};
+
+const styles = StyleSheet.create({ middle: { flex: 1, justifyContent: 'center', maxWidth: 480 } });
+
+export default LinkEndedScreen;

@@ -1,0 +1,83 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import CommentsScreen from '../community/CommentsScreen';
+import FollowersScreen from '../community/FollowersScreen';
+import RiderSearchScreen from '../community/RiderSearchScreen';
+import FlyoverScreen from '../flyover/FlyoverScreen';
+import ReplayScreen from '../flyover/ReplayScreen';
+import ConnectScreen from '../providers/ConnectScreen';
+import LinkedScreen from '../providers/LinkedScreen';
+import RideDetailScreen from '../rides/detail/RideDetailScreen';
+import PickedRidesScreen from '../rides/list/PickedRidesScreen';
+import RideListScreen from '../rides/list/RideListScreen';
+import DrawSegmentScreen from '../segments/DrawSegmentScreen';
+import SegmentScreen from '../segments/SegmentScreen';
+import BikesScreen from '../settings/BikesScreen';
+import SettingsScreen from '../settings/SettingsScreen';
+import ShareLinksScreen from '../sharing/ShareLinksScreen';
+import { useSession, type Session } from '../stores/session';
+import { baseTheme } from '../theme/tokens';
+import ThresholdsScreen from '../thresholds/ThresholdsScreen';
+import CrashGuard from './CrashGuard';
+import HomeTabs from './HomeTabs';
+import { linkingFor } from './linking';
+import type { RootParams } from './routes';
+
+const Stack = createStackNavigator<RootParams>();
+
+const { background, primary } = baseTheme.colors;
+const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background, primary } };
+
+const ON_CONNECT = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Connect' }] };
+const FULL_SCREEN = { gestureEnabled: false };
+
+type Props = { session: Session };
+
+const RootStack = ({ session }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const linking = useMemo(() => linkingFor(session), [session]);
+  const startsOnConnect = useSession((state) => state.isFresh);
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={startsOnConnect ? ON_CONNECT : undefined}
+      documentTitle={{ formatter: () => t('common.app-name') }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        screenLayout={({ children, navigation }) => (
+          <CrashGuard onLeave={() => navigation.goBack()}>{children}</CrashGuard>
+        )}>
+        <Stack.Screen name="Tabs" component={HomeTabs} />
+        <Stack.Screen name="Rides" component={RideListScreen} />
+        <Stack.Screen name="PickedRides" component={PickedRidesScreen} />
+        <Stack.Screen name="RideDetail" component={RideDetailScreen} />
+        <Stack.Screen name="Replay" component={ReplayScreen} options={FULL_SCREEN} />
+        {session.kind !== 'link' && (
+          <Stack.Group>
+            <Stack.Screen name="Connect" component={ConnectScreen} />
+            <Stack.Screen name="Linked" component={LinkedScreen} />
+            <Stack.Screen name="Flyover" component={FlyoverScreen} options={FULL_SCREEN} />
+            <Stack.Screen name="Segment" component={SegmentScreen} />
+            <Stack.Screen name="DrawSegment" component={DrawSegmentScreen} />
+            <Stack.Screen name="RiderSearch" component={RiderSearchScreen} />
+            <Stack.Screen name="Followers" component={FollowersScreen} />
+            <Stack.Screen name="Comments" component={CommentsScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Thresholds" component={ThresholdsScreen} />
+            <Stack.Screen name="Bikes" component={BikesScreen} />
+            <Stack.Screen name="ShareLinks" component={ShareLinksScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+// Without it a screen grows with its content on the web, and cannot scroll.
+const styles = StyleSheet.create({ card: { flex: 1 } });
+
+export default RootStack;

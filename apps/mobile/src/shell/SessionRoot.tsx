@@ -1,0 +1,42 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { createQueryClient } from '../api/queryClient';
+import { apiFor } from '../api/sessionApi';
+import SignInScreen from '../signin/SignInScreen';
+import { closePrompt } from '../stores/prompts';
+import type { Session } from '../stores/session';
+import LinkEndedScreen from './LinkEndedScreen';
+import NoticeHost from './NoticeHost';
+import RootStack from './RootStack';
+import StatusBanners from './StatusBanners';
+import ViewerScope from './ViewerScope';
+
+type Props = { session: Session };
+
+/** Mounted afresh for each session, with an API and a query cache of its own. */
+const SessionRoot = ({ session }: Props): ReactElement => {
+  const [api] = useState(() => apiFor(session));
+  const [queryClient] = useState(createQueryClient);
+  useEffect(
+    () => () => {
+      queryClient.clear();
+      closePrompt();
+    },
+    [queryClient],
+  );
+
+  if (session.kind === 'linkEnded') return <LinkEndedScreen />;
+  return (
+    <ViewerScope api={api} queryClient={queryClient}>
+      {session.kind === 'signedOut' ? (
+        <SignInScreen />
+      ) : (
+        <StatusBanners>
+          <RootStack session={session} />
+        </StatusBanners>
+      )}
+      <NoticeHost />
+    </ViewerScope>
+  );
+};
+
+export default SessionRoot;

@@ -1,0 +1,20 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useMe } from '../api/useMe';
+import { UnitsContext } from '../format/useUnits';
+import Column from '../ui/Column';
+import Skeleton from '../ui/Skeleton';
+
+/** Holds the screens back until the units are known, so that no figure shows in the wrong ones. */
+const UnitsScope = ({ children }: { children: ReactNode }): ReactElement => {
+  const { data, isLoading, isFetched } = useMe();
+  if (isLoading && !isFetched) {
+    return (
+      <Column style={{ marginTop: 100 }}>
+        <Skeleton />
+      </Column>
+    );
+  }
+  return <UnitsContext value={data?.units ?? 'metric'}>{children}</UnitsContext>;
+};
+
+export default UnitsScope;

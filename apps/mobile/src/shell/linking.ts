@@ -1,0 +1,49 @@
+import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import type { Session } from '../stores/session';
+import type { RootParams } from './routes';
+
+type Config = NonNullable<LinkingOptions<RootParams>['config']>;
+
+const readOnlyScreens: Config['screens'] = {
+  Tabs: ':tab(home|segments|progress|community)?',
+  Rides: 'rides',
+  PickedRides: {
+    path: 'picked-rides',
+    parse: { rideIds: (ids: string) => ids.split(',') },
+    stringify: { rideIds: (ids: string[]) => ids.join(',') },
+  },
+  RideDetail: 'rides/:rideId',
+  Replay: { path: 'rides/:rideId/replay', parse: { startIdx: Number, endIdx: Number } },
+};
+
+const screens: Config['screens'] = {
+  ...readOnlyScreens,
+  Connect: 'connect',
+  Linked: 'linked',
+  Flyover: 'rides/:rideId/fly',
+  Comments: 'rides/:rideId/comments',
+  DrawSegment: 'draw-segment',
+  Segment: 'segments/:segmentId',
+  RiderSearch: 'riders',
+  Followers: 'followers',
+  Settings: 'settings',
+  Thresholds: 'settings/thresholds/:kind',
+  Bikes: 'settings/bikes',
+  ShareLinks: 'settings/share-links',
+};
+
+/** Web addresses under `/app`, and the same paths after `cyclingterrain://` on phones. */
+export function linkingFor(session: Session): LinkingOptions<RootParams> {
+  const prefixes = ['cyclingterrain://'];
+  if (session.kind !== 'link') {
+    const path = Platform.OS === 'web' ? 'app' : undefined;
+    return { prefixes, config: { path, initialRouteName: 'Tabs', screens } };
+  }
+  return {
+    prefixes,
+    config: { path: 'app/shared', initialRouteName: 'Tabs', screens: readOnlyScreens },
+    // Every address keeps the token, so that it can be reloaded or bookmarked.
+    getPathFromState: (state, config) => `${getPathFromState(state, config)}#${session.token}`,
+  };
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePairing } from '../stores/pairing';
+import DialogFrame from '../ui/DialogFrame';
+import TextField from '../ui/TextField';
+
+type Props = { onPaired: () => void; onDismiss: () => void };
+
+/** Shown when the server refuses a sign-in for want of its pairing code. */
+const PairingDialog = ({ onPaired, onDismiss }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const refused = usePairing((state) => state.code);
+  const [code, setCode] = useState(refused);
+  const pair = (): void => {
+    void usePairing.setState({ code: code.trim() });
+    onPaired();
+  };
+  return (
+    <DialogFrame
+      title={t('sign-in.pairing-title')}
+      onDismiss={onDismiss}
+      confirm={{ label: t('sign-in.pair'), onPress: pair, disabled: code.trim() === '' }}>
+      <TextField
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        label={t('sign-in.pairing-code')}
+        hint={t('sign-in.pairing-hint')}
+        error={refused !== '' && code === refused ? t('sign-in.pairing-wrong') : null}
+        value={code}
+        onChangeText={setCode}
+        onSubmitEditing={pair}
+      />
+    </DialogFrame>
+  );
+};
+
+export default PairingDialog;
