@@ -1,0 +1,57 @@
+import { decodePolyline } from '@terrain/analytics';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from 'react-native-paper';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { useColors } from '../theme/tokens';
+import { boundsOf, toLonLat, type Line } from './geometry';
+import { MAP_LOOK, ROUND_STROKE } from './look';
+import { fitInto, pathOf, project } from './projection';
+
+type Props = {
+  polyline: string | null;
+  /** Shown when there is no route. */
+  icon?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+const SIDE = 160;
+const PADDING = 20;
+
+const Outline = ({ line }: { line: Line }): ReactElement => {
+  const { primary } = useColors();
+  const white = MAP_LOOK.casingColor;
+  const projection = fitInto(boundsOf([line]), { width: SIDE, height: SIDE }, PADDING);
+  const path = pathOf(projection, [line]);
+  const [startX, startY] = project(projection, line[0]);
+  const [endX, endY] = project(projection, line[line.length - 1]);
+  return (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${SIDE} ${SIDE}`} style={StyleSheet.absoluteFill}>
+      <Path d={path} stroke={white} strokeWidth={6.5} {...ROUND_STROKE} />
+      <Path d={path} stroke={primary} strokeWidth={3} {...ROUND_STROKE} />
+      <Circle cx={endX} cy={endY} r={4.5} fill={white} stroke={primary} strokeWidth={2.5} />
+      <Circle cx={startX} cy={startY} r={5.5} fill={primary} stroke={white} strokeWidth={2} />
+    </Svg>
+  );
+};
+
+/** A route's thumbnail. It fills its box, in the colours of the theme in scope. */
+const RouteSketch = ({ polyline, icon = 'map-marker-off-outline', style }: Props): ReactElement => {
+  const colors = useColors();
+  const line = decodePolyline(polyline ?? '').map(toLonLat);
+  return (
+    <View aria-hidden style={[styles.box, { backgroundColor: colors.primaryContainer }, style]}>
+      {line.length > 1 ? (
+        <Outline line={line} />
+      ) : (
+        <Icon source={icon} size={32} color={colors.primary} />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  box: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});
+
+export default memo(RouteSketch);
