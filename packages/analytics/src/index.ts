@@ -1,3 +1,4 @@
+export * from './duplicates/index.ts';
 export * from './history/index.ts';
 export * from './ride/index.ts';
 export * from './segments/index.ts';

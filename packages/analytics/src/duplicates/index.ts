@@ -1,0 +1,2 @@
+export * from './likelyPair.ts';
+export * from './sameRide.ts';
