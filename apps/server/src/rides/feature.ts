@@ -1,4 +1,29 @@
 import type { Feature } from '../platform/feature.ts';
 import type { Services } from '../platform/services.ts';
+import { addBike, deleteBike, listBikes, renameOwnBike } from './bikes/garage.ts';
+import { correctRide, listLikelyPairs, setAllVisibility, settleLikelyPair } from './corrections.ts';
+import { readRideDetail, readRideStream } from './detail.ts';
+import { listRides } from './pages.ts';
 
-export const ridesFeature: (services: Services) => Feature = () => ({});
+export const ridesFeature = (services: Services): Feature => ({
+  handlers: {
+    listRides: ({ viewer, query }) => listRides(services, viewer, query),
+    getRide: ({ viewer, params }) => readRideDetail(services, viewer, params.id),
+    getStream: ({ viewer, params }) => readRideStream(services, viewer, params.id),
+    async updateRide({ viewer, params, body }) {
+      await correctRide(services, viewer.userId, params.id, body);
+      return readRideDetail(services, viewer, params.id);
+    },
+    setAllVisibility: ({ viewer, body }) =>
+      setAllVisibility(services, viewer.userId, body.visibility),
+    listLikelyPairs: async ({ viewer }) => ({ pairs: await listLikelyPairs(services, viewer) }),
+    settleLikelyPair: ({ viewer, params, body }) =>
+      settleLikelyPair(services, viewer.userId, params.id, body.decision),
+
+    listBikes: async ({ viewer }) => ({ bikes: await listBikes(services.db, viewer.userId) }),
+    addBike: ({ viewer, body }) => addBike(services.db, viewer.userId, body.name),
+    renameBike: ({ viewer, params, body }) =>
+      renameOwnBike(services.db, viewer.userId, { ...params, ...body }),
+    deleteBike: ({ viewer, params }) => deleteBike(services.db, viewer.userId, params.id),
+  },
+});

@@ -1,1 +1,117 @@
-export type RidesTables = Record<never, never>;
+import type { Position, RideFacts, RideKind, RideSummary, Tier } from '@terrain/analytics';
+import type { Ride, SourceId, Visibility } from '@terrain/contract';
+import type { PreparedStream } from '@terrain/ride-files';
+import type { ColumnType, Generated, JSONColumnType, Selectable } from 'kysely';
+
+/**
+ * - `pending`: the source has samples that are not fetched yet.
+ * - `skipped`: the same, but another copy's stream has power, so fetching would add nothing.
+ * - `none`: the source has said that it has no samples.
+ * - `failed`: fetching gave nothing usable; not tried again unless the ride changes.
+ */
+export type CopyStreamState = 'pending' | 'skipped' | 'ready' | 'none' | 'failed';
+
+export type StoredSummary = Omit<RideSummary, 'startAt'>;
+
+export type StoredFacts = Omit<RideFacts, 'secondsAtWatt' | 'secondsAtHr'> &
+  Omit<PreparedStream, 'bytes' | 'facts'>;
+
+interface RidesTable {
+  id: string;
+  userId: string;
+  /** The copy whose figures the ride shows. */
+  provider: SourceId;
+  externalId: string;
+  sources: SourceId[];
+  name: string | null;
+  kind: RideKind;
+  bikeId: string | null;
+  /** The rider's corrections, which outlast every resync. */
+  nameEdit: string | null;
+  kindEdit: RideKind | null;
+  isBikeEdited: Generated<boolean>;
+  visibility: Visibility;
+  startAt: Date;
+  timezone: string;
+  utcOffsetS: number;
+  localDate: string;
+  distanceM: number | null;
+  movingS: number | null;
+  elapsedS: number | null;
+  climbM: number | null;
+  tier: Tier | null;
+  avgPowerW: number | null;
+  npW: number | null;
+  avgHr: number | null;
+  avgCadence: number | null;
+  deviceName: string | null;
+  deviceFtpW: number | null;
+  bestTwentyMinutesW: number | null;
+  /** The settings that the load and zones below were derived with. */
+  ftpW: number | null;
+  maxHr: number | null;
+  tss: number | null;
+  ifactor: number | null;
+  powerZoneS: number[] | null;
+  hrZoneS: number[] | null;
+  streamId: string | null;
+  streamState: Ride['streamState'];
+  polyline: string | null;
+  startLat: number | null;
+  startLon: number | null;
+  /** Where any copy starts or ends. */
+  ends: JSONColumnType<Position[]>;
+  minLat: number | null;
+  maxLat: number | null;
+  minLon: number | null;
+  maxLon: number | null;
+}
+
+export interface RidesTables {
+  rides: RidesTable;
+  copies: {
+    id: string;
+    userId: string;
+    rideId: string;
+    source: SourceId;
+    externalId: string;
+    startAt: Date;
+    /** The total that duplicates are matched by: the source's, else the stream's. */
+    distanceM: number | null;
+    bikeExternalId: string | null;
+    summary: JSONColumnType<StoredSummary>;
+    /** Whatever the source needs to fetch the stream later. */
+    sourceRef: ColumnType<unknown, string | null, string | null>;
+    streamState: CopyStreamState;
+    arrival: Generated<number>;
+  };
+  streams: {
+    id: string;
+    copyId: string;
+    /** The time of `t` = 0. */
+    startAt: Date;
+    facts: JSONColumnType<StoredFacts>;
+    secondsAtWatt: Buffer | null;
+    secondsAtHr: Buffer | null;
+    bytes: Uint8Array;
+  };
+  bikes: {
+    id: Generated<string>;
+    userId: string;
+    name: string;
+    namedBy: 'nobody' | 'source' | 'rider';
+  };
+  /** A source's own id for a bike. `bikeId` is null once the rider has deleted the bike. */
+  bikeAliases: { userId: string; source: SourceId; externalId: string; bikeId: string | null };
+  likelyPairs: {
+    id: Generated<string>;
+    userId: string;
+    firstRideId: string;
+    secondRideId: string;
+    isDismissed: Generated<boolean>;
+  };
+  /** After "Delete ride data", a provider's rides from before that moment stay out. */
+  importFloors: { userId: string; source: SourceId; deletedAt: Date };
+}
+
+export type RideRow = Selectable<RidesTable>;

@@ -1,1 +1,12 @@
-export type ThresholdsTables = Record<never, never>;
+import type { ThresholdKind } from '@terrain/contract';
+import type { Generated } from 'kysely';
+
+export interface ThresholdsTables {
+  thresholds: {
+    id: Generated<string>;
+    userId: string;
+    kind: ThresholdKind;
+    value: number;
+    from: string;
+  };
+}

@@ -1,0 +1,47 @@
+import { valueOn } from '@terrain/analytics';
+import { thresholdKind, type User, type UserChanges } from '@terrain/contract';
+import { isSubscribed } from '../billing/subscription.ts';
+import { notFound } from '../platform/refusal.ts';
+import type { Services } from '../platform/services.ts';
+import { readDatedSettings } from '../rides/load.ts';
+import { riderLocalTime } from '../rides/localTime.ts';
+import { changeThresholds, putThreshold } from '../thresholds/entries.ts';
+
+export async function readUser({ db, clock }: Services, userId: string): Promise<User> {
+  const { proExpiresAt, createdAt, ...user } = await db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'units', 'restHr', 'defaultVisibility'])
+    .select(['proExpiresAt', 'createdAt'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(() => notFound('rider'));
+  const settings = await readDatedSettings(db, userId);
+  const { localDate: today } = await riderLocalTime(db, userId, clock.now());
+  return {
+    ...user,
+    ftpW: valueOn(settings.ftpW, today),
+    maxHr: valueOn(settings.maxHr, today),
+    massKg: valueOn(settings.massKg, today),
+    isPro: isSubscribed(proExpiresAt, clock),
+    proExpiresAt: proExpiresAt?.toISOString() ?? null,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export function changeUser(
+  { db, clock }: Services,
+  userId: string,
+  changes: UserChanges,
+): Promise<void> {
+  const { displayName, units, restHr, defaultVisibility } = changes;
+  const undated = { displayName, units, restHr, defaultVisibility };
+  return changeThresholds(db, userId, async (trx) => {
+    if (Object.values(undated).some((value) => value !== undefined)) {
+      await trx.updateTable('users').set(undated).where('id', '=', userId).execute();
+    }
+    const from = changes.from ?? (await riderLocalTime(trx, userId, clock.now())).localDate;
+    for (const kind of thresholdKind.options) {
+      const value = changes[kind];
+      if (value !== undefined) await putThreshold(trx, userId, { kind, value, from });
+    }
+  });
+}

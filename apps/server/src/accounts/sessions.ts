@@ -1,0 +1,48 @@
+import { isSubscribed } from '../billing/subscription.ts';
+import { Refusal } from '../platform/refusal.ts';
+import type { Db } from '../platform/schema.ts';
+import type { Services } from '../platform/services.ts';
+import type { RiderViewer } from '../platform/viewer.ts';
+import { hashOfToken, randomToken } from './tokens.ts';
+
+export interface Identity {
+  appleSub: string;
+  /** Used only when the account is new. */
+  displayName: string;
+}
+
+/** Finds or creates the account, and opens a session on it. */
+export async function openSession(
+  { db, clock }: Services,
+  identity: Identity,
+): Promise<{ token: string; userId: string }> {
+  const createdAt = clock.now();
+  const { id: userId } = await db
+    .insertInto('users')
+    .values({ ...identity, createdAt })
+    .onConflict((conflict) =>
+      conflict.column('appleSub').doUpdateSet({ isSample: (eb) => eb.ref('users.isSample') }),
+    )
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const token = randomToken();
+  await db
+    .insertInto('sessions')
+    .values({ userId, tokenHash: hashOfToken(token), createdAt })
+    .execute();
+  return { token, userId };
+}
+
+export async function identifyRider({ db, clock }: Services, token: string): Promise<RiderViewer> {
+  const { id, userId, proExpiresAt } = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['sessions.id', 'userId', 'proExpiresAt'])
+    .where('tokenHash', '=', hashOfToken(token))
+    .executeTakeFirstOrThrow(() => new Refusal('sign-in-required', 'This session has ended'));
+  return { kind: 'rider', userId, sessionId: id, isPro: isSubscribed(proExpiresAt, clock) };
+}
+
+export async function closeSession(db: Db, sessionId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}

@@ -1,0 +1,211 @@
+import { SAME_RIDE_START_S } from '@terrain/analytics';
+import { providerId, type SourceId } from '@terrain/contract';
+import type { PreparedStream } from '@terrain/ride-files';
+import { sql } from 'kysely';
+import { batchesOf, incomingValuesOf, isAnyOf } from '../platform/bulk.ts';
+import type { Db } from '../platform/schema.ts';
+import type { Services } from '../platform/services.ts';
+import { joinTwinBikes } from './bikes/twinBikes.ts';
+import { type Copy, type CopyPlan, type IncomingCopy, planCopies } from './copyPlan.ts';
+import type { SavedCopy } from './copyPlan.ts';
+import { mergeRides } from './merge.ts';
+import { refreshRides } from './refresh.ts';
+import { lockRider, markHistoryChanged } from './riderLock.ts';
+import { streamRowOf } from './streams.ts';
+import { tidySummary } from './tidySummary.ts';
+
+export type { IncomingCopy, SavedCopy };
+
+const COPY_COLUMNS = [
+  'id',
+  'rideId',
+  'source',
+  'externalId',
+  'startAt',
+  'distanceM',
+  'summary',
+  'sourceRef',
+  'streamState',
+] as const;
+
+const IGNORED: SavedCopy = { outcome: 'ignored', rideId: null, copyId: null };
+
+function readNeighbours(trx: Db, userId: string, incoming: IncomingCopy[]): Promise<Copy[]> {
+  const margin = sql`make_interval(secs => ${SAME_RIDE_START_S})`;
+  // `offset 0` keeps each look-up on its index, whatever the planner knows of a new rider.
+  const neighbourIds = sql<string>`(
+    select near.id
+    from unnest(
+      ${incoming.map((copy) => copy.source)}::text[],
+      ${incoming.map((copy) => copy.externalId)}::text[],
+      ${incoming.map((copy) => copy.summary.startAt)}::timestamptz[]
+    ) as given (source, external_id, start_at),
+    lateral (
+      select id from copies
+      where (user_id, source, external_id) = (${userId}::uuid, given.source, given.external_id)
+      union all
+      select id from copies
+      where user_id = ${userId}
+        and start_at between given.start_at - ${margin} and given.start_at + ${margin}
+      offset 0
+    ) as near)`;
+  return trx
+    .selectFrom('copies')
+    .select(COPY_COLUMNS)
+    .where(sql<boolean>`id = any(array${neighbourIds})`)
+    .orderBy('arrival')
+    .execute();
+}
+
+async function writeCopies(trx: Db, userId: string, writes: CopyPlan['writes']): Promise<void> {
+  const rows = [...writes.keys()].map((copy) => ({
+    ...copy,
+    userId,
+    bikeExternalId: copy.summary.bike?.externalId ?? null,
+    summary: JSON.stringify(copy.summary),
+    sourceRef: copy.sourceRef === null ? null : JSON.stringify(copy.sourceRef),
+  }));
+  await trx
+    .insertInto('copies')
+    .values(rows)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(incomingValuesOf(rows[0])))
+    .execute();
+
+  const replaced = [...writes].filter(([, stream]) => stream !== undefined);
+  if (replaced.length === 0) return;
+  const copyIds = replaced.map(([copy]) => copy.id);
+  await trx.deleteFrom('streams').where(isAnyOf('copyId', copyIds)).execute();
+  const streams = replaced.flatMap(([copy, stream]) => (stream ? [streamRowOf(copy, stream)] : []));
+  if (streams.length > 0) await trx.insertInto('streams').values(streams).execute();
+}
+
+async function saveBatch(
+  services: Services,
+  trx: Db,
+  userId: string,
+  batch: IncomingCopy[],
+): Promise<SavedCopy[]> {
+  const plan = planCopies(await readNeighbours(trx, userId, batch), batch);
+  const written = [...plan.writes.keys()];
+  if (written.length > 0) {
+    await writeCopies(trx, userId, plan.writes);
+    for (const merge of plan.merges) await mergeRides(trx, merge);
+    const rideIds = written.map((copy) => copy.rideId);
+    await refreshRides(services, trx, userId, rideIds);
+  }
+  if (plan.outcomes.some(({ outcome, copy }) => outcome === 'duplicate' && copy.summary.bike)) {
+    await joinTwinBikes(trx, userId);
+  }
+  return plan.outcomes.map(({ outcome, copy }) => ({
+    outcome,
+    rideId: copy.rideId,
+    copyId: copy.id,
+  }));
+}
+
+/** The one way in for rides, from every source. Saving the same copy again changes nothing. */
+export async function saveCopies(
+  services: Services,
+  trx: Db,
+  userId: string,
+  incoming: IncomingCopy[],
+): Promise<SavedCopy[]> {
+  if (incoming.length === 0 || !(await lockRider(trx, userId))) return incoming.map(() => IGNORED);
+  const floors = await trx
+    .selectFrom('importFloors')
+    .select(['source', 'deletedAt'])
+    .where('userId', '=', userId)
+    .execute();
+  const isWanted = ({ source, summary }: IncomingCopy): boolean =>
+    !floors.some((floor) => floor.source === source && summary.startAt < floor.deletedAt);
+
+  const wanted = incoming
+    .filter(isWanted)
+    .map((copy) => ({ ...copy, summary: tidySummary(copy.summary) }));
+  const saved: SavedCopy[] = [];
+  for (const batch of batchesOf(wanted)) {
+    saved.push(...(await saveBatch(services, trx, userId, batch)));
+  }
+  let next = 0;
+  return incoming.map((copy) => (isWanted(copy) ? saved[next++] : IGNORED));
+}
+
+export async function attachStream(
+  services: Services,
+  trx: Db,
+  userId: string,
+  copyId: string,
+  stream: PreparedStream | 'failed',
+): Promise<void> {
+  await lockRider(trx, userId);
+  const copy = await trx
+    .selectFrom('copies')
+    .select(['source', 'externalId', 'startAt', 'summary'])
+    .where('id', '=', copyId)
+    .executeTakeFirst();
+  if (!copy) return;
+  const summary = { ...copy.summary, startAt: copy.startAt };
+  await saveBatch(services, trx, userId, [{ ...copy, summary, stream }]);
+}
+
+/** Each ride falls back to its next copy, or goes with its last. No ids means all of the source's. */
+export async function removeCopies(
+  services: Services,
+  trx: Db,
+  userId: string,
+  source: SourceId,
+  externalIds?: string[],
+): Promise<void> {
+  await lockRider(trx, userId);
+  const removed = await trx
+    .deleteFrom('copies')
+    .where('userId', '=', userId)
+    .where('source', '=', source)
+    .$if(externalIds !== undefined, (query) =>
+      query.where(isAnyOf('externalId', externalIds ?? [])),
+    )
+    .returning('rideId')
+    .execute();
+  const rideIds = removed.map((copy) => copy.rideId);
+  await refreshRides(services, trx, userId, rideIds);
+}
+
+/** For a link that has ended: its rides stay, and stop waiting for samples. */
+export async function abandonStreams(
+  services: Services,
+  trx: Db,
+  userId: string,
+  source: SourceId,
+): Promise<void> {
+  await lockRider(trx, userId);
+  const abandoned = await trx
+    .updateTable('copies')
+    .set({ streamState: 'none' })
+    .where('userId', '=', userId)
+    .where('source', '=', source)
+    .where('streamState', 'in', ['pending', 'skipped'])
+    .returning('rideId')
+    .execute();
+  const rideIds = abandoned.map((copy) => copy.rideId);
+  await refreshRides(services, trx, userId, rideIds);
+}
+
+/** Deletes every ride, and keeps the linked providers from bringing them back. */
+export async function deleteAllRides(services: Services, trx: Db, userId: string): Promise<void> {
+  const deletedAt = services.clock.now();
+  await trx.deleteFrom('rides').where('userId', '=', userId).execute();
+  await trx
+    .insertInto('importFloors')
+    .values(providerId.options.map((source) => ({ userId, source, deletedAt })))
+    .onConflict((conflict) => conflict.columns(['userId', 'source']).doUpdateSet({ deletedAt }))
+    .execute();
+  await markHistoryChanged(trx, userId);
+}
+
+export async function allowReimport(trx: Db, userId: string, source: SourceId): Promise<void> {
+  await trx
+    .deleteFrom('importFloors')
+    .where('userId', '=', userId)
+    .where('source', '=', source)
+    .execute();
+}

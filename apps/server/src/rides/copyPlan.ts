@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { isSameRide, type RideSummary } from '@terrain/analytics';
+import type { SourceId } from '@terrain/contract';
+import type { PreparedStream } from '@terrain/ride-files';
+import type { CopyStreamState, StoredSummary } from './tables.ts';
+
+export interface IncomingCopy {
+  source: SourceId;
+  externalId: string;
+  summary: RideSummary;
+  stream: PreparedStream | 'pending' | 'none' | 'failed';
+  /** Kept as it was when left out. */
+  sourceRef?: unknown;
+}
+
+export type SavedCopy =
+  | { outcome: 'imported' | 'duplicate' | 'updated' | 'unchanged'; rideId: string; copyId: string }
+  | { outcome: 'ignored'; rideId: null; copyId: null };
+
+export interface Copy {
+  id: string;
+  rideId: string;
+  source: SourceId;
+  externalId: string;
+  startAt: Date;
+  distanceM: number | null;
+  summary: StoredSummary;
+  sourceRef: unknown;
+  streamState: CopyStreamState;
+}
+
+export interface CopyPlan {
+  outcomes: { outcome: Exclude<SavedCopy['outcome'], 'ignored'>; copy: Copy }[];
+  /** Copies to write, each with its new stream, null to drop its old one, or undefined to keep it. */
+  writes: Map<Copy, PreparedStream | null | undefined>;
+  merges: { keptRideId: string; goneRideId: string }[];
+}
+
+/** A crop or a corrected track at the source makes the stored samples wrong. */
+function hasNewTrack(known: Copy, { startAt, distanceM, climbM }: RideSummary): boolean {
+  const differs = (before: number | null, now: number | null): boolean =>
+    before !== null && now !== null && Math.abs(before - now) >= 1;
+  return (
+    known.startAt.getTime() !== startAt.getTime() ||
+    differs(known.summary.distanceM, distanceM) ||
+    differs(known.summary.climbM, climbM)
+  );
+}
+
+function nextStreamState(known: Copy | undefined, incoming: IncomingCopy): CopyStreamState {
+  const { stream, summary } = incoming;
+  if (typeof stream === 'object') return 'ready';
+  if (!known || known.streamState === 'none') return stream;
+  // A source that cannot send the samples again must not cost us the ones we hold.
+  if (known.streamState === 'ready' && stream !== 'pending') return 'ready';
+  return stream !== 'pending' || hasNewTrack(known, summary) ? stream : known.streamState;
+}
+
+function revise(known: Copy | undefined, incoming: IncomingCopy): Copy {
+  const { source, externalId, stream } = incoming;
+  const { startAt, ...summary } = incoming.summary;
+  const streamState = nextStreamState(known, incoming);
+  const keptDistanceM = streamState === 'ready' ? known?.distanceM : null;
+  const measuredM = typeof stream === 'object' ? stream.facts.distanceM : keptDistanceM;
+  return {
+    id: known?.id ?? randomUUID(),
+    rideId: known?.rideId ?? randomUUID(),
+    source,
+    externalId,
+    startAt,
+    distanceM: summary.distanceM || measuredM || null,
+    summary,
+    sourceRef: incoming.sourceRef ?? known?.sourceRef ?? null,
+    streamState,
+  };
+}
+
+/**
+ * Decides which ride each incoming copy belongs to. `neighbours` holds, in order of arrival, the
+ * stored copies that share an id or nearly share a start with one that comes in.
+ */
+export function planCopies(neighbours: Copy[], incoming: IncomingCopy[]): CopyPlan {
+  const copies = [...neighbours];
+  const plan: CopyPlan = { outcomes: [], writes: new Map(), merges: [] };
+
+  for (const arrival of incoming) {
+    const { source, externalId, stream } = arrival;
+    const known = copies.find((copy) => copy.externalId === externalId && copy.source === source);
+    const revised = revise(known, arrival);
+    const isUnchanged = isDeepStrictEqual(known, revised);
+    // A file's id is its content, but a provider may send other samples under the same summary.
+    if (known && isUnchanged && (typeof stream !== 'object' || source === 'file')) {
+      plan.outcomes.push({ outcome: 'unchanged', copy: known });
+      continue;
+    }
+
+    const losesStream = known?.streamState === 'ready' && revised.streamState !== 'ready';
+    const copy = known ? Object.assign(known, revised) : revised;
+    if (!known) copies.push(copy);
+    const oldStream = losesStream ? null : plan.writes.get(copy);
+    plan.writes.set(copy, typeof stream === 'object' ? stream : oldStream);
+
+    // One copy can match two rides that missed each other; the oldest id lives on.
+    const matches = copies.filter((other) => other === copy || isSameRide(other, copy));
+    const [keptRideId, ...goneRideIds] = new Set(matches.map((match) => match.rideId));
+    for (const goneRideId of goneRideIds) {
+      if (known || goneRideId !== copy.rideId) plan.merges.push({ keptRideId, goneRideId });
+      for (const other of copies) if (other.rideId === goneRideId) other.rideId = keptRideId;
+    }
+    const firstOutcome = matches.length > 1 ? 'duplicate' : 'imported';
+    plan.outcomes.push({ outcome: known ? 'updated' : firstOutcome, copy });
+  }
+  return plan;
+}

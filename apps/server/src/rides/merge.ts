@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Db } from '../platform/schema.ts';
+
+/**
+ * Makes two rides one, keeping what people added to either. It stays shared only if both were.
+ * The caller refreshes the kept ride.
+ */
+export async function mergeRides(
+  trx: Db,
+  { keptRideId, goneRideId }: { keptRideId: string; goneRideId: string },
+): Promise<void> {
+  for (const table of ['copies', 'comments'] as const) {
+    await trx
+      .updateTable(table)
+      .set({ rideId: keptRideId })
+      .where('rideId', '=', goneRideId)
+      .execute();
+  }
+  await sql`
+    insert into smiles (ride_id, user_id, created_at)
+    select ${keptRideId}, user_id, created_at from smiles where ride_id = ${goneRideId}
+    on conflict do nothing`.execute(trx);
+  await sql`
+    update rides as kept
+    set name_edit = coalesce(kept.name_edit, gone.name_edit),
+      kind_edit = coalesce(kept.kind_edit, gone.kind_edit),
+      bike_id = case when kept.is_bike_edited then kept.bike_id else gone.bike_id end,
+      is_bike_edited = kept.is_bike_edited or gone.is_bike_edited,
+      visibility = case when gone.visibility = 'private' then 'private' else kept.visibility end
+    from rides as gone
+    where kept.id = ${keptRideId} and gone.id = ${goneRideId}`.execute(trx);
+  await trx.deleteFrom('rides').where('id', '=', goneRideId).execute();
+}

@@ -1,0 +1,131 @@
+import type { Visibility } from '@terrain/contract';
+import type { Insertable } from 'kysely';
+import { batchesOf, incomingValuesOf, isAnyOf } from '../platform/bulk.ts';
+import type { Db } from '../platform/schema.ts';
+import type { Services } from '../platform/services.ts';
+import { type BikeFinder, bikeFinderFor } from './bikes/bikeNames.ts';
+import { awaitsStream, combineCopies, type CopyWithFacts, firstKnown } from './combine.ts';
+import { hasPowerStream, inSourceOrder } from './combine.ts';
+import { flagLikelyPairs } from './likelyPairs.ts';
+import { type DatedSettings, loadFor, readDatedSettings } from './load.ts';
+import { localTimeOf, riderLocalTime } from './localTime.ts';
+import { markHistoryChanged } from './riderLock.ts';
+import type { RideRow, RidesTables } from './tables.ts';
+
+/** A copy with its stream's facts and, where its ride exists already, the rider's choices. */
+type CopyRow = CopyWithFacts &
+  Pick<RideRow, 'bikeId' | 'nameEdit' | 'kindEdit'> & {
+    id: string;
+    rideId: string;
+    isBikeEdited: boolean | null;
+    visibility: Visibility | null;
+    secondsAtWatt: Buffer | null;
+    secondsAtHr: Buffer | null;
+  };
+
+interface Rider {
+  id: string;
+  defaultVisibility: Visibility;
+  settings: DatedSettings;
+  findBike: BikeFinder;
+}
+
+function readCopies(trx: Db, rideIds: string[]): Promise<CopyRow[]> {
+  return trx
+    .selectFrom('copies')
+    .leftJoin('streams', 'streams.copyId', 'copies.id')
+    .leftJoin('rides', 'rides.id', 'copies.rideId')
+    .select(['copies.id', 'rideId', 'source', 'copies.externalId', 'copies.startAt', 'summary'])
+    .select(['copies.streamState', 'streams.id as streamId', 'facts'])
+    .select(['secondsAtWatt', 'secondsAtHr'])
+    .select(['bikeId', 'nameEdit', 'kindEdit', 'isBikeEdited', 'visibility'])
+    .where(isAnyOf('rideId', rideIds))
+    .execute();
+}
+
+async function rideOf(
+  trx: Db,
+  rider: Rider,
+  copies: CopyRow[],
+): Promise<Insertable<RidesTables['rides']>> {
+  const ride = combineCopies(copies);
+  const ordered = inSourceOrder(copies);
+  const [{ rideId, nameEdit, kindEdit, isBikeEdited, bikeId, visibility }] = copies;
+  const { startLat: lat, startLon: lon } = ride;
+  const localTime =
+    localTimeOf(ride.startAt, {
+      timezone: firstKnown(ordered, (copy) => copy.summary.timezone),
+      utcOffsetS: firstKnown(ordered, (copy) => copy.summary.utcOffsetS),
+      // A virtual world's positions say nothing of where the rider was.
+      start: ride.kind !== 'virtual' && lat !== null && lon !== null ? { lat, lon } : null,
+    }) ?? (await riderLocalTime(trx, rider.id, ride.startAt));
+  const streamed = copies.find((copy) => copy.streamId === ride.streamId) ?? copies[0];
+  const sourceBikeId = await rider.findBike(ordered);
+
+  return {
+    ...ride,
+    ...localTime,
+    ...loadFor({ ...streamed, ...ride, ...localTime }, rider.settings),
+    id: rideId,
+    userId: rider.id,
+    name: nameEdit ?? ride.name,
+    kind: kindEdit ?? ride.kind,
+    bikeId: isBikeEdited ? bikeId : sourceBikeId,
+    visibility: visibility ?? rider.defaultVisibility,
+    ends: JSON.stringify(ride.ends),
+  };
+}
+
+/** A stream is worth fetching only while no copy of its ride has one with power. */
+async function settleWaitingStreams(trx: Db, groups: CopyRow[][]): Promise<void> {
+  for (const streamState of ['pending', 'skipped'] as const) {
+    const ids = groups
+      .filter((copies) => copies.some(hasPowerStream) === (streamState === 'skipped'))
+      .flat()
+      .filter((copy) => awaitsStream(copy) && copy.streamState !== streamState)
+      .map((copy) => copy.id);
+    if (ids.length === 0) continue;
+    await trx.updateTable('copies').set({ streamState }).where(isAnyOf('id', ids)).execute();
+  }
+}
+
+async function refreshBatch(trx: Db, rider: Rider, rideIds: string[]): Promise<void> {
+  const copiesByRide = new Map(rideIds.map((id): [string, CopyRow[]] => [id, []]));
+  for (const copy of await readCopies(trx, rideIds)) copiesByRide.get(copy.rideId)?.push(copy);
+
+  const emptyIds = rideIds.filter((id) => copiesByRide.get(id)?.length === 0);
+  if (emptyIds.length > 0) await trx.deleteFrom('rides').where(isAnyOf('id', emptyIds)).execute();
+
+  const groups = [...copiesByRide.values()].filter((copies) => copies.length > 0);
+  if (groups.length === 0) return;
+  const rides = [];
+  for (const copies of groups) rides.push(await rideOf(trx, rider, copies));
+  const [firstRide] = rides;
+  await trx
+    .insertInto('rides')
+    .values(rides)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(incomingValuesOf(firstRide)))
+    .execute();
+  await settleWaitingStreams(trx, groups);
+  await flagLikelyPairs(trx, rider.id, rideIds);
+}
+
+/** Derives rides afresh from their copies. The caller holds the rider's lock. */
+export async function refreshRides(
+  services: Services,
+  trx: Db,
+  userId: string,
+  rideIds: string[],
+): Promise<void> {
+  if (rideIds.length === 0) return;
+  const user = await trx
+    .selectFrom('users')
+    .select(['id', 'defaultVisibility'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  const settings = await readDatedSettings(trx, userId);
+  const rider = { ...user, settings, findBike: await bikeFinderFor(services, trx, userId) };
+  for (const batch of batchesOf([...new Set(rideIds)])) await refreshBatch(trx, rider, batch);
+  await markHistoryChanged(trx, userId);
+  await services.jobs.announce('rides-changed', { userId }, trx);
+}

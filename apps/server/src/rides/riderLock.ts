@@ -1,0 +1,34 @@
+import type { Db } from '../platform/schema.ts';
+
+/**
+ * Makes changes to one rider's rides take turns, across processes, until the transaction ends.
+ * False when the account is gone.
+ */
+export async function lockRider(trx: Db, userId: string): Promise<boolean> {
+  const rider = await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return rider !== undefined;
+}
+
+export function inRiderTransaction<Result>(
+  db: Db,
+  userId: string,
+  change: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    await lockRider(trx, userId);
+    return change(trx);
+  });
+}
+
+export async function markHistoryChanged(trx: Db, userId: string): Promise<void> {
+  await trx
+    .updateTable('users')
+    .set((eb) => ({ historyVersion: eb('historyVersion', '+', 1) }))
+    .where('id', '=', userId)
+    .execute();
+}

@@ -1,0 +1,70 @@
+import type { Position } from '@terrain/analytics';
+import { sourceId } from '@terrain/contract';
+import { type SelectQueryBuilder, sql } from 'kysely';
+import { notFound } from '../platform/refusal.ts';
+import type { Database } from '../platform/schema.ts';
+import type { Services } from '../platform/services.ts';
+import type { Viewer } from '../platform/viewer.ts';
+import { hiddenCirclesRound } from './hiddenCircles.ts';
+import type { RideRow } from './tables.ts';
+
+export type RideQuery<Row = object> = SelectQueryBuilder<Database, 'rides', Row>;
+
+/** A ride as one viewer may see it. */
+export interface Sight {
+  ride: RideRow;
+  rider: { displayName: string; isSample: boolean };
+  isOwn: boolean;
+  /** Whether the name, the route and the segments show. */
+  showsRoute: boolean;
+  hides: (position: Position) => boolean;
+}
+
+/** Which rides exist for a viewer. Every read of rides on someone's behalf starts here. */
+export function ridesVisibleTo({ db, sources }: Services, viewer: Viewer): RideQuery {
+  const ownerOnlySources = sourceId.options.filter((source) => sources[source].ownerOnly);
+  const mayLeaveOwner = sql<boolean>`not (rides.sources <@ ${ownerOnlySources}::text[])`;
+  return db.selectFrom('rides').where((eb) => {
+    const isViewers = eb('rides.userId', '=', viewer.userId);
+    if (viewer.kind === 'link') return eb.and([isViewers, mayLeaveOwner]);
+    const isFollowed = eb.exists(
+      eb
+        .selectFrom('follows')
+        .where('followerId', '=', viewer.userId)
+        .whereRef('followeeId', '=', 'rides.userId')
+        .select('followeeId'),
+    );
+    const isShared = eb('rides.visibility', '=', 'followers');
+    return eb.or([isViewers, eb.and([isShared, mayLeaveOwner, isFollowed])]);
+  });
+}
+
+/** What the viewer may see of each ride that `narrow` picks from those visible to them. */
+export async function seeRides(
+  services: Services,
+  viewer: Viewer,
+  narrow: (rides: RideQuery) => RideQuery,
+): Promise<Sight[]> {
+  const rows = await narrow(ridesVisibleTo(services, viewer))
+    .innerJoin('users', 'users.id', 'rides.userId')
+    .selectAll('rides')
+    .select(['displayName', 'isSample', 'privacySecret'])
+    .execute();
+
+  return rows.map(({ displayName, isSample, privacySecret, ...ride }) => {
+    const rider = { displayName, isSample };
+    const isOwn = viewer.kind === 'rider' && viewer.userId === ride.userId;
+    if (isOwn) return { ride, rider, isOwn, showsRoute: true, hides: () => false };
+    const showsRoute =
+      ride.visibility === 'followers' || (viewer.kind === 'link' && viewer.includesAllRoutes);
+    const hides = showsRoute ? hiddenCirclesRound(ride.ends, privacySecret) : () => true;
+    return { ride, rider, isOwn, showsRoute, hides };
+  });
+}
+
+/** A ride that the viewer may not see is not found, so that its existence stays private too. */
+export async function seeRide(services: Services, viewer: Viewer, rideId: string): Promise<Sight> {
+  const [sight] = await seeRides(services, viewer, (rides) => rides.where('rides.id', '=', rideId));
+  if (!sight) throw notFound('ride');
+  return sight;
+}

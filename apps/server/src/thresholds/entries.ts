@@ -1,0 +1,65 @@
+import { type DatedValue, type Threshold, thresholdValues } from '@terrain/contract';
+import { notFound, Refusal } from '../platform/refusal.ts';
+import type { Db } from '../platform/schema.ts';
+import { recomputeLoads } from '../rides/load.ts';
+import { inRiderTransaction } from '../rides/riderLock.ts';
+
+const COLUMNS = ['id', 'kind', 'value', 'from'] as const;
+
+export function listThresholds(db: Db, userId: string): Promise<Threshold[]> {
+  return db
+    .selectFrom('thresholds')
+    .select(COLUMNS)
+    .where('userId', '=', userId)
+    .orderBy('from', 'desc')
+    .execute();
+}
+
+/** Every change of a dated setting runs in this, so that the rides it covers follow at once. */
+export function changeThresholds<Result>(
+  db: Db,
+  userId: string,
+  change: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  return inRiderTransaction(db, userId, async (trx) => {
+    const result = await change(trx);
+    await recomputeLoads(trx, userId);
+    return result;
+  });
+}
+
+/** Replaces an entry of the same kind and date. */
+export function putThreshold(
+  trx: Db,
+  userId: string,
+  entry: Omit<Threshold, 'id'> & { id?: string },
+): Promise<Threshold> {
+  const { error } = thresholdValues[entry.kind].safeParse(entry.value);
+  if (error) throw new Refusal('invalid-request', `${entry.kind}: ${error.issues[0].message}`);
+  return trx
+    .insertInto('thresholds')
+    .values({ ...entry, userId })
+    .onConflict((conflict) =>
+      conflict.columns(['userId', 'kind', 'from']).doUpdateSet({ value: entry.value }),
+    )
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow();
+}
+
+export function removeThreshold(trx: Db, userId: string, id: string): Promise<Threshold> {
+  return trx
+    .deleteFrom('thresholds')
+    .where('id', '=', id)
+    .where('userId', '=', userId)
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow(() => notFound('entry'));
+}
+
+export async function correctThreshold(
+  trx: Db,
+  userId: string,
+  id: string,
+  correction: DatedValue,
+): Promise<Threshold> {
+  return putThreshold(trx, userId, { ...(await removeThreshold(trx, userId, id)), ...correction });
+}
