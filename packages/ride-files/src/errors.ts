@@ -32,3 +32,9 @@ export const noActivity = (what: string): RideFileError =>
 
 export const unrecognised = (): RideFileError =>
   new RideFileError('unrecognised', 'The file is not a FIT, TCX or GPX file, or a ZIP of them.');
+
+/** Rethrows an error that is no fault of the file. */
+export function asFault(error: unknown): RideFileError {
+  if (error instanceof RideFileError) return error;
+  throw error;
+}

@@ -1,6 +1,6 @@
 export type Format = 'fit' | 'xml' | 'gzip' | 'zip';
 
-const HEAD_BYTES = 4096;
+export const HEAD_BYTES = 4096;
 
 /** What a file is, by its first bytes. Its name is never trusted. */
 export function formatOf(bytes: Uint8Array): Format | null {

@@ -12,6 +12,7 @@ export const LIMITS = {
   xmlDepth: 32,
   archiveEntries: 250_000,
   archiveBytes: 100 * GB,
+  archiveExpansion: 200,
   archiveNesting: 3,
   listingBytes: 50 * MB,
 };
@@ -27,6 +28,7 @@ const WORDING: Record<Limit, string> = {
   xmlDepth: `XML may be nested ${LIMITS.xmlDepth} levels deep at most.`,
   archiveEntries: `An archive may hold ${count('archiveEntries')} entries at most.`,
   archiveBytes: `An archive may unpack to ${LIMITS.archiveBytes / GB} GB at most.`,
+  archiveExpansion: `An archive may unpack to ${LIMITS.archiveExpansion} times its size at most.`,
   archiveNesting: `Archives may be nested ${LIMITS.archiveNesting} deep at most.`,
   listingBytes: `activities.csv may be ${LIMITS.listingBytes / MB} MB at most.`,
 };

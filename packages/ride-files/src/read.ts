@@ -1,13 +1,12 @@
 import { gunzipSync } from 'node:zlib';
-import { RIDE_KINDS, type RideKind } from '@terrain/analytics';
 import type { Listing } from './archive/listings.ts';
+import { credibleOffsetS, withCredibleTotals } from './credible.ts';
 import { cutShort, damaged, RideFileError, unrecognised } from './errors.ts';
 import { readFit } from './fit/read.ts';
 import { formatOf } from './format.ts';
 import { enforce, LIMITS, overLimit } from './limits.ts';
-import type { Activity, Recording, Sport } from './recording.ts';
+import { isRide, type Activity, type Recording, type Sport } from './recording.ts';
 import { isSimulator } from './sportLabels.ts';
-import { credibleOffsetS } from './utcOffset.ts';
 import { readXml } from './xml/read.ts';
 
 function gunzip(bytes: Uint8Array): Uint8Array {
@@ -30,8 +29,6 @@ function activitiesIn(file: Uint8Array): Activity[] {
   throw unrecognised();
 }
 
-const isRide = (sport: Sport): sport is RideKind => RIDE_KINDS.some((kind) => kind === sport);
-
 /** The rider's own word in an export outranks the device's, but a plain "Ride" hides no kind. */
 function settleSport(recorded: Sport, listed: Sport | undefined): Sport {
   if (listed === undefined) return recorded === 'unstated' ? 'outdoor' : recorded;
@@ -47,7 +44,7 @@ function toRecording(activity: Activity, listing: Listing | undefined): Recordin
   return [
     {
       stream,
-      summary: {
+      summary: withCredibleTotals({
         ...summary,
         kind,
         utcOffsetS: credibleOffsetS({ ...activity, sport: kind }),
@@ -55,7 +52,7 @@ function toRecording(activity: Activity, listing: Listing | undefined): Recordin
         distanceM: summary.distanceM || (listing?.distanceM ?? summary.distanceM),
         climbM: summary.climbM || (listing?.climbM ?? summary.climbM),
         bike: listing?.bike ? { externalId: listing.bike, name: listing.bike } : null,
-      },
+      }),
     },
   ];
 }

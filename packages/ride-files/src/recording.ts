@@ -1,4 +1,4 @@
-import type { RideKind, RideStream, RideSummary } from '@terrain/analytics';
+import { RIDE_KINDS, type RideKind, type RideStream, type RideSummary } from '@terrain/analytics';
 
 /** One ride as a file holds it. The stream is raw: `prepareStream` cleans it. */
 export interface Recording {
@@ -8,6 +8,9 @@ export interface Recording {
 
 /** `vague` is a label such as "Other", which devices give to every sport they have no word for. */
 export type Sport = RideKind | 'other' | 'vague' | 'unstated';
+
+export const isRide = (sport: Sport): sport is RideKind =>
+  RIDE_KINDS.some((kind) => kind === sport);
 
 /** What a format's reader finds, before it is known to be a ride. */
 export interface Activity extends Recording {

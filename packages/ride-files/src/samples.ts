@@ -1,4 +1,5 @@
 import { CHANNELS, mapChannels, type Channel, type RideStream } from '@terrain/analytics';
+import { blankClockGlitches, isRealTime } from './credible.ts';
 import { enforce } from './limits.ts';
 
 /** Where each value goes in a row. `time` is Unix seconds. */
@@ -27,10 +28,10 @@ export class Samples {
     return this.cells[row * WIDTH + SLOT.time];
   }
 
-  /** Ends the current row. One without a time is no sample, and is dropped. */
+  /** Ends the current row. One without a real time is no sample, and is dropped. */
   endRow(): void {
     const start = this.length * WIDTH;
-    if (Number.isNaN(this.timeAt(this.length))) {
+    if (!isRealTime(this.timeAt(this.length))) {
       this.cells.fill(NaN, start, start + WIDTH);
       return;
     }
@@ -44,6 +45,7 @@ export class Samples {
   toStream(runs: Rows[], startS: number): RideStream {
     const times = this.column(runs, SLOT.time) ?? new Float64Array();
     for (let i = 0; i < times.length; i++) times[i] -= startS;
+    blankClockGlitches(times);
     return { t: times, ...mapChannels((channel: Channel) => this.column(runs, SLOT[channel])) };
   }
 

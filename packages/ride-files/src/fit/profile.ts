@@ -1,8 +1,6 @@
 /** The part of the FIT profile that rides need: message and field numbers, and their units. */
 
 export const FIT_EPOCH_S = Date.UTC(1989, 11, 31) / 1000;
-/** Smaller timestamps are not dates. */
-export const FIRST_REAL_TIME_S = FIT_EPOCH_S + 0x10000000;
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
 
 export const MESSAGE = {

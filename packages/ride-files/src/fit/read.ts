@@ -1,9 +1,10 @@
 import { emptySummary } from '@terrain/analytics';
-import { damaged, noActivity, plannedRoute, RideFileError } from '../errors.ts';
+import { isRealTime } from '../credible.ts';
+import { noActivity, plannedRoute, RideFileError } from '../errors.ts';
 import type { Activity, Sport } from '../recording.ts';
 import type { Rows, Samples } from '../samples.ts';
 import { deviceNameOf } from './deviceName.ts';
-import { FILE_TYPE, FIRST_REAL_TIME_S, SPORT, SUB_SPORT } from './profile.ts';
+import { FILE_TYPE, SPORT, SUB_SPORT } from './profile.ts';
 import { scanFit, type FitContents, type Message } from './scan.ts';
 
 type Session = Message<'session'>;
@@ -38,21 +39,17 @@ function rowsOf(samples: Samples, sessions: Session[]): Rows[] {
 }
 
 function toActivity(session: Session, rows: Rows, { samples, first }: FitContents): Activity {
-  // Until it has found the time, a device counts seconds from when it was switched on.
-  while (rows.from < rows.to && samples.timeAt(rows.from) < FIRST_REAL_TIME_S) rows.from++;
   const starts = [session.startAt ?? NaN, rows.from < rows.to ? samples.timeAt(rows.from) : NaN];
-  const startS = starts.find((timeS) => timeS >= FIRST_REAL_TIME_S);
+  const startS = starts.find(isRealTime);
   if (startS === undefined) {
     throw new RideFileError('no-times', "The FIT file has no date: the device's clock was unset.");
   }
-  const startAt = new Date(startS * 1000);
-  if (Number.isNaN(startAt.getTime())) throw damaged('FIT file', 'its start is not a time.');
   const { timestamp, localTimestamp } = first.activity ?? {};
   return {
     sport: sportOf({ ...first.sport, ...session }),
     stream: samples.toStream([rows], startS),
     summary: {
-      ...emptySummary(startAt),
+      ...emptySummary(new Date(startS * 1000)),
       utcOffsetS: timestamp && localTimestamp ? localTimestamp - timestamp : null,
       distanceM: session.distanceM ?? null,
       movingS: session.timerS ?? null,
@@ -72,7 +69,7 @@ export function readFit(bytes: Uint8Array): Activity[] {
   const contents = scanFit(bytes);
   const type = contents.first.fileId?.type ?? FILE_TYPE.activity;
   if (type === FILE_TYPE.course) throw plannedRoute();
-  const isBlank = contents.sessions.length + contents.samples.length === 0;
+  const isBlank = contents.sessions.length === 0 && !contents.hasRecords;
   if (type !== FILE_TYPE.activity || isBlank) throw noActivity('FIT file');
 
   const sessions = contents.sessions.length > 0 ? contents.sessions : [{}];

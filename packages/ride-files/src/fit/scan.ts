@@ -18,6 +18,8 @@ export type Message<Name extends MessageName> = {
 /** The records, the sessions, and of each other wanted message the first. */
 export interface FitContents {
   samples: Samples;
+  /** True even if none had a real time. */
+  hasRecords: boolean;
   sessions: Message<'session'>[];
   first: { [Name in MessageName]?: Message<Name> };
 }
@@ -49,7 +51,8 @@ function addRecord(samples: Samples, view: DataView, start: number, layout: Layo
   samples.endRow();
 }
 
-function scanBody(body: Uint8Array, { samples, sessions, first }: FitContents): void {
+function scanBody(body: Uint8Array, contents: FitContents): void {
+  const { samples, sessions, first } = contents;
   const view = new DataView(body.buffer, body.byteOffset, body.length);
   const layouts: Layout[] = [];
   let clockS = NaN;
@@ -73,6 +76,7 @@ function scanBody(body: Uint8Array, { samples, sessions, first }: FitContents): 
     if (!Number.isNaN(timeS)) clockS = timeS;
 
     if (layout.name === 'record') {
+      contents.hasRecords = true;
       samples.set(SLOT.time, timeS);
       addRecord(samples, view, start, layout);
     } else if (layout.name === 'session' || (layout.name && !first[layout.name])) {
@@ -85,7 +89,12 @@ function scanBody(body: Uint8Array, { samples, sessions, first }: FitContents): 
 
 /** Reads a FIT file, and any that are chained after it, straight into columns. */
 export function scanFit(bytes: Uint8Array): FitContents {
-  const contents: FitContents = { samples: new Samples(), sessions: [], first: {} };
+  const contents: FitContents = {
+    samples: new Samples(),
+    hasRecords: false,
+    sessions: [],
+    first: {},
+  };
   let rest = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
   while (formatOf(rest) === 'fit') {
     const bodyBytes = rest.readUInt32LE(4);

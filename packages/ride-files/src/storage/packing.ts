@@ -1,4 +1,4 @@
-import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
 import { CHANNEL_SCALES, CHANNELS, type RideStream } from '@terrain/analytics';
 
 /*
@@ -17,8 +17,8 @@ type Column = (typeof COLUMNS)[number];
 const ABSENT = 0;
 
 class Varints {
-  readonly bytes: Uint8Array;
-  offset = 0;
+  private readonly bytes: Uint8Array;
+  private offset = 0;
 
   constructor(bytes: Uint8Array) {
     this.bytes = bytes;
@@ -29,6 +29,13 @@ class Varints {
       this.bytes[this.offset++] = (value & 127) | 128;
     }
     this.bytes[this.offset++] = value;
+  }
+
+  /** What was written since the last call; the next write overwrites it. */
+  take(): Uint8Array {
+    const written = this.bytes.subarray(0, this.offset);
+    this.offset = 0;
+    return written;
   }
 
   read(): number {
@@ -84,19 +91,17 @@ function readColumn(input: Varints, length: number): Float64Array | null {
 
 /** Lossless for a cleaned stream, whose values are already rounded to their scales. */
 export function packStream(stream: RideStream): Uint8Array {
-  const capacity = (stream.t.length + 1) * COLUMNS.length * MAX_VARINT_BYTES;
-  const out = new Varints(Buffer.allocUnsafe(capacity));
+  const out = new Varints(Buffer.allocUnsafe((stream.t.length + 2) * MAX_VARINT_BYTES));
   out.write(stream.t.length);
-  for (const name of COLUMNS) {
+  // A deflate block for each column gives it a code table of its own.
+  const blocks = COLUMNS.map((name) => {
     const column = stream[name];
     if (column) writeColumn(out, name, column);
     else out.write(ABSENT);
-  }
-  const deflated = deflateRawSync(out.bytes.subarray(0, out.offset), { level: 4 });
-  const packed = new Uint8Array(deflated.length + 1);
-  packed[0] = FORMAT;
-  packed.set(deflated, 1);
-  return packed;
+    const finishFlush = name === COLUMNS.at(-1) ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
+    return deflateRawSync(out.take(), { strategy: constants.Z_RLE, finishFlush });
+  });
+  return new Uint8Array(Buffer.concat([Uint8Array.of(FORMAT), ...blocks]));
 }
 
 export function unpackStream(bytes: Uint8Array): RideStream {

@@ -1,4 +1,5 @@
 import { emptySummary } from '@terrain/analytics';
+import { isRealTime } from '../credible.ts';
 import { noActivity, plannedRoute } from '../errors.ts';
 import { enforce } from '../limits.ts';
 import { tidyText, type Activity, type Sport } from '../recording.ts';
@@ -94,7 +95,7 @@ export class TcxReader implements Dialect {
 
   /** An activity starts at the first time that it gives. */
   private noteStart(timeS: number): number {
-    if (this.entry && Number.isNaN(this.entry.startS)) {
+    if (this.entry && Number.isNaN(this.entry.startS) && isRealTime(timeS)) {
       this.entry.startS = timeS;
       this.entry.utcOffsetS = this.times.offsetS;
     }
