@@ -6,3 +6,4 @@ export { sampleStream } from './stream.ts';
 export { heightAt, LANDSCAPE_BOUNDS } from './world/landscape.ts';
 export { sampleSegments, type SampleSegment } from './world/segments.ts';
 export { sampleZones } from './zones.ts';
+export * from './tiles/index.ts';

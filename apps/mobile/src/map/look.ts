@@ -19,3 +19,5 @@ export const ROUND_STROKE = {
   strokeLinecap: 'round',
   strokeLinejoin: 'round',
 } as const;
+
+export const CURSOR_COLOR = '#191c1e';

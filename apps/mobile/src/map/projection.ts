@@ -59,3 +59,7 @@ export function pathOf(projection: Projection, lines: Line[]): string {
   }
   return path;
 }
+
+/** At a map renderer's zoom, where the world is 512 pixels wide at 0. */
+export const metresPerPixelAt = (lat: number, zoom: number): number =>
+  (360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180)) / (512 * 2 ** zoom);

@@ -1,0 +1,72 @@
+import type { Stretch } from '@terrain/analytics';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useColors } from '../theme/tokens';
+import { boundsOf, linesOf, placeAt, type MappedStream, type Scene } from './geometry';
+import PlainMap from './PlainMap';
+import type { TileMapProps } from './rendererProps';
+import TileMap from './TileMap';
+import { useTiles, type TileState } from './useTiles';
+
+type Props = Pick<TileMapProps, 'cameraAt' | 'onTap'> & {
+  stream: MappedStream;
+  highlights?: readonly Stretch[];
+  highlightColor?: string;
+  /** Where the two pins go, in place of the ride's own ends. */
+  ends?: Partial<Stretch>;
+  /** A sample index, which may be fractional; -1 hides the cursor. */
+  cursorIdx?: SharedValue<number>;
+  /** For a map in a scrolling page. Without it, the map fills its parent. */
+  height?: number;
+  overlay?: (tiles: TileState, retry: () => void) => ReactNode;
+};
+
+/** A ride on a map. The plain view stands in until the tiles are drawn, or when there are none. */
+const RouteMap = (props: Props): ReactElement | null => {
+  const { stream, highlights, ends, height, cameraAt, onTap, overlay } = props;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const noCursor = useSharedValue(-1);
+  const { state, basemap, onReady, onFail, retry } = useTiles(stream);
+  const route = useMemo(() => linesOf(stream), [stream]);
+  const bounds = useMemo(() => boundsOf(route), [route]);
+  const highlighted = useMemo(
+    () => (highlights ?? []).flatMap((stretch) => linesOf(stream, stretch)),
+    [stream, highlights],
+  );
+  if (route.length === 0) return null;
+
+  const lastLine = route[route.length - 1];
+  const scene: Scene = {
+    route,
+    bounds,
+    highlights: highlighted,
+    start: ends ? placeAt(stream, ends.startIdx ?? -1) : route[0][0],
+    finish: ends ? placeAt(stream, ends.endIdx ?? -1) : lastLine[lastLine.length - 1],
+    routeColor: colors.primary,
+    highlightColor: props.highlightColor ?? colors.bad,
+  };
+  const shared = { stream, scene, cursorIdx: props.cursorIdx ?? noCursor, onTap };
+  const isEmbedded = height !== undefined;
+
+  return (
+    <View
+      role="group"
+      aria-label={t('map.route')}
+      style={[styles.frame, isEmbedded ? { height } : styles.fill]}>
+      {basemap && <TileMap {...shared} {...{ basemap, cameraAt, isEmbedded, onReady, onFail }} />}
+      {state !== 'ready' && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primaryContainer }]}>
+          <PlainMap {...shared} />
+        </View>
+      )}
+      {overlay?.(state, retry)}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ frame: { overflow: 'hidden' }, fill: { flex: 1 } });
+
+export default memo(RouteMap);

@@ -1,0 +1,127 @@
+import Mapbox from '@rnmapbox/maps';
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { linesShape, placeAt, toPosition, type LonLat } from './geometry';
+import { CURSOR_COLOR, MAP_LOOK } from './look';
+import MapPin from './MapPin';
+import { metresPerPixelAt } from './projection';
+import type { CameraPose, TileMapProps } from './rendererProps';
+import { useCursorListener } from './useCursorListener';
+
+const { padding, casingColor, casingWidth, routeWidth, highlightWidth, markerSize } = MAP_LOOK;
+const PADDING = {
+  paddingTop: padding,
+  paddingBottom: padding,
+  paddingLeft: padding,
+  paddingRight: padding,
+};
+const ROUND = { lineCap: 'round', lineJoin: 'round' } as const;
+const NO_CURSOR: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
+const CURSOR = {
+  circleColor: CURSOR_COLOR,
+  circleRadius: markerSize / 2 - 3,
+  circleStrokeColor: casingColor,
+  circleStrokeWidth: 3,
+};
+
+const stopOf = ({ center, bearing, pitch, zoom }: CameraPose): Mapbox.CameraStop => ({
+  centerCoordinate: center,
+  heading: bearing,
+  pitch,
+  zoomLevel: zoom,
+  animationMode: 'none',
+  animationDuration: 0,
+});
+
+/** The map on phones, drawn by Mapbox's own SDK. */
+const TileRenderer = (props: TileMapProps): ReactElement => {
+  const { basemap, stream, scene, cursorIdx, cameraAt, isEmbedded, onTap, onReady, onFail } = props;
+  const map = useRef<Mapbox.MapView>(null);
+  const camera = useRef<Mapbox.Camera>(null);
+  const cursor = useRef<Mapbox.ShapeSource>(null);
+  // The token must be in place before the native view is made.
+  useMemo(() => basemap.kind === 'mapbox' && Mapbox.setAccessToken(basemap.token), [basemap]);
+  const route = useMemo(() => linesShape(scene.route), [scene.route]);
+  const highlights = useMemo(() => linesShape(scene.highlights), [scene.highlights]);
+  const [sw, ne] = scene.bounds;
+
+  const follow = useCallback(
+    (idx: number) => {
+      const coordinates = placeAt(stream, idx);
+      const shape = JSON.stringify(coordinates ? { type: 'Point', coordinates } : NO_CURSOR);
+      cursor.current?.setNativeProps({ id: 'cursor', shape });
+      if (cameraAt) camera.current?.setCamera(stopOf(cameraAt(idx)));
+    },
+    [stream, cameraAt],
+  );
+  useCursorListener(cursorIdx, follow);
+
+  async function tap({ geometry }: GeoJSON.Feature<GeoJSON.Point>): Promise<void> {
+    const place = toPosition(geometry.coordinates as LonLat);
+    const zoom = await map.current?.getZoom();
+    if (zoom !== undefined) onTap?.(place, MAP_LOOK.tapReach * metresPerPixelAt(place.lat, zoom));
+  }
+
+  return (
+    <Mapbox.MapView
+      ref={map}
+      testID="tile-map"
+      style={StyleSheet.absoluteFill}
+      styleURL={cameraAt ? Mapbox.StyleURL.Satellite : Mapbox.StyleURL.Outdoors}
+      scaleBarEnabled={false}
+      scrollEnabled={!cameraAt && !isEmbedded}
+      zoomEnabled={!cameraAt}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onPress={(feature) => void tap(feature)}
+      onMapLoadingError={onFail}
+      onDidFinishLoadingMap={() => {
+        follow(cursorIdx.get());
+        onReady();
+      }}>
+      <Mapbox.Camera
+        ref={camera}
+        defaultSettings={cameraAt ? stopOf(cameraAt(0)) : { bounds: { sw, ne }, padding: PADDING }}
+      />
+      {cameraAt && (
+        <Mapbox.RasterDemSource
+          id="heights"
+          url="mapbox://mapbox.mapbox-terrain-dem-v1"
+          tileSize={514}
+          maxZoomLevel={14}>
+          <Mapbox.Atmosphere style={{ color: MAP_LOOK.hazeColor, highColor: MAP_LOOK.skyColor }} />
+          <Mapbox.Terrain style={{ exaggeration: MAP_LOOK.relief }} />
+        </Mapbox.RasterDemSource>
+      )}
+      <Mapbox.ShapeSource id="route" shape={route}>
+        <Mapbox.LineLayer
+          id="casing"
+          style={{ ...ROUND, lineColor: casingColor, lineWidth: casingWidth }}
+        />
+        <Mapbox.LineLayer
+          id="route"
+          style={{ ...ROUND, lineColor: scene.routeColor, lineWidth: routeWidth }}
+        />
+      </Mapbox.ShapeSource>
+      <Mapbox.ShapeSource id="highlights" shape={highlights}>
+        <Mapbox.LineLayer
+          id="highlights"
+          style={{ ...ROUND, lineColor: scene.highlightColor, lineWidth: highlightWidth }}
+        />
+      </Mapbox.ShapeSource>
+      <Mapbox.ShapeSource ref={cursor} id="cursor" shape={NO_CURSOR}>
+        <Mapbox.CircleLayer id="cursor" style={CURSOR} />
+      </Mapbox.ShapeSource>
+      {(['finish', 'start'] as const).map(
+        (kind) =>
+          scene[kind] && (
+            <Mapbox.MarkerView key={kind} coordinate={scene[kind]} allowOverlap>
+              <MapPin kind={kind} color={scene.routeColor} />
+            </Mapbox.MarkerView>
+          ),
+      )}
+    </Mapbox.MapView>
+  );
+};
+
+export default TileRenderer;
