@@ -17,6 +17,10 @@ const SUITES = {
     await ensureChromium();
     runTool(['playwright', 'test', ...args]);
   },
+  async package(args) {
+    await ensureChromium();
+    runTool(['playwright', 'test', ...args], { env: { TEST_PACKAGE: '1' } });
+  },
   async soak(args) {
     await ensureServer();
     runTool(['vitest', 'run', '--mode', 'soak', ...args]);
@@ -25,7 +29,7 @@ const SUITES = {
 
 const [suite, ...args] = process.argv.slice(2);
 if (suite && !(suite in SUITES)) {
-  console.error(`Name one suite, or none for all but soak: ${Object.keys(SUITES).join(', ')}`);
+  console.error(`Name one suite, or none for the first three: ${Object.keys(SUITES).join(', ')}`);
   process.exit(2);
 }
 ensureInstalled();

@@ -9,6 +9,7 @@ import goals from './0008-goals.ts';
 import community from './0009-community.ts';
 import sharing from './0010-sharing.ts';
 import apple from './0011-apple.ts';
+import platform from './0012-platform.ts';
 
 /** Forward only, in the order of their names. A released migration never changes. */
 export const MIGRATIONS: Record<string, string> = {
@@ -23,4 +24,5 @@ export const MIGRATIONS: Record<string, string> = {
   '0009-community': community,
   '0010-sharing': sharing,
   '0011-apple': apple,
+  '0012-platform': platform,
 };

@@ -11,3 +11,6 @@ export class Refusal extends Error {
 }
 
 export const notFound = (what: string): Refusal => new Refusal('not-found', `No such ${what}`);
+
+export const storageFull = (): Refusal =>
+  new Refusal('storage-full', "The server's disk is full, so this was not saved");

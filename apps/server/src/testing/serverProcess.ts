@@ -48,7 +48,7 @@ export async function spawnServer(
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
         output.push(line);
-        const address = /is running at (http\S+)/.exec(line)?.[1];
+        const address = /is running at (http[^\s"]+)/.exec(line)?.[1];
         if (address) resolve(address);
       });
     }

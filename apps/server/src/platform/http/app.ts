@@ -13,8 +13,10 @@ import type { Feature } from '../feature.ts';
 import { queueDepths } from '../jobs/queueTable.ts';
 import { notFound } from '../refusal.ts';
 import type { Services } from '../services.ts';
+import { setBrowserPolicy } from './browserPolicy.ts';
 import { serveContract } from './contractRoutes.ts';
 import { sendError } from './errors.ts';
+import { guardLocalMode } from './localGuard.ts';
 import { serveWebApp } from './webApp.ts';
 
 const hidden = { schema: { hide: true } };
@@ -36,14 +38,26 @@ async function describeApi(app: FastifyInstance): Promise<void> {
   app.get('/openapi.json', hidden, async () => app.swagger());
 }
 
+/** Logs the route's pattern and never the address, which can hold a secret or a search. */
+function logRequests(app: FastifyInstance): void {
+  app.addHook('onResponse', async ({ log, method, routeOptions: { url: route } }, reply) => {
+    const facts = { method, route, status: reply.statusCode, ms: Math.round(reply.elapsedTime) };
+    log[route === '/health' ? 'debug' : 'info'](facts, 'Request');
+  });
+}
+
 export async function buildApp(
   server: Server,
   services: Services,
   features: Feature[],
 ): Promise<FastifyInstance> {
+  const { config } = services;
   const app = Fastify({
     serverFactory: () => server,
     loggerInstance: services.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    bodyLimit: 2 ** 20,
     frameworkErrors: sendError,
     routerOptions: { maxParamLength: 500 },
   });
@@ -54,22 +68,26 @@ export async function buildApp(
     throw notFound('address');
   });
 
+  logRequests(app);
+  await setBrowserPolicy(app, config);
+  if (config.mode === 'local') guardLocalMode(app, services);
+
   app.get('/health', hidden, async () => {
     await services.pool.query('select 1');
     return { status: 'ready' };
   });
-  if (services.config.mode === 'local') {
+  if (config.mode === 'local') {
     app.get('/health/queues', hidden, () => queueDepths(services.db));
   }
 
-  if (services.config.role !== 'worker') {
+  if (config.role !== 'worker') {
     await app.register(compress, {
       encodings: ['br', 'gzip'],
       globalDecompression: false,
       brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
     });
     await describeApi(app);
-    await app.register((scope) => serveContract(scope, features));
+    await app.register((scope) => serveContract(scope, services, features));
     for (const { outsideRoutes } of features) {
       // A scope of its own lets a feature read bodies its own way, as signed webhooks need.
       await app.register(async (scope) => {

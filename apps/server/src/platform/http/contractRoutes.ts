@@ -1,10 +1,14 @@
 import multipart from '@fastify/multipart';
-import { errorReply, routes, type Route } from '@terrain/contract';
+import { errorReply, routes, type Route, type RouteName } from '@terrain/contract';
 import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
 import { z } from 'zod';
+import { isDiskFull } from '../disk.ts';
 import type { Feature } from '../feature.ts';
+import { storageFull } from '../refusal.ts';
+import type { Services } from '../services.ts';
 import type { Viewer } from '../viewer.ts';
 import { admitBy } from './access.ts';
+import { throttleBy } from './rateLimits.ts';
 
 type Handler = (call: object) => Promise<unknown>;
 
@@ -26,6 +30,10 @@ const schemaOf = (name: string, route: Route): FastifySchema => ({
   response: { ...(route.reply ? { 200: route.reply } : { 204: z.null() }), default: errorReply },
 });
 
+/** On a full disk, riders can still sign in, read and delete. */
+const takesRoom = ({ method, access }: Route): boolean =>
+  method !== 'GET' && method !== 'DELETE' && access !== 'public';
+
 /** Many clients name JSON as the type of a request that has no body. */
 function acceptEmptyJson(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -36,29 +44,41 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
-export async function serveContract(app: FastifyInstance, features: Feature[]): Promise<void> {
+export async function serveContract(
+  app: FastifyInstance,
+  services: Services,
+  features: Feature[],
+): Promise<void> {
   acceptEmptyJson(app);
   // The handler of an upload sets the size limit, since it must name it.
   await app.register(multipart, { limits: { fileSize: Infinity, parts: 10, fieldSize: 1024 } });
 
   const admit = admitBy(features);
+  const throttle = throttleBy(services);
   const viewers = new WeakMap<FastifyRequest, Viewer | null>();
-  const handlers = features.flatMap((feature) => Object.entries(feature.handlers ?? {}));
+  const handlers = features.flatMap((feature) => Object.entries(feature.handlers ?? {})) as [
+    RouteName,
+    Handler,
+  ][];
 
   for (const [name, handler] of handlers) {
-    const route: Route = routes[name as keyof typeof routes];
+    const route: Route = routes[name];
     app.route({
       method: route.method,
       url: route.path,
       schema: schemaOf(name, route),
       // Before the body is read, so that a stranger cannot make the server take an upload.
-      async onRequest(request) {
-        viewers.set(request, await admit(route.access, request.headers.authorization));
+      async onRequest(request, reply) {
+        const viewer = await admit(route.access, request.headers.authorization);
+        if (takesRoom(route) && isDiskFull(services.config.dataDir)) throw storageFull();
+        await throttle(name, viewer, request, reply);
+        viewers.set(request, viewer);
+        reply.header('cache-control', 'private, no-cache');
       },
       async handler(request, reply) {
         const { params, query, body } = request;
         const call = { params, query, body, viewer: viewers.get(request), request, reply };
-        const result = await (handler as Handler)(call);
+        const result = await handler(call);
         if (reply.sent) return reply;
         return route.reply ? result : reply.code(204).send();
       },

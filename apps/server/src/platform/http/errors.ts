@@ -1,23 +1,24 @@
 import { ERROR_STATUS, type ErrorReply } from '@terrain/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../refusal.ts';
+import { Refusal, storageFull } from '../refusal.ts';
 
 /** The system's and PostgreSQL's codes for a full disk. */
 const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', '53100']);
 const DATABASE_AWAY =
-  /^(ECONNREFUSED|57P0[123]|08\w{3}) |Connection terminated|timeout exceeded when trying to connect/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|57P0[123]|08\w{3}) |Connection terminated|timeout exceeded when trying to connect/;
 
-function refusalFor(error: FastifyError): Refusal {
+function refusalFor(error: FastifyError, bodyLimit: number): Refusal {
   if (error instanceof Refusal) return error;
   if (error.validationContext === 'params') return new Refusal('not-found', 'No such address');
+  if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
+    return new Refusal('too-large', `A request body may have at most ${bodyLimit / 2 ** 20} MB`);
+  }
   if (error.statusCode === 413) return new Refusal('too-large', error.message);
   if (error.statusCode === 404) return new Refusal('not-found', 'No such address');
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal('invalid-request', error.message);
   }
-  if (DISK_FULL.has(error.code)) {
-    return new Refusal('storage-full', "The server's disk is full, so this was not saved");
-  }
+  if (DISK_FULL.has(error.code)) return storageFull();
   if (DATABASE_AWAY.test(`${error.code} ${error.message}`)) {
     return new Refusal('unavailable', 'The database cannot be reached; try again shortly');
   }
@@ -25,7 +26,7 @@ function refusalFor(error: FastifyError): Refusal {
 }
 
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = refusalFor(error as FastifyError);
+  const refusal = refusalFor(error as FastifyError, request.routeOptions.bodyLimit);
   const { code, message } = refusal;
   const status = ERROR_STATUS[code];
   if (status >= 500 && refusal !== error) {

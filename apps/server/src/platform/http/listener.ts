@@ -33,8 +33,11 @@ export async function listen({ host, port }: Config): Promise<Listener> {
   ).setTimeout(120_000);
 
   await once(server.listen(port, host), 'listening').catch((error: NodeJS.ErrnoException) => {
-    const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.message;
-    throw new StartupRefusal(`Cannot listen on port ${port}: ${cause}. Set PORT to another.`);
+    throw new StartupRefusal(
+      error.code === 'EADDRINUSE'
+        ? `Another program is using port ${port}. Set PORT to a free one.`
+        : `Cannot listen on ${host}:${port}: ${error.message}`,
+    );
   });
 
   return {

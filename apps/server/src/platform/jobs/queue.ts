@@ -1,12 +1,8 @@
-import type { Pool } from 'pg';
 import { fromKysely, PgBoss } from 'pg-boss';
-import type { Clock } from '../clock.ts';
-import type { Config } from '../config.ts';
 import type { Announcements, Job, Jobs, SendOptions, Work } from '../jobTypes.ts';
-import type { Log } from '../log.ts';
 import type { Db } from '../schema.ts';
 import { deleteJobsOf, joinWaitingJob, requeueActiveJobs } from './queueTable.ts';
-import { Workers, type Registration } from './workers.ts';
+import { Workers, type QueueNeeds, type Registration } from './workers.ts';
 
 const QUEUE_OPTIONS = {
   // A dead worker is found by its missing heartbeat, so the expiry can outlast any import.
@@ -19,22 +15,14 @@ const QUEUE_OPTIONS = {
 };
 const DEFAULT_RETRY_LIMIT = 12;
 
-interface Needs {
-  config: Config;
-  db: Db;
-  pool: Pool;
-  clock: Clock;
-  log: Log;
-}
-
 export class JobQueue implements Jobs {
-  readonly #needs: Needs;
+  readonly #needs: QueueNeeds;
   readonly #boss: PgBoss;
   readonly #workers: Workers;
   readonly #registrations: Registration[] = [];
 
-  constructor(needs: Needs) {
-    const { config, db, pool, log } = needs;
+  constructor(needs: QueueNeeds) {
+    const { config, pool, log } = needs;
     const isWorker = config.role !== 'api';
     const superviseSeconds = config.databaseUrl ? 5 : 60;
     this.#needs = needs;
@@ -49,7 +37,7 @@ export class JobQueue implements Jobs {
       registerInstance: false,
     });
     this.#boss.on('error', (err) => log.warn({ err }, 'The job queue met an error'));
-    this.#workers = new Workers(this.#boss, db, log);
+    this.#workers = new Workers(this.#boss, needs);
   }
 
   readonly work: Work = (job, run) => {

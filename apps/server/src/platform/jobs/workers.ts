@@ -1,11 +1,16 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { PgBoss } from 'pg-boss';
+import { isDiskFull } from '../disk.ts';
 import type { Job } from '../jobTypes.ts';
-import type { Log } from '../log.ts';
-import type { Db } from '../schema.ts';
-import { queuesWithReadyJobs } from './queueTable.ts';
+import type { Services } from '../services.ts';
+import { queueDepths, queuesWithReadyJobs } from './queueTable.ts';
 
 const WATCH_MS = 250;
+const DEPTH_LOG_MS = 60_000;
+const DISK_CHECK_MS = 5000;
 const BACKSTOP_POLL_SECONDS = 120;
+
+export type QueueNeeds = Pick<Services, 'config' | 'db' | 'pool' | 'clock' | 'log'>;
 
 export interface Registration {
   job: Job<object>;
@@ -18,15 +23,14 @@ export interface Registration {
  */
 export class Workers {
   readonly #boss: PgBoss;
-  readonly #db: Db;
-  readonly #log: Log;
+  readonly #needs: QueueNeeds;
   readonly #idleByQueue = new Map<string, Set<string>>();
   #watch: NodeJS.Timeout | undefined;
+  #depthLog: NodeJS.Timeout | undefined;
 
-  constructor(boss: PgBoss, db: Db, log: Log) {
+  constructor(boss: PgBoss, needs: QueueNeeds) {
     this.#boss = boss;
-    this.#db = db;
-    this.#log = log;
+    this.#needs = needs;
   }
 
   async start(registrations: Registration[]): Promise<void> {
@@ -38,9 +42,12 @@ export class Workers {
       }
     }
     this.#watch = setTimeout(() => void this.#wakeReadyQueues(), WATCH_MS);
+    this.#depthLog = setInterval(() => void this.#logDepths(), DEPTH_LOG_MS);
+    await this.#logDepths();
   }
 
   stopWatching(): void {
+    clearInterval(this.#depthLog);
     clearTimeout(this.#watch);
     this.#watch = undefined;
   }
@@ -65,9 +72,10 @@ export class Workers {
         idle.delete(workerId);
         this.wake(job.name);
         try {
+          await this.#waitForRoom();
           await run(data ?? {});
         } catch (err) {
-          this.#log.error({ err, job: job.name, jobId: id, retryCount }, 'A job failed');
+          this.#needs.log.error({ err, job: job.name, jobId: id, retryCount }, 'A job failed');
           throw err;
         } finally {
           idle.add(workerId);
@@ -79,12 +87,28 @@ export class Workers {
     idle.add(await started);
   }
 
+  async #waitForRoom(): Promise<void> {
+    const { config, log } = this.#needs;
+    if (!isDiskFull(config.dataDir)) return;
+    log.error({ folder: config.dataDir }, 'The disk is full: jobs wait until there is room');
+    while (isDiskFull(config.dataDir)) await sleep(DISK_CHECK_MS, null, { ref: false });
+  }
+
+  async #logDepths(): Promise<void> {
+    const { db, log } = this.#needs;
+    if (!log.isLevelEnabled('info')) return;
+    await queueDepths(db).then(
+      (queues) => log.info({ queues }, 'Queue depth'),
+      (err: unknown) => log.warn({ err }, 'Could not count the queues'),
+    );
+  }
+
   async #wakeReadyQueues(): Promise<void> {
     try {
-      const ready = await queuesWithReadyJobs(this.#db, [...this.#idleByQueue.keys()]);
+      const ready = await queuesWithReadyJobs(this.#needs.db, [...this.#idleByQueue.keys()]);
       for (const queue of ready) this.wake(queue);
     } catch (err) {
-      this.#log.debug({ err }, 'Could not look for jobs');
+      this.#needs.log.debug({ err }, 'Could not look for jobs');
     }
     this.#watch?.refresh();
   }
