@@ -1,6 +1,53 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../api/queries';
+import { useViewer } from '../api/useViewer';
+import ActionButton from '../ui/ActionButton';
+import EmptyBanner from '../ui/EmptyBanner';
+import QueryView from '../ui/QueryView';
+import RowGroup from '../ui/RowGroup';
+import ScrollColumn from '../ui/ScrollColumn';
 import TopBar from '../ui/TopBar';
+import BikeNameDialog from './BikeNameDialog';
+import BikeRow from './BikeRow';
 
-const BikesScreen = (): ReactElement => <TopBar />;
+const BikesScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const { guardWrite } = useViewer();
+  const query = useApiQuery('listBikes', {});
+  const [isAdding, setAdding] = useState(false);
+  const add = { label: t('bikes.add'), onPress: () => guardWrite(() => setAdding(true)) };
+  return (
+    <>
+      <TopBar title={t('settings.bikes')} isLoading={query.isFetching} />
+      <ScrollColumn>
+        <QueryView query={query}>
+          {({ bikes }) =>
+            bikes.length === 0 ? (
+              <EmptyBanner
+                icon="bike"
+                title={t('bikes.empty')}
+                hint={t('bikes.empty-hint')}
+                action={add}
+              />
+            ) : (
+              <>
+                <RowGroup>
+                  {bikes.map((bike) => (
+                    <BikeRow key={bike.id} bike={bike} />
+                  ))}
+                </RowGroup>
+                <ActionButton mode="outlined" icon="plus" onPress={add.onPress}>
+                  {add.label}
+                </ActionButton>
+              </>
+            )
+          }
+        </QueryView>
+      </ScrollColumn>
+      {isAdding && <BikeNameDialog onClose={() => setAdding(false)} />}
+    </>
+  );
+};
 
 export default BikesScreen;

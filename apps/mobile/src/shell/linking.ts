@@ -5,13 +5,18 @@ import type { RootParams } from './routes';
 
 type Config = NonNullable<LinkingOptions<RootParams>['config']>;
 
+/** Servers refuse much longer addresses. */
+const MAX_IDS_IN_ADDRESS = 150;
+
 const readOnlyScreens: Config['screens'] = {
   Tabs: ':tab(home|segments|progress|community)?',
   Rides: 'rides',
   PickedRides: {
     path: 'picked-rides',
     parse: { rideIds: (ids: string) => ids.split(',') },
-    stringify: { rideIds: (ids: string[]) => ids.join(',') },
+    stringify: {
+      rideIds: (ids: string[]) => (ids.length > MAX_IDS_IN_ADDRESS ? '' : ids.join(',')),
+    },
   },
   RideDetail: 'rides/:rideId',
   Replay: { path: 'rides/:rideId/replay', parse: { startIdx: Number, endIdx: Number } },

@@ -1,6 +1,99 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHistory } from '../api/useHistory';
+import { useViewer } from '../api/useViewer';
+import { useToday } from '../format/useToday';
+import ImportBanner from '../providers/ImportBanner';
+import LikelyPairBanner from '../providers/LikelyPairBanner';
+import BarChip from '../ui/BarChip';
+import ChoiceDialog from '../ui/ChoiceDialog';
+import EmptyBanner from '../ui/EmptyBanner';
+import IconAction from '../ui/IconAction';
+import QueryView from '../ui/QueryView';
+import ScrollColumn from '../ui/ScrollColumn';
+import Skeleton from '../ui/Skeleton';
 import TopBar from '../ui/TopBar';
+import { HOME_PERIODS, homeFigures, type HomePeriod } from './homePeriods';
+import TiersSection from './TiersSection';
 
-const TiersTab = (): ReactElement => <TopBar isTab />;
+/** Home: one card for each terrain tier. */
+const TiersTab = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isRider, hasActions } = useViewer();
+  const history = useHistory();
+  const today = useToday();
+  const [chosen, setChosen] = useState<HomePeriod | null>(null);
+  const [isChoosing, setChoosing] = useState(false);
+  const rides = history.data?.rides;
+  const figures = useMemo(() => homeFigures(rides ?? [], today, chosen), [rides, today, chosen]);
+  const hasRides = !!rides?.length;
+
+  const empty = hasActions ? (
+    <EmptyBanner
+      icon="link-variant-plus"
+      title={t('home.empty')}
+      hint={t('home.empty-hint')}
+      action={{ label: t('home.link-provider'), onPress: () => navigation.navigate('Connect') }}
+    />
+  ) : (
+    <EmptyBanner icon="bike" title={t('home.empty-shared')} />
+  );
+
+  return (
+    <>
+      <TopBar
+        isTab
+        title={hasRides ? undefined : t('shell.tabs.home')}
+        isLoading={history.isFetching}
+        onRefresh={() => void history.refetch()}
+        actions={
+          hasRides && (
+            <IconAction
+              icon="format-list-bulleted"
+              label={t('rides.show-all')}
+              onPress={() => navigation.navigate('Rides')}
+            />
+          )
+        }>
+        {hasRides && (
+          <BarChip
+            label={t(`home.periods.${figures.period}`)}
+            icon="calendar-range-outline"
+            onPress={() => setChoosing(true)}
+          />
+        )}
+      </TopBar>
+      <ScrollColumn>
+        {isRider && <ImportBanner />}
+        {isRider && <LikelyPairBanner />}
+        <QueryView query={history} skeleton={<Skeleton count={5} />}>
+          {(loaded) =>
+            hasRides ? (
+              <TiersSection
+                title={t('home.title')}
+                history={loaded}
+                figures={figures}
+                note={!chosen && figures.period === 'all' ? t('home.nothing-recent') : undefined}
+              />
+            ) : (
+              empty
+            )
+          }
+        </QueryView>
+      </ScrollColumn>
+      {isChoosing && (
+        <ChoiceDialog
+          title={t('home.period')}
+          value={figures.period}
+          choices={HOME_PERIODS.map((value) => ({ value, label: t(`home.periods.${value}`) }))}
+          onChoose={setChosen}
+          onDismiss={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+};
 
 export default TiersTab;

@@ -1,6 +1,56 @@
-import type { ReactElement } from 'react';
+import { rideTrend, totalOf } from '@terrain/analytics';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHistory } from '../../api/useHistory';
+import { formatDuration } from '../../format/durations';
+import { useUnits } from '../../format/useUnits';
+import type { ScreenProps } from '../../shell/routes';
+import ColumnList from '../../ui/ColumnList';
+import CreditsLine from '../../ui/CreditsLine';
+import EmptyBanner from '../../ui/EmptyBanner';
+import QueryView from '../../ui/QueryView';
 import TopBar from '../../ui/TopBar';
+import HistoryRideRow from '../cards/HistoryRideRow';
 
-const PickedRidesScreen = (): ReactElement => <TopBar />;
+/** The rides behind a bar, day or point of a chart, newest first. */
+const PickedRidesScreen = ({ route, navigation }: ScreenProps<'PickedRides'>): ReactElement => {
+  const { t } = useTranslation();
+  const { distance } = useUnits();
+  const { title, rideIds } = route.params;
+  const history = useHistory();
+  const all = history.data?.rides;
+  const picked = useMemo(() => {
+    const ids = new Set(rideIds);
+    return (all ?? []).filter((ride) => ids.has(ride.id)).reverse();
+  }, [all, rideIds]);
+  const totals = [
+    t('common.rides', { count: picked.length }),
+    distance.text(totalOf(picked, 'distanceM')),
+    formatDuration(totalOf(picked, 'movingS')),
+  ];
+
+  return (
+    <>
+      <TopBar title={title} subtitle={picked.length > 0 ? totals.join(' · ') : undefined} />
+      <ColumnList
+        data={picked}
+        initialNumToRender={10}
+        renderItem={({ item }) => <HistoryRideRow ride={item} trend={rideTrend(all ?? [], item)} />}
+        ListEmptyComponent={
+          <QueryView query={history}>
+            {() => (
+              <EmptyBanner
+                icon="bike"
+                title={t('rides.picked-gone')}
+                action={{ label: t('rides.show-all'), onPress: () => navigation.replace('Rides') }}
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={<CreditsLine credits={history.data?.credits ?? []} />}
+      />
+    </>
+  );
+};
 
 export default PickedRidesScreen;

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { isoOfDay, speedOf, type HistoryRide, type Trend } from '@terrain/analytics';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { tierLook } from '../../theme/tierLooks';
+import TierScope from '../../theme/TierScope';
+import { PRESSED, TYPE } from '../../theme/tokens';
+import TierDisc from '../../tiers/TierDisc';
+import TrendBadge from '../../tiers/TrendBadge';
+import SectionCard from '../../ui/SectionCard';
+import { useRideText } from './useRideText';
+
+type Props = { ride: HistoryRide; trend: Trend | null };
+
+/** A ride from the history alone, which has no name or route but needs no call. */
+const HistoryRideRow = ({ ride, trend }: Props): ReactElement => {
+  const navigation = useNavigation();
+  const listed = { ...ride, localDate: isoOfDay(ride.day), avgSpeedMs: speedOf(ride) };
+  const text = useRideText(listed, trend);
+  const terrain = [tierLook(ride.tier).name, ride.climbM !== null && text.climb, text.kind];
+  return (
+    <TierScope tier={ride.tier}>
+      <Pressable
+        role="button"
+        aria-label={text.spoken}
+        onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
+        style={({ pressed }) => pressed && PRESSED}>
+        <SectionCard style={styles.card}>
+          <TierDisc tier={ride.tier} />
+          <View style={styles.texts}>
+            <Text style={styles.strong}>{text.date}</Text>
+            <Text style={TYPE.line}>{text.extent}</Text>
+            <Text style={TYPE.caption}>{terrain.filter(Boolean).join(' · ')}</Text>
+          </View>
+          <View style={styles.speed}>
+            {listed.avgSpeedMs !== null && <Text style={styles.strong}>{text.speed}</Text>}
+            {trend && <TrendBadge trend={trend} />}
+          </View>
+        </SectionCard>
+      </Pressable>
+    </TierScope>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  texts: { flex: 1 },
+  strong: { ...TYPE.body, fontWeight: 'bold' },
+  speed: { alignItems: 'flex-end', gap: 4 },
+});
+
+export default HistoryRideRow;

@@ -1,0 +1,104 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Trend } from '@terrain/analytics';
+import type { Ride } from '@terrain/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { formatRideClock } from '../../format/dates';
+import { useUnits } from '../../format/useUnits';
+import { tierLook } from '../../theme/tierLooks';
+import TierScope from '../../theme/TierScope';
+import { PRESSED, SIZES, TYPE } from '../../theme/tokens';
+import TrendBadge from '../../tiers/TrendBadge';
+import SectionCard from '../../ui/SectionCard';
+import ClockPill from './ClockPill';
+import RideThumbnail from './RideThumbnail';
+import { useRideText } from './useRideText';
+
+type Props = {
+  ride: Ride;
+  trend?: Trend | null;
+  /** Above and below the ride, inside its card and in its tier's colours. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** In place of opening the ride. */
+  onPress?: () => void;
+};
+
+const RideCard = ({ ride, trend, header, footer, onPress }: Props): ReactElement => {
+  const navigation = useNavigation();
+  const { climbRate } = useUnits();
+  const text = useRideText(ride, trend);
+  const { color } = tierLook(ride.tier);
+  const lengthS = ride.elapsedS ?? ride.movingS;
+
+  return (
+    <TierScope tier={ride.tier}>
+      <View style={styles.frame}>
+        <SectionCard style={styles.card}>
+          {header && <View style={styles.header}>{header}</View>}
+          <Pressable
+            role="button"
+            aria-label={text.spoken}
+            onPress={onPress ?? (() => navigation.navigate('RideDetail', { rideId: ride.id }))}
+            style={({ pressed }) => [styles.body, pressed && PRESSED]}>
+            <RideThumbnail ride={ride} kind={text.kind} />
+            <View style={styles.facts}>
+              <View style={styles.titles}>
+                <Text style={styles.date}>{text.date}</Text>
+                {ride.name !== null && (
+                  <Text numberOfLines={2} style={styles.name}>
+                    {ride.name}
+                  </Text>
+                )}
+                <Text style={TYPE.line}>{text.extent}</Text>
+              </View>
+              {ride.climbM !== null && (
+                <View style={styles.line}>
+                  <Icon source="elevation-rise" size={16} color={color} />
+                  <Text style={styles.figure}>{text.climb}</Text>
+                  {ride.climbPerKm !== null && (
+                    <Text style={TYPE.caption}>{climbRate.text(ride.climbPerKm)}</Text>
+                  )}
+                </View>
+              )}
+              {ride.avgSpeedMs !== null && (
+                <View style={styles.line}>
+                  <Icon source="speedometer" size={16} color={color} />
+                  <Text style={styles.figure}>{text.speed}</Text>
+                  {trend && <TrendBadge trend={trend} />}
+                </View>
+              )}
+            </View>
+          </Pressable>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </SectionCard>
+        <ClockPill edge="top" time={formatRideClock(ride)} />
+        {lengthS !== null && <ClockPill edge="bottom" time={formatRideClock(ride, lengthS)} />}
+      </View>
+    </TierScope>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { paddingVertical: 10 },
+  card: { padding: 0, gap: 0, overflow: 'hidden' },
+  header: { paddingHorizontal: SIZES.inset, paddingTop: SIZES.inset, paddingBottom: 8 },
+  body: { flexDirection: 'row' },
+  facts: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: 5,
+    paddingVertical: 16,
+    paddingLeft: 10,
+    paddingRight: 4,
+  },
+  titles: { gap: 2, marginBottom: 2 },
+  date: { fontSize: 14, fontWeight: 'bold', textDecorationLine: 'underline' },
+  name: { ...TYPE.line, fontStyle: 'italic' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 5 },
+  figure: { ...TYPE.line, fontWeight: '600' },
+  footer: { paddingHorizontal: SIZES.inset, paddingTop: 4, paddingBottom: 10 },
+});
+
+export default RideCard;

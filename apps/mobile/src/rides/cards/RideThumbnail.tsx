@@ -1,0 +1,51 @@
+import type { Ride } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import RouteSketch from '../../map/RouteSketch';
+import { tierLook } from '../../theme/tierLooks';
+import { useColors } from '../../theme/tokens';
+
+type Props = { ride: Pick<Ride, 'polyline' | 'tier'>; kind: string | null };
+
+/** The route, under translucent pills that name the tier and any special kind. */
+const RideThumbnail = ({ ride, kind }: Props): ReactElement => {
+  const backgroundColor = useColors().veil;
+  const { name, icon, color } = tierLook(ride.tier);
+  return (
+    <View style={styles.panel}>
+      <RouteSketch polyline={ride.polyline} style={StyleSheet.absoluteFill} />
+      <View style={[styles.pill, { backgroundColor }]}>
+        <Icon source={icon} size={15} color={color} />
+        <Text style={[styles.text, { color }]}>{name}</Text>
+      </View>
+      {kind !== null && (
+        <View style={[styles.pill, { backgroundColor }]}>
+          <Text style={styles.text}>{kind}</Text>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: {
+    width: '44%',
+    maxWidth: 260,
+    minHeight: 148,
+    padding: 8,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: 25,
+  },
+  text: { flexShrink: 1, fontSize: 12, lineHeight: 16, fontWeight: '600' },
+});
+
+export default RideThumbnail;

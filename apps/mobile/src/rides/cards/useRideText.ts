@@ -1,0 +1,47 @@
+import type { Trend } from '@terrain/analytics';
+import type { Ride } from '@terrain/contract';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../format/dates';
+import { formatDuration } from '../../format/durations';
+import { useUnits } from '../../format/useUnits';
+import { tierLook } from '../../theme/tierLooks';
+import { trendText } from '../../tiers/trendText';
+
+type Listed = Pick<
+  Ride,
+  'localDate' | 'kind' | 'tier' | 'distanceM' | 'movingS' | 'climbM' | 'avgSpeedMs'
+> & { name?: string | null };
+
+interface RideText {
+  date: string;
+  /** "40.0 km in 1 h 36 min" */
+  extent: string;
+  climb: string;
+  speed: string;
+  /** Null for an ordinary outdoor ride. */
+  kind: string | null;
+  spoken: string;
+}
+
+export function useRideText(ride: Listed, trend?: Trend | null): RideText {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const date = formatDate(ride.localDate, 'weekday');
+  const time = formatDuration(ride.movingS);
+  const distance = units.distance.text(ride.distanceM);
+  const extent = ride.distanceM ? t('rides.distance-in-time', { distance, time }) : time;
+  const climb = units.climb.text(ride.climbM);
+  const speed = units.speed.text(ride.avgSpeedMs);
+  const kind = ride.kind === 'outdoor' ? null : t(`kinds.${ride.kind}`);
+  const spoken = [
+    date,
+    ride.name,
+    tierLook(ride.tier).name,
+    kind,
+    extent,
+    ride.climbM !== null && `${t('rides.climb')} ${climb}`,
+    ride.avgSpeedMs !== null && `${t('rides.speed')} ${speed}`,
+    trend && t('rides.against-tier', { trend: trendText(trend) }),
+  ];
+  return { date, extent, climb, speed, kind, spoken: spoken.filter(Boolean).join(', ') };
+}

@@ -1,0 +1,67 @@
+import { isoOfDay, periodOf, TREND_WINDOW_DAYS, type DayRange } from '@terrain/analytics';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDateRange } from '../../format/dates';
+import { useToday } from '../../format/useToday';
+import BarChip from '../../ui/BarChip';
+import CalendarDialog, { type DateRange } from '../../ui/CalendarDialog';
+import ChoiceDialog from '../../ui/ChoiceDialog';
+
+const SPANS = ['all', 'days90', 'thisYear', 'lastYear'] as const;
+
+type Dates = Partial<DateRange>;
+type Props = Dates & { onChoose: (dates: Dates) => void };
+
+const datesOf = ({ from, to }: DayRange): Dates => ({ from: isoOfDay(from), to: isoOfDay(to) });
+
+const DateFilterChip = ({ from, to, onChoose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [dialog, setDialog] = useState<'spans' | 'calendar' | null>(null);
+  const thisYear = periodOf(today, 'year');
+  const spans = {
+    all: { from: undefined, to: undefined },
+    days90: datesOf({ from: today - TREND_WINDOW_DAYS + 1, to: today }),
+    thisYear: datesOf(thisYear),
+    lastYear: datesOf(periodOf(thisYear.from - 1, 'year')),
+  };
+  const span = SPANS.find((name) => spans[name].from === from && spans[name].to === to);
+  const range = from !== undefined && to !== undefined ? { from, to } : undefined;
+
+  return (
+    <>
+      <BarChip
+        label={
+          !span && range
+            ? formatDateRange(range.from, range.to)
+            : t(`rides.spans.${span ?? 'custom'}`)
+        }
+        icon="calendar-range-outline"
+        isActive={span !== 'all'}
+        onPress={() => setDialog('spans')}
+      />
+      {dialog === 'spans' && (
+        <ChoiceDialog
+          title={t('rides.dates')}
+          value={span ?? 'custom'}
+          choices={[...SPANS, 'custom' as const].map((value) => ({
+            value,
+            label: t(`rides.spans.${value}`),
+          }))}
+          onChoose={(name) => (name === 'custom' ? setDialog('calendar') : onChoose(spans[name]))}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'calendar' && (
+        <CalendarDialog
+          mode="range"
+          value={range}
+          onChoose={onChoose}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+    </>
+  );
+};
+
+export default DateFilterChip;

@@ -1,0 +1,66 @@
+import type { User } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatInstant } from '../format/dates';
+import { promptSubscription } from '../stores/prompts';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import DeleteAccountDialog from './DeleteAccountDialog';
+import DeleteRideDataDialog from './DeleteRideDataDialog';
+import DialogRow from './DialogRow';
+
+const AccountSection = ({ me }: { me: User }): ReactElement => {
+  const { t } = useTranslation();
+  const date = me.proExpiresAt && formatInstant(me.proExpiresAt, 'date');
+  const subscription = {
+    title: t('settings.subscription'),
+    value: date
+      ? t(me.isPro ? 'settings.active' : 'settings.lapsed', { date })
+      : t('settings.free'),
+    icon: me.isPro ? 'star' : 'star-outline',
+  };
+
+  return (
+    <RowGroup title={t('settings.sections.account')}>
+      {me.isPro ? (
+        <DialogRow
+          {...subscription}
+          dialog={(close) => (
+            <ConfirmDialog
+              title={subscription.title}
+              message={t('settings.subscription-message', { date })}
+              dismissLabel={t('common.close')}
+              onDismiss={close}
+              confirm={{
+                label: t('settings.see-plans'),
+                onPress() {
+                  close();
+                  promptSubscription();
+                },
+              }}
+            />
+          )}
+        />
+      ) : (
+        <ListRow {...subscription} onPress={promptSubscription} />
+      )}
+      <DialogRow
+        isDestructive
+        title={t('settings.delete-data')}
+        value={t('settings.delete-data-value')}
+        icon="database-remove-outline"
+        dialog={(close) => <DeleteRideDataDialog onClose={close} />}
+      />
+      <DialogRow
+        isDestructive
+        title={t('settings.delete-account')}
+        value={t('settings.delete-account-value')}
+        icon="account-remove-outline"
+        dialog={(close) => <DeleteAccountDialog userId={me.id} onClose={close} />}
+      />
+    </RowGroup>
+  );
+};
+
+export default AccountSection;

@@ -1,0 +1,51 @@
+import { visibility as visibilities, type Visibility } from '@terrain/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { errorText } from '../api/errors';
+import { useApiMutation } from '../api/mutations';
+import { showNotice } from '../stores/notices';
+import ChoiceRow from '../ui/ChoiceRow';
+import ConfirmDialog from '../ui/ConfirmDialog';
+
+/** It can show years of rides at once, so nothing is chosen for the rider. */
+const AllVisibilityDialog = ({ onClose }: { onClose: () => void }): ReactElement => {
+  const { t } = useTranslation();
+  const [chosen, setChosen] = useState<Visibility>();
+  const apply = useApiMutation('setAllVisibility', {
+    invalidates: ['listRides', 'getRide'],
+    showsError: true,
+    onSuccess(_, { body }) {
+      showNotice(t(`settings.all-visibility-done.${body.visibility}`));
+      onClose();
+    },
+  });
+  return (
+    <ConfirmDialog
+      title={t('settings.all-visibility')}
+      message={t('settings.all-visibility-message')}
+      error={apply.error && errorText(apply.error)}
+      onDismiss={onClose}
+      confirm={{
+        label: t('settings.apply'),
+        disabled: !chosen,
+        isBusy: apply.isPending,
+        onPress: () => chosen && apply.mutate({ body: { visibility: chosen } }),
+      }}>
+      <View role="radiogroup" aria-label={t('settings.all-visibility')}>
+        {visibilities.options.map((option) => (
+          <ChoiceRow
+            key={option}
+            role="radio"
+            label={t(`visibility.${option}`)}
+            hint={t(`settings.visibility-hints.${option}`)}
+            isChecked={option === chosen}
+            onPress={() => setChosen(option)}
+          />
+        ))}
+      </View>
+    </ConfirmDialog>
+  );
+};
+
+export default AllVisibilityDialog;

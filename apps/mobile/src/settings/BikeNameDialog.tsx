@@ -1,0 +1,31 @@
+import { bikeDraft, type Bike } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../api/mutations';
+import FieldDialog from '../ui/FieldDialog';
+
+type Props = { bike?: Bike; onClose: () => void };
+
+/** Renames `bike`, or adds a new one. */
+const BikeNameDialog = ({ bike, onClose }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const options = { invalidates: 'all', showsError: true, onSuccess: onClose } as const;
+  const add = useApiMutation('addBike', options);
+  const rename = useApiMutation('renameBike', options);
+  return (
+    <FieldDialog
+      title={t(bike ? 'bikes.rename' : 'bikes.add')}
+      field={{ label: t('bikes.name'), hint: bike && t('bikes.rename-hint') }}
+      initialText={bike?.name ?? ''}
+      read={(name) => bikeDraft.safeParse({ name }).data}
+      rule={t('settings.name-rule')}
+      onSave={(body) =>
+        bike ? rename.mutate({ params: { id: bike.id }, body }) : add.mutate({ body })
+      }
+      saving={bike ? rename : add}
+      onDismiss={onClose}
+    />
+  );
+};
+
+export default BikeNameDialog;

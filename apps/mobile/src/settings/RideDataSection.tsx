@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ProviderStatus } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../api/queries';
+import { useViewer } from '../api/useViewer';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+
+const RideDataSection = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isRider, guardWrite } = useViewer();
+  const providers = useApiQuery('listProviders', {}, { enabled: isRider }).data?.providers;
+  const bikes = useApiQuery('listBikes', {}).data?.bikes;
+  const nameOf = ({ label, problem }: ProviderStatus): string =>
+    problem ? t('settings.provider-problem', { name: label }) : label;
+  const linked = providers?.filter(({ state }) => state !== 'not-linked');
+
+  return (
+    <RowGroup title={t('settings.sections.rides')}>
+      <ListRow
+        title={t('settings.providers')}
+        value={linked && (linked.map(nameOf).join(', ') || t('settings.no-providers'))}
+        icon="link-variant"
+        onPress={() => guardWrite(() => navigation.navigate('Connect'))}
+      />
+      <ListRow
+        title={t('settings.bikes')}
+        value={bikes && (bikes.map(({ name }) => name).join(', ') || t('settings.no-bikes'))}
+        icon="bike"
+        onPress={() => navigation.navigate('Bikes')}
+      />
+    </RowGroup>
+  );
+};
+
+export default RideDataSection;

@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { units as unitSystems, type User } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MEASURES, type Measure } from '../format/measures';
+import { useUnits } from '../format/useUnits';
+import ChoiceDialog from '../ui/ChoiceDialog';
+import ListRow from '../ui/ListRow';
+import RowGroup from '../ui/RowGroup';
+import DialogRow from './DialogRow';
+import NameDialog from './NameDialog';
+import RestHrDialog from './RestHrDialog';
+import { useUpdateMe } from './useUpdateMe';
+
+const THRESHOLDS = [
+  { kind: 'ftpW', measure: 'power', icon: 'lightning-bolt-outline' },
+  { kind: 'massKg', measure: 'mass', icon: 'weight' },
+  { kind: 'maxHr', measure: 'heartRate', icon: 'heart-pulse' },
+] as const;
+
+const RiderSection = ({ me }: { me: User }): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const units = useUnits();
+  const update = useUpdateMe();
+  const valueText = (value: number | null, measure: Measure): string =>
+    value === null ? t('settings.not-set') : measure.text(value);
+  const unitChoices = unitSystems.options.map((value) => {
+    const { distance, climb, mass, temperature } = MEASURES[value];
+    const hint = [distance, climb, mass, temperature].map(({ unit }) => unit).join(', ');
+    return { value, label: t(`settings.unit-systems.${value}`), hint };
+  });
+
+  return (
+    <RowGroup title={t('settings.sections.rider')}>
+      <DialogRow
+        title={t('settings.name')}
+        value={me.displayName}
+        icon="account-outline"
+        dialog={(close) => <NameDialog name={me.displayName} onClose={close} />}
+      />
+      {THRESHOLDS.map(({ kind, measure, icon }) => (
+        <ListRow
+          key={kind}
+          title={t(`settings.${kind}`)}
+          value={valueText(me[kind], units[measure])}
+          icon={icon}
+          onPress={() => navigation.navigate('Thresholds', { kind })}
+        />
+      ))}
+      <DialogRow
+        title={t('settings.rest-hr')}
+        value={valueText(me.restHr, units.heartRate)}
+        icon="heart-outline"
+        dialog={(close) => <RestHrDialog restHr={me.restHr} onClose={close} />}
+      />
+      <DialogRow
+        title={t('settings.units')}
+        value={t(`settings.unit-systems.${me.units}`)}
+        icon="ruler"
+        dialog={(close) => (
+          <ChoiceDialog
+            title={t('settings.units')}
+            value={me.units}
+            choices={unitChoices}
+            onChoose={(chosen) => update.mutate({ body: { units: chosen } })}
+            onDismiss={close}
+          />
+        )}
+      />
+    </RowGroup>
+  );
+};
+
+export default RiderSection;

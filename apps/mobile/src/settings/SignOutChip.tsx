@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../api/mutations';
+import { endRiderSession } from '../stores/session';
+import BarChip from '../ui/BarChip';
+import ConfirmDialog from '../ui/ConfirmDialog';
+
+const SignOutChip = (): ReactElement => {
+  const { t } = useTranslation();
+  const [isAsking, setAsking] = useState(false);
+  const tellServer = useApiMutation('signOut', { showsError: true });
+  // The device forgets the rider whether or not the server can be told.
+  const signOut = (): void => {
+    tellServer.mutate({});
+    void endRiderSession();
+  };
+  return (
+    <>
+      <BarChip label={t('settings.sign-out')} icon="logout" onPress={() => setAsking(true)} />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('settings.sign-out-title')}
+          message={t('settings.sign-out-message')}
+          confirm={{ label: t('settings.sign-out'), onPress: signOut }}
+          onDismiss={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default SignOutChip;
