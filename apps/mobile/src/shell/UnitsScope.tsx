@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useMe } from '../api/useMe';
+import { useSharingRider } from '../api/useSharingRider';
 import { UnitsContext } from '../format/useUnits';
 import Column from '../ui/Column';
 import Skeleton from '../ui/Skeleton';
 
 /** Holds the screens back until the units are known, so that no figure shows in the wrong ones. */
 const UnitsScope = ({ children }: { children: ReactNode }): ReactElement => {
-  const { data, isLoading, isFetched } = useMe();
+  const me = useMe();
+  const sharingRider = useSharingRider();
+  const { data, isLoading, isFetched } = sharingRider.isEnabled ? sharingRider : me;
   if (isLoading && !isFetched) {
     return (
       <Column style={{ marginTop: 100 }}>

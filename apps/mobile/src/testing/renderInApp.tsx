@@ -41,7 +41,7 @@ const Stack = createStackNavigator();
 export async function renderInApp(content: ReactElement, options: Options = {}): Promise<Rendered> {
   const { viewer = 'rider' } = options;
   const user = aUser(options.user);
-  const replies: Replies = { getMe: user, ...options.replies };
+  const replies: Replies = { getMe: user, getDashboardOwner: user, ...options.replies };
   const rendered: Rendered = { calls: [], visits: [] };
 
   const call = async (name: RouteName, input: unknown): Promise<unknown> => {
@@ -52,7 +52,7 @@ export async function renderInApp(content: ReactElement, options: Options = {}):
   };
   const api = { call, upload: call } as Api;
   const queryClient = createQueryClient({ gcTime: Infinity });
-  queryClient.setQueryData(['getMe', {}], user);
+  queryClient.setQueryData([viewer === 'link' ? 'getDashboardOwner' : 'getMe', {}], user);
 
   useSession.setState({ session: { kind: viewer, token: 'token', userId: user.id } });
   useNotices.setState({ queue: [] });

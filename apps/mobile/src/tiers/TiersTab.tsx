@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHistory } from '../api/useHistory';
+import { useSharingRider } from '../api/useSharingRider';
 import { useViewer } from '../api/useViewer';
 import { useToday } from '../format/useToday';
 import ImportBanner from '../providers/ImportBanner';
@@ -23,6 +24,7 @@ const TiersTab = (): ReactElement => {
   const navigation = useNavigation();
   const { isRider, hasActions } = useViewer();
   const history = useHistory();
+  const owner = useSharingRider().data;
   const today = useToday();
   const [chosen, setChosen] = useState<HomePeriod | null>(null);
   const [isChoosing, setChoosing] = useState(false);
@@ -72,7 +74,7 @@ const TiersTab = (): ReactElement => {
           {(loaded) =>
             hasRides ? (
               <TiersSection
-                title={t('home.title')}
+                title={owner ? t('home.title-of', { name: owner.displayName }) : t('home.title')}
                 history={loaded}
                 figures={figures}
                 note={!chosen && figures.period === 'all' ? t('home.nothing-recent') : undefined}

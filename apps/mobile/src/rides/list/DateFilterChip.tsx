@@ -8,6 +8,7 @@ import CalendarDialog, { type DateRange } from '../../ui/CalendarDialog';
 import ChoiceDialog from '../../ui/ChoiceDialog';
 
 const SPANS = ['all', 'days90', 'thisYear', 'lastYear'] as const;
+type Span = (typeof SPANS)[number];
 
 type Dates = Partial<DateRange>;
 type Props = Dates & { onChoose: (dates: Dates) => void };
@@ -41,10 +42,10 @@ const DateFilterChip = ({ from, to, onChoose }: Props): ReactElement => {
         onPress={() => setDialog('spans')}
       />
       {dialog === 'spans' && (
-        <ChoiceDialog
+        <ChoiceDialog<Span | 'custom'>
           title={t('rides.dates')}
           value={span ?? 'custom'}
-          choices={[...SPANS, 'custom' as const].map((value) => ({
+          choices={([...SPANS, 'custom'] as const).map((value) => ({
             value,
             label: t(`rides.spans.${value}`),
           }))}
