@@ -2,13 +2,16 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig(({ mode }) => {
   const isSoak = mode === 'soak';
+  const isOnPostgres = mode === 'postgres';
+  const folders = isOnPostgres ? 'apps/server' : '{apps/server,packages/*}';
   return {
     test: {
-      include: [`{apps/server,packages/*}/src/**/*.${isSoak ? 'soak.' : ''}test.ts`],
+      include: [`${folders}/src/**/*.${isSoak ? 'soak.' : ''}test.ts`],
       exclude: [
         ...(isSoak ? [] : ['**/*.soak.test.ts']),
         ...(process.env.REAL_RIDES_DIR ? [] : ['**/*.real.test.ts']),
       ],
+      globalSetup: isOnPostgres ? 'apps/server/src/testing/onPostgres.ts' : [],
       maxWorkers: isSoak ? 1 : '100%',
       testTimeout: isSoak ? 1_800_000 : 60_000,
       hookTimeout: isSoak ? 1_800_000 : 120_000,

@@ -4,11 +4,13 @@ import { ensureChromium } from './lib/chromium.js';
 import { ensureInstalled } from './lib/install.js';
 import { inRoot, runTool } from './lib/run.js';
 
+async function vitest(mode, args) {
+  await ensureServer();
+  runTool(['vitest', 'run', '--mode', mode, ...args]);
+}
+
 const SUITES = {
-  async server(args) {
-    await ensureServer();
-    runTool(['vitest', 'run', ...args]);
-  },
+  server: (args) => vitest('test', args),
   async app(args) {
     runTool(['jest', ...args], { cwd: inRoot('apps/mobile') });
   },
@@ -21,10 +23,8 @@ const SUITES = {
     await ensureChromium();
     runTool(['playwright', 'test', ...args], { env: { TEST_PACKAGE: '1' } });
   },
-  async soak(args) {
-    await ensureServer();
-    runTool(['vitest', 'run', '--mode', 'soak', ...args]);
-  },
+  postgres: (args) => vitest('postgres', args),
+  soak: (args) => vitest('soak', args),
 };
 
 const [suite, ...args] = process.argv.slice(2);

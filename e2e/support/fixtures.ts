@@ -17,7 +17,7 @@ interface TestFixtures {
   /** What the console and the network showed. The test fails unless it is empty at the end. */
   pageProblems: string[];
   /** Saves test-results/screens/<name>.png. */
-  screenshot(name: string, of?: Page): Promise<void>;
+  snap(name: string, of?: Page): Promise<void>;
 }
 
 interface WorkerFixtures {
@@ -70,7 +70,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { auto: true },
   ],
 
-  screenshot: ({ page }, use) =>
+  snap: ({ page }, use) =>
     use(async (name, of = page) => {
       await of.screenshot({ path: `test-results/screens/${name}.png` });
     }),
