@@ -1,6 +1,72 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useRefresh } from '../api/queries';
+import { useHistory } from '../api/useHistory';
+import type { ScreenProps } from '../shell/routes';
+import { TYPE } from '../theme/tokens';
+import ActionButton from '../ui/ActionButton';
+import CreditsLine from '../ui/CreditsLine';
+import QueryView from '../ui/QueryView';
+import ScrollColumn from '../ui/ScrollColumn';
+import Skeleton from '../ui/Skeleton';
 import TopBar from '../ui/TopBar';
+import ConnectFoot from './ConnectFoot';
+import ExportModal from './files/ExportModal';
+import FilesCard from './files/FilesCard';
+import ProviderSection from './links/ProviderSection';
+import OnlyReadModal from './OnlyReadModal';
+import { useImportWatch } from './useImportWatch';
 
-const ConnectScreen = (): ReactElement => <TopBar />;
+const ConnectScreen = ({ navigation }: ScreenProps<'Connect'>): ReactElement => {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  const { providers, imports } = useImportWatch();
+  const [dialog, setDialog] = useState<'only-read' | 'export' | null>(null);
+  const inUse = providers.data?.filter(({ rideCount }) => rideCount > 0) ?? [];
+
+  return (
+    <>
+      <TopBar
+        title={t('providers.title')}
+        onRefresh={() => void refresh(['listProviders', 'listImports', 'getHistory'])}
+      />
+      <ScrollColumn>
+        <View style={styles.intro}>
+          <Text role="heading" aria-level={2} style={TYPE.heading}>
+            {t('providers.heading')}
+          </Text>
+          <Text style={TYPE.body}>{t('providers.intro')}</Text>
+          <ActionButton
+            compact
+            icon="shield-check-outline"
+            style={styles.link}
+            onPress={() => setDialog('only-read')}>
+            {t('providers.only-read.link')}
+          </ActionButton>
+        </View>
+        <QueryView query={providers} skeleton={<Skeleton count={1} height={365} />}>
+          {(all) => <ProviderSection providers={all} onArchive={() => setDialog('export')} />}
+        </QueryView>
+        <FilesCard imports={imports} onHelp={() => setDialog('export')} />
+        <CreditsLine credits={inUse.flatMap(({ credit }) => credit ?? [])} />
+      </ScrollColumn>
+      <ConnectFoot
+        rideCount={useHistory().data?.rides.length}
+        onContinue={() => navigation.popTo('Tabs', { tab: 'home' })}
+      />
+      {dialog === 'only-read' && <OnlyReadModal onDismiss={() => setDialog(null)} />}
+      {dialog === 'export' && (
+        <ExportModal providers={providers.data ?? []} onDismiss={() => setDialog(null)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  intro: { alignItems: 'flex-start', gap: 4, marginBottom: -12 },
+  link: { marginLeft: -8 },
+});
 
 export default ConnectScreen;

@@ -1,6 +1,32 @@
-import type { ReactElement } from 'react';
-import TopBar from '../ui/TopBar';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+import { useEffect, type ReactElement } from 'react';
+import type { ScreenProps } from '../shell/routes';
+import Column from '../ui/Column';
+import Skeleton from '../ui/Skeleton';
+import { useArrivedReturn } from './links/linkReturn';
 
-const LinkedScreen = (): ReactElement => <TopBar />;
+/** A popup is closed by the window that opened it. One that is still open after this goes on. */
+const OPENER_GRACE_MS = 3000;
+
+/** Where a provider's consent page ends. It passes the answer to Connect and leaves. */
+const LinkedScreen = ({ navigation, route }: ScreenProps<'Linked'>): ReactElement => {
+  useEffect(() => {
+    const isPopup = maybeCompleteAuthSession().type === 'success';
+    const timer = setTimeout(
+      () => {
+        useArrivedReturn.setState({ arrived: route.params ?? null });
+        navigation.popTo('Connect');
+      },
+      isPopup ? OPENER_GRACE_MS : 0,
+    );
+    return () => clearTimeout(timer);
+  }, [navigation, route.params]);
+
+  return (
+    <Column>
+      <Skeleton count={1} />
+    </Column>
+  );
+};
 
 export default LinkedScreen;

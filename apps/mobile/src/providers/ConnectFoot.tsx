@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TYPE, useColors } from '../theme/tokens';
+import ActionButton from '../ui/ActionButton';
+import Column from '../ui/Column';
+
+type Props = { rideCount: number | undefined; onContinue: () => void };
+
+/** The running total and the way on, which nothing blocks. */
+const ConnectFoot = ({ rideCount: count, onContinue }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const backgroundColor = useColors().elevation.level2;
+  return (
+    <View style={{ backgroundColor, paddingBottom: useSafeAreaInsets().bottom }}>
+      <Column style={styles.row}>
+        <Text style={styles.total}>
+          {count === 0 && t('providers.no-rides')}
+          {!!count && t('providers.history', { count })}
+        </Text>
+        <ActionButton mode={count ? 'contained' : 'outlined'} onPress={onContinue}>
+          {t('common.continue')}
+        </ActionButton>
+      </Column>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  total: { ...TYPE.body, flex: 1, fontWeight: '500' },
+});
+
+export default ConnectFoot;

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { SIZES, TYPE, useColors } from '../theme/tokens';
+import DialogFrame from '../ui/DialogFrame';
+
+const PROMISES = [
+  ['reads', 'eye-outline'],
+  ['private', 'lock-outline'],
+  ['once', 'set-merge'],
+  ['leave', 'link-off'],
+] as const;
+
+type Props = { onDismiss: () => void };
+
+const OnlyReadModal = ({ onDismiss }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <DialogFrame
+      title={t('providers.only-read.link')}
+      dismissLabel={t('common.close')}
+      onDismiss={onDismiss}>
+      {PROMISES.map(([promise, icon]) => (
+        <View key={promise} style={styles.row}>
+          <Icon source={icon} size={22} color={colors.primary} />
+          <Text style={styles.text}>{t(`providers.only-read.${promise}`)}</Text>
+        </View>
+      ))}
+    </DialogFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SIZES.inset },
+  text: { ...TYPE.body, flex: 1 },
+});
+
+export default OnlyReadModal;

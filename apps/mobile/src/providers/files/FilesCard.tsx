@@ -1,0 +1,63 @@
+import type { FileImport } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { TYPE } from '../../theme/tokens';
+import ActionButton from '../../ui/ActionButton';
+import IconAction from '../../ui/IconAction';
+import SectionCard from '../../ui/SectionCard';
+import { useBatch } from './batch';
+import { reportOf } from './report';
+import ReportRow from './ReportRow';
+import { useBatchReport } from './useBatchReport';
+import { useUpload } from './useUpload';
+
+const EARLIER_SHOWN = 3;
+
+type Props = { imports: FileImport[]; onHelp: () => void };
+
+const FilesCard = ({ imports, onHelp }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const upload = useUpload();
+  const { batch } = useBatch();
+  const current = useBatchReport(batch);
+  const earlier = imports
+    .filter(({ id }) => !batch?.importIds.includes(id))
+    .slice(0, EARLIER_SHOWN);
+
+  return (
+    <SectionCard title={t('providers.files.title')} testID="files">
+      <Text style={TYPE.body}>{t('providers.files.intro')}</Text>
+      <View style={styles.actions}>
+        <ActionButton
+          mode="contained-tonal"
+          icon="tray-arrow-up"
+          disabled={!!batch?.sending}
+          onPress={() => upload()}>
+          {t('providers.files.upload')}
+        </ActionButton>
+        <ActionButton compact onPress={onHelp}>
+          {t('providers.files.how')}
+        </ActionButton>
+      </View>
+      {current && (
+        <ReportRow
+          report={current}
+          action={
+            batch?.sending && (
+              <IconAction icon="close" label={t('providers.files.stop')} onPress={batch.stop} />
+            )
+          }
+        />
+      )}
+      {earlier.map((each) => (
+        <ReportRow key={each.id} report={reportOf(each.fileName, [each])} />
+      ))}
+    </SectionCard>
+  );
+};
+
+const styles = StyleSheet.create({ actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 } });
+
+export default FilesCard;

@@ -1,0 +1,66 @@
+import type { FileImport } from '@terrain/contract';
+import { formatPercent } from '../../format/figures';
+import { t } from '../../i18n';
+import type { Tone } from '../standing';
+import type { Batch, Failure } from './batch';
+
+export interface Report {
+  tone: Tone;
+  title: string;
+  line: string;
+  share: number | null;
+  failures: Failure[];
+}
+
+type Count = 'imported' | 'duplicates' | 'skipped' | 'failedCount' | 'readFiles' | 'totalFiles';
+
+/** What one or several uploads have come to, added up. */
+export function reportOf(title: string, imports: FileImport[], unsent: Failure[] = []): Report {
+  const sum = (key: Count): number => imports.reduce((total, each) => total + (each[key] ?? 0), 0);
+  const failures = imports
+    .flatMap(({ failed }) => failed)
+    .map(({ file, code, reason }) => ({
+      file,
+      text: t(`providers.files.fault.${code}`, { reason }),
+    }))
+    .concat(unsent);
+
+  if (imports.some(({ done }) => !done)) {
+    const [done, total] = [sum('readFiles'), sum('totalFiles')];
+    const line = t(total ? 'providers.files.reading' : 'providers.files.counting', { done, total });
+    return { tone: 'busy', title, line, share: total && done / total, failures };
+  }
+  const counts = {
+    imported: sum('imported'),
+    duplicates: sum('duplicates'),
+    skipped: sum('skipped'),
+    failed: sum('failedCount') + unsent.length,
+  };
+  const parts = (['imported', 'duplicates', 'skipped', 'failed'] as const)
+    .filter((key) => counts[key] > 0)
+    .map((key) => t(`providers.files.${key}`, { count: counts[key] }));
+  if (counts.imported === 0) parts.unshift(t('providers.files.none-imported'));
+  const tone = counts.failed > 0 ? 'bad' : 'good';
+  return { tone, title, line: parts.join(' · '), share: null, failures };
+}
+
+/** `imports` are those of the batch's uploads that the server has reported on so far. */
+export function batchReport(batch: Batch, imports: FileImport[]): Report {
+  const { names, sending, importIds, unsent } = batch;
+  const count = names.length;
+  const report = reportOf(
+    count > 1 ? t('providers.files.several', { count }) : names[0],
+    imports,
+    unsent,
+  );
+  if (sending) {
+    const line =
+      count > 1
+        ? t('providers.files.uploading-many', { number: sending.index + 1, count })
+        : t('providers.files.uploading', { percent: formatPercent(sending.share) });
+    return { ...report, tone: 'busy', line, share: (sending.index + sending.share) / count };
+  }
+  return imports.length < importIds.length
+    ? { ...report, tone: 'busy', line: t('providers.files.counting'), share: 0 }
+    : report;
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useColors } from '../../theme/tokens';
+
+const SampleTag = (): ReactElement => {
+  const { t } = useTranslation();
+  const { cautionContainer, onCautionContainer } = useColors();
+  return (
+    <Text style={[styles.tag, { backgroundColor: cautionContainer, color: onCautionContainer }]}>
+      {t('providers.sample')}
+    </Text>
+  );
+};
+
+const styles = StyleSheet.create({
+  tag: { paddingHorizontal: 7, borderRadius: 9, overflow: 'hidden', fontSize: 11, lineHeight: 18 },
+});
+
+export default SampleTag;

@@ -1,0 +1,73 @@
+import { linkReturnError, type ProviderId, type ProviderStatus } from '@terrain/contract';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useApi } from '../../api/api';
+import { errorText, hasCode } from '../../api/errors';
+import { useRefresh } from '../../api/queries';
+import { t } from '../../i18n';
+import { authorize, RETURN_TO } from './authorize';
+import { useArrivedReturn, type LinkReturn } from './linkReturn';
+
+export type Attempt = { step: 'opening' | 'confirming' } | { step: 'refused'; message: string };
+
+interface Linking {
+  attempts: Partial<Record<ProviderId, Attempt>>;
+  link: (status: ProviderStatus) => void;
+}
+
+const refusedWith = (error: unknown, label: string): Attempt => ({
+  step: 'refused',
+  message: hasCode(error, 'athlete-already-linked')
+    ? t('providers.refusal.athlete-already-linked', { label })
+    : errorText(error),
+});
+
+/** Takes a rider through a provider's consent page, and confirms the ticket that comes back. */
+export function useLinking(providers: ProviderStatus[]): Linking {
+  const api = useApi();
+  const refresh = useRefresh();
+  const [attempts, setAttempts] = useState<Linking['attempts']>({});
+  // Android reports one return twice: to the auth session, and as a deep link.
+  const spentTicket = useRef<string>(undefined);
+  const note = (id: ProviderId, attempt: Attempt | undefined): void =>
+    setAttempts((others) => ({ ...others, [id]: attempt }));
+
+  async function finish(status: ProviderStatus, { ticket, error }: LinkReturn): Promise<void> {
+    const { provider: id, label } = status;
+    if (!ticket) {
+      const cause = linkReturnError.safeParse(error).data ?? 'expired';
+      return note(id, { step: 'refused', message: t(`providers.refusal.${cause}`, { label }) });
+    }
+    if (ticket === spentTicket.current) return;
+    spentTicket.current = ticket;
+    note(id, { step: 'confirming' });
+    await api.call('confirmProvider', { params: { id }, body: { ticket } });
+    await refresh(['listProviders']);
+    note(id, undefined);
+  }
+
+  async function begin(status: ProviderStatus): Promise<void> {
+    const id = status.provider;
+    note(id, { step: 'opening' });
+    const input = { params: { id }, query: { returnTo: RETURN_TO } } as const;
+    const returned = await authorize((await api.call('linkProvider', input)).authorizeUrl);
+    if (returned) return finish(status, returned);
+    setAttempts((now) => (now[id]?.step === 'opening' ? { ...now, [id]: undefined } : now));
+  }
+
+  const showingFailure = ({ provider, label }: ProviderStatus, work: Promise<void>): void =>
+    void work.catch((error: unknown) => note(provider, refusedWith(error, label)));
+
+  const takeArrived = useEffectEvent(() => {
+    const { arrived } = useArrivedReturn.getState();
+    if (!arrived) return;
+    useArrivedReturn.setState({ arrived: null });
+    const status = providers.find(({ provider }) => provider === arrived.provider);
+    if (status) showingFailure(status, finish(status, arrived));
+  });
+  useEffect(() => {
+    takeArrived();
+    return useArrivedReturn.subscribe(() => takeArrived());
+  }, []);
+
+  return { attempts, link: (status) => showingFailure(status, begin(status)) };
+}
