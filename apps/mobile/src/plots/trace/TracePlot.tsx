@@ -1,0 +1,112 @@
+// One series of a ride along its time or distance, with the cursor and selection that all share.
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { Measure } from '../../format/measures';
+import { TYPE, useColors } from '../../theme/tokens';
+import type { Axis } from '../axes';
+import PlotFrame from '../PlotFrame';
+import ReferenceLine from '../ReferenceLine';
+import CursorLayer from './CursorLayer';
+import CursorText from './CursorText';
+import LitStretches, { type Lighting } from './LitStretches';
+import { reduceToColumns } from './reduce';
+import type { Ruler } from './ruler';
+import ScrubLayer from './ScrubLayer';
+import { levelAxis } from './traceAxes';
+import TraceMarks from './TraceMarks';
+import type { Scrub } from './useScrub';
+
+export interface Trace {
+  title: string;
+  values: Float64Array;
+  measure: Measure;
+  color: string;
+  height: number;
+  /** In stored units, as is `average`. */
+  minSpan: number;
+  average: number | null;
+  /** Drawn solid, and scrubbed by a finger's drag where other traces select. */
+  isProfile?: boolean;
+}
+
+/** What a trace is laid along. */
+export interface Course {
+  ruler: Ruler;
+  axis: Axis;
+  textAt: (index: number) => string;
+}
+
+type Props = { trace: Trace; course: Course; scrub: Scrub; lighting: Lighting | null };
+
+/** The same for every trace, so that stacked plots line up. */
+const GUTTER = 42;
+
+const TracePlot = ({ trace, course, scrub, lighting }: Props): ReactElement | null => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { title, values, measure, color, height, minSpan, average, isProfile } = trace;
+  const { ruler } = course;
+  const extent = useMemo(() => {
+    const { low = NaN, high = NaN } = reduceToColumns(ruler, values, 1).pop() ?? {};
+    return Number.isNaN(low) ? null : { low, high, axis: levelAxis(low, high, minSpan, measure) };
+  }, [ruler, values, minSpan, measure]);
+  if (!extent) return null;
+
+  const [low, high] = [measure.text(extent.low), measure.text(extent.high)];
+  const textAt = (index: number) => `${course.textAt(index)} · ${measure.text(values[index])}`;
+  return (
+    <View>
+      <View style={styles.head}>
+        <Text style={styles.title}>{title}</Text>
+        <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>
+          {t('detail.trace.peak', { high })}
+        </Text>
+        <CursorText cursorIdx={scrub.cursorIdx} textAt={textAt} style={styles.readout} />
+      </View>
+      <PlotFrame
+        height={height}
+        gutter={GUTTER}
+        x={course.axis}
+        y={extent.axis}
+        label={t('detail.trace.summary', { title, low, high })}
+        overlay={(area) => (
+          <>
+            <CursorLayer area={area} ruler={ruler} scrub={scrub} />
+            <ScrubLayer
+              {...{ area, ruler, scrub, textAt }}
+              touchSelects={!isProfile}
+              label={t('detail.trace.cursor', { title })}
+            />
+          </>
+        )}>
+        {(area) => (
+          <>
+            {lighting && <LitStretches area={area} ruler={ruler} {...lighting} />}
+            <TraceMarks
+              {...{ area, ruler, values, color }}
+              convert={measure.convert}
+              isSolid={isProfile}
+            />
+            {average !== null && (
+              <ReferenceLine
+                area={area}
+                value={measure.convert(average)}
+                tag={t('detail.trace.average', { value: measure.text(average) })}
+              />
+            )}
+          </>
+        )}
+      </PlotFrame>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  title: { ...TYPE.body, fontWeight: '600' },
+  readout: { ...TYPE.line, flex: 1, minWidth: 130, fontWeight: '600', textAlign: 'right' },
+});
+
+export default memo(TracePlot);

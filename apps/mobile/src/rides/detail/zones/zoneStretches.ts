@@ -1,0 +1,47 @@
+import { lengthOf, type Ruler, type Stretch } from '../../../plots/trace/ruler';
+
+/** About one slot to a pixel of a phone's chart. */
+const SLOTS = 300;
+
+/**
+ * Where a ride was spent from `floor` up to `ceiling`. Power leaves and enters a zone every few
+ * seconds, so lighting every such sample would light the whole ride. This lights the parts richest
+ * in the zone, as many as add up to its time.
+ */
+export function zoneStretches(
+  time: Ruler,
+  values: Float64Array,
+  floor: number,
+  ceiling: number,
+): Stretch[] {
+  const slotS = Math.ceil(lengthOf(time) / SLOTS);
+  const slots = Array.from({ length: SLOTS }, () => ({ seconds: 0, startIdx: 0, endIdx: 0 }));
+  let zoneS = 0;
+  for (let i = 1; i < time.length; i++) {
+    const seconds = time[i] - time[i - 1];
+    if (seconds === 0 || !(values[i] >= floor && values[i] < ceiling)) continue;
+    const slot = slots[Math.floor(time[i - 1] / slotS)];
+    if (slot.seconds === 0) slot.startIdx = i - 1;
+    slot.endIdx = i;
+    slot.seconds += seconds;
+    zoneS += seconds;
+  }
+
+  const used = slots.filter((slot) => slot.seconds > 0);
+  let litS = 0;
+  let leastLitS = 0;
+  for (const slot of [...used].sort((a, b) => b.seconds - a.seconds)) {
+    if (litS >= zoneS) break;
+    litS += time[slot.endIdx] - time[slot.startIdx];
+    leastLitS = slot.seconds;
+  }
+
+  const stretches: Stretch[] = [];
+  for (const { seconds, startIdx, endIdx } of used) {
+    if (seconds < leastLitS) continue;
+    const last = stretches[stretches.length - 1];
+    if (last && time[startIdx] - time[last.endIdx] < slotS) last.endIdx = endIdx;
+    else stretches.push({ startIdx, endIdx });
+  }
+  return stretches;
+}
