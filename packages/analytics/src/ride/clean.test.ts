@@ -86,3 +86,7 @@ it('outlines a long winding loop in 150 points that keep its ends and length', (
   expect(lengthM / stream.distanceM[36_000]).toBeGreaterThan(0.98);
   expect(routePolyline(streamOf({ t: [0], lat: [45], lon: [7] }))).toBeNull();
 });
+
+it('keeps a speed just above a standstill above it', () => {
+  expect(clean({ t: [0, 1, 2], speedMs: [0.498, 0.5, 0.502] }).speedMs).toEqual([0.5, 0.5, 0.51]);
+});

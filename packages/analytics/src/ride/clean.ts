@@ -1,4 +1,5 @@
 import { haversineM } from './geo.ts';
+import { STANDSTILL_MS } from './moving.ts';
 import { mapChannels } from './stream.ts';
 import type { Channel, Position, RideStream } from './types.ts';
 
@@ -71,10 +72,14 @@ function settle(channel: Channel, samples: Float64Array | null): Float64Array | 
   if (!samples) return null;
   const scale = CHANNEL_SCALES[channel];
   const isZeroAReading = !ABSENT_WHEN_ALL_ZERO.includes(channel);
+  const standstill = channel === 'speedMs' ? STANDSTILL_MS : NaN;
   let hasReading = false;
   for (let i = 0; i < samples.length; i++) {
+    let steps = Math.round(samples[i] * scale);
+    // Rounding must not turn a crawl into a standstill.
+    if (steps === standstill * scale && samples[i] > standstill) steps++;
     // Adding 0 turns -0 into the 0 that storage would give back.
-    const value = Math.round(samples[i] * scale) / scale + 0;
+    const value = steps / scale + 0;
     samples[i] = value;
     if (isZeroAReading ? !Number.isNaN(value) : value > 0) hasReading = true;
   }

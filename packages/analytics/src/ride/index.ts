@@ -2,7 +2,7 @@ export { CHANNEL_SCALES, cleanStream, MAX_POWER_W } from './clean.ts';
 export * from './facts.ts';
 export * from './geo.ts';
 export * from './load.ts';
-export * from './moving.ts';
+export { MAX_SAMPLE_GAP_S, movingSecondsOf } from './moving.ts';
 export * from './polyline.ts';
 export * from './stream.ts';
 export * from './tiers.ts';

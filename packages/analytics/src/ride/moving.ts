@@ -2,7 +2,7 @@ import type { RideStream } from './types.ts';
 
 /** A longer gap between samples is a pause, not sparse recording. */
 export const MAX_SAMPLE_GAP_S = 25;
-const STANDSTILL_MS = 0.5;
+export const STANDSTILL_MS = 0.5;
 
 /**
  * The moving seconds that each sample of a clean stream stands for: those since the sample before
