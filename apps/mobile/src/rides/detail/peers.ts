@@ -1,4 +1,5 @@
 import { MIN_TREND_RIDES, wholePercents, type HistoryRide } from '@terrain/analytics';
+import { t } from '../../i18n';
 
 type Subject = Pick<HistoryRide, 'id' | 'kind' | 'tier'>;
 
@@ -11,6 +12,13 @@ export function peersOf(history: readonly HistoryRide[], ride: Subject): History
       other.id !== ride.id && other.kind === ride.kind && (!isOutdoor || other.tier === ride.tier),
   );
 }
+
+/** "41 other hilly rides". */
+export const peerGroupOf = ({ kind, tier }: Subject, count: number): string =>
+  t('detail.peers.rides', {
+    count,
+    group: t(kind === 'outdoor' ? `tiers.${tier ?? 'untiered'}` : `kinds.${kind}`).toLowerCase(),
+  });
 
 export interface UsualShares {
   percents: number[];

@@ -1,0 +1,52 @@
+// How hard the ride was: one sentence, the figures, and what limits the trust in them.
+import type { HistoryRide } from '@terrain/analytics';
+import type { RideDetail, ThresholdKind } from '@terrain/contract';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { TYPE } from '../../../theme/tokens';
+import Note from '../Note';
+import Part from '../Part';
+import { loadStandingOf, peerGroupOf } from '../peers';
+import SensorAbsence from '../SensorAbsence';
+import { sensorGapOf } from '../sensors';
+import { loadCaveatsOf } from './caveats';
+import LoadFigures from './LoadFigures';
+
+type Props = {
+  ride: RideDetail;
+  peers: HistoryRide[];
+  isFirst: boolean;
+  onEditSetting?: (kind: ThresholdKind) => void;
+};
+
+const LoadSection = ({ ride, peers, isFirst, onEditSetting }: Props): ReactElement => {
+  const { t } = useTranslation();
+  // A provider's own NP gives a load before the samples are in.
+  const gap = ride.npW === null ? sensorGapOf(ride, 'power') : null;
+  const standing = ride.tss === null ? null : loadStandingOf(peers, ride.tss);
+  return (
+    <Part title={t('detail.load.title')} isFirst={isFirst}>
+      {gap ? (
+        <SensorAbsence sensor="power" gap={gap} hint={t('detail.load.needs-power')} />
+      ) : (
+        <>
+          {standing && (
+            <Text style={TYPE.body}>
+              {t(`detail.peers.${standing.verdict}`, {
+                easier: standing.easierCount,
+                rides: peerGroupOf(ride, standing.rideCount),
+              })}
+            </Text>
+          )}
+          <LoadFigures ride={ride} onEditSetting={onEditSetting} />
+          {loadCaveatsOf(ride).map((caveat) => (
+            <Note key={caveat}>{caveat}</Note>
+          ))}
+        </>
+      )}
+    </Part>
+  );
+};
+
+export default memo(LoadSection);
