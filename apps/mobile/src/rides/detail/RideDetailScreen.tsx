@@ -1,6 +1,52 @@
-import type { ReactElement } from 'react';
+// One ride, for its rider, a follower or a share link's viewer.
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isRefusal } from '../../api/errors';
+import { useRefresh } from '../../api/queries';
+import { formatDate, formatRideClock } from '../../format/dates';
+import type { ScreenProps } from '../../shell/routes';
+import TierScope from '../../theme/TierScope';
+import QueryView from '../../ui/QueryView';
+import ScrollColumn from '../../ui/ScrollColumn';
 import TopBar from '../../ui/TopBar';
+import RideBody from './RideBody';
+import TotalsStrip from './TotalsStrip';
+import { useRide } from './useRideDetail';
 
-const RideDetailScreen = (): ReactElement => <TopBar />;
+const RideDetailScreen = ({ route }: ScreenProps<'RideDetail'>): ReactElement => {
+  const { t } = useTranslation();
+  const query = useRide(route.params.rideId);
+  const refresh = useRefresh();
+  const [isRefreshing, setRefreshing] = useState(false);
+  const ride = isRefusal(query.error) ? undefined : query.data;
+
+  if (!ride) {
+    return (
+      <>
+        <TopBar title={t('detail.title')} />
+        <ScrollColumn>
+          <QueryView query={query}>{() => null}</QueryView>
+        </ScrollColumn>
+      </>
+    );
+  }
+
+  const start = formatRideClock(ride);
+  return (
+    <TierScope tier={ride.tier}>
+      <TopBar
+        title={formatDate(ride.localDate, 'weekday')}
+        subtitle={ride.isOwn ? start : t('detail.rode', { rider: ride.riderName, clock: start })}
+        isLoading={isRefreshing}
+        onRefresh={() => {
+          setRefreshing(true);
+          void refresh('all').finally(() => setRefreshing(false));
+        }}
+      />
+      <TotalsStrip ride={ride} />
+      <RideBody key={ride.id} ride={ride} />
+    </TierScope>
+  );
+};
 
 export default RideDetailScreen;

@@ -16,17 +16,20 @@ export interface Samples {
   stream: RideStream;
   time: Ruler;
   facts: RideFacts;
+  /** A privacy circle may hide every position of a short ride. */
+  hasRoute: boolean;
 }
 
 export const samplesOf = (stream: RideStream): Samples => ({
   stream,
   time: movingTimeRuler(stream),
   facts: factsOf(stream),
+  hasRoute: stream.lat?.some(Number.isFinite) ?? false,
 });
 
 export type ZoneTimes = Pick<RideDetail, 'powerZoneS' | 'hrZoneS' | 'coastingS'>;
 
-export type StretchFigures = RideFacts & Load & ZoneTimes;
+export type StretchFigures = RideFacts & Load & ZoneTimes & { isWhole: boolean };
 
 /** A part of a ride, by the rules that the server applies to the whole. */
 export function figuresOfStretch(
@@ -39,6 +42,7 @@ export function figuresOfStretch(
   const isWhole = startIdx === 0 && endIdx === stream.t.length - 1;
   return {
     ...facts,
+    isWhole,
     // The device's own totals exist only for the whole ride.
     ...(isWhole && { distanceM: ride.distanceM, climbM: ride.climbM }),
     ...loadOf(facts, ride.ftp?.value ?? null),

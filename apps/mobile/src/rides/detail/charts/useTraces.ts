@@ -17,7 +17,7 @@ const TIME_CHARTS = [
   { sensor: 'speed', channel: 'speedMs', measure: 'speed', average: 'avgSpeedMs', minSpan: 5, height: 110 },
 ] as const;
 
-export const PROFILE_HEIGHT = 120;
+const PROFILE_HEIGHT = 120;
 const PROFILE_MIN_SPAN_M = 100;
 
 const timeCourse = ({ time }: Samples): Course => ({

@@ -1,0 +1,78 @@
+// Joins the parts of a ride: they share one cursor, one selection and one lit zone.
+import type { RideDetail } from '@terrain/contract';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useScrub } from '../../plots/trace/useScrub';
+import QueryView from '../../ui/QueryView';
+import Skeleton from '../../ui/Skeleton';
+import BestPowersSection from './charts/BestPowersSection';
+import ChartsSection from './charts/ChartsSection';
+import LoadSection from './load/LoadSection';
+import LoadGlance from './LoadGlance';
+import RideCards from './RideCards';
+import RideHeading from './RideHeading';
+import RideLayout from './RideLayout';
+import RoutePreview from './RoutePreview';
+import RouteSection, { useMapHeight } from './RouteSection';
+import { figuresOfStretch } from './samples';
+import SelectionPanel from './SelectionPanel';
+import { usePeers, useSamples } from './useRideDetail';
+import { useSettingEditor } from './useSettingEditor';
+import { useZoneLighting } from './zones/useZoneLighting';
+import type { ZoneRef } from './zones/zoneScales';
+import ZonesSection from './zones/ZonesSection';
+
+type Props = { ride: RideDetail };
+
+const RideBody = ({ ride }: Props): ReactElement => {
+  const samplesQuery = useSamples(ride);
+  const isRecorded = ride.streamState === 'ready';
+  const samples = (isRecorded && samplesQuery.data) || null;
+  const peers = usePeers(ride);
+  const mapHeight = useMapHeight();
+  const { editSetting, editor } = useSettingEditor(ride);
+  const { scrub, selection } = useScrub();
+  const [litZone, setLitZone] = useState<ZoneRef | null>(null);
+  const lighting = useZoneLighting(ride, samples, litZone);
+  const selected = useMemo(
+    () => samples && selection && figuresOfStretch(ride, samples.stream, selection),
+    [ride, samples, selection],
+  );
+  const canWatch = isRecorded && (samples?.hasRoute ?? ride.polyline !== null);
+  const bestPowers = samples?.facts.bestPowers ?? [];
+
+  const route = isRecorded ? (
+    <QueryView query={samplesQuery} skeleton={<Skeleton count={1} height={mapHeight} />}>
+      {(loaded) => <RouteSection samples={loaded} {...{ ride, scrub, lighting, selection }} />}
+    </QueryView>
+  ) : (
+    <RoutePreview ride={ride} height={mapHeight} />
+  );
+  const charts = samples && samples.facts.movingS > 0 && (
+    <>
+      <ChartsSection {...{ ride, samples, scrub, lighting }} />
+      {bestPowers.length > 0 && <BestPowersSection {...{ bestPowers, selection }} onSelect={scrub.select} />}
+    </>
+  );
+
+  return (
+    <>
+      <RideLayout
+        heading={<RideHeading ride={ride} canWatch={canWatch} />}
+        glance={(showLoad) => ride.kind !== 'indoor' && <LoadGlance ride={ride} onPress={showLoad} />}
+        route={route}
+        load={(isFirst) => <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />}
+        zones={
+          <ZonesSection {...{ ride, samples, selected, peers, litZone }} onLight={setLitZone} onEditSetting={editSetting} />
+        }
+        charts={charts}
+        cards={<RideCards ride={ride} onSelect={scrub.select} />}
+      />
+      {selection && selected && (
+        <SelectionPanel {...{ ride, canWatch }} stretch={selection} figures={selected} onClear={() => scrub.select(null)} />
+      )}
+      {editor}
+    </>
+  );
+};
+
+export default RideBody;

@@ -1,0 +1,80 @@
+// One scrolling surface on a phone. A wide screen has two, so that zones stand beside the charts.
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, useColors } from '../../theme/tokens';
+import { useContainerWidth } from '../../ui/useContainerWidth';
+
+type Props = {
+  heading: ReactNode;
+  /** Given the action that scrolls to the load. Shown only where the load is out of sight. */
+  glance: (showLoad: () => void) => ReactNode;
+  route: ReactNode;
+  load: (isFirst: boolean) => ReactNode;
+  zones: ReactNode;
+  charts: ReactNode;
+  cards: ReactNode;
+};
+
+const TWO_COLUMNS_FROM = 960;
+const MARGIN = 10;
+
+const RideLayout = ({ heading, glance, route, load, zones, charts, cards }: Props): ReactElement => {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const [width, onLayout] = useContainerWidth();
+  const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  const loadPart = useRef<View>(null);
+  const showLoad = (): void => {
+    if (!page.current) return;
+    loadPart.current?.measureLayout(page.current, (_, y) => scroller.current?.scrollTo({ y }));
+  };
+  const surface = [styles.surface, { backgroundColor: colors.elevation.level1 }];
+
+  return (
+    <ScrollView ref={scroller} tabIndex={0} onLayout={onLayout} contentContainerStyle={{ paddingBottom: bottom }}>
+      {width >= TWO_COLUMNS_FROM && (
+        <View style={[styles.page, styles.widePage]}>
+          <View style={[surface, styles.main]}>
+            {heading}
+            {route}
+            {charts}
+          </View>
+          <View style={styles.side}>
+            <View style={surface}>
+              {load(true)}
+              {zones}
+            </View>
+            {cards}
+          </View>
+        </View>
+      )}
+      {width > 0 && width < TWO_COLUMNS_FROM && (
+        <View ref={page} collapsable={false} style={styles.page}>
+          <View style={surface}>
+            {heading}
+            {glance(showLoad)}
+            {route}
+            <View ref={loadPart} collapsable={false}>
+              {load(false)}
+            </View>
+            {zones}
+            {charts}
+          </View>
+          {cards}
+        </View>
+      )}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', padding: MARGIN, gap: MARGIN },
+  widePage: { maxWidth: 1240, flexDirection: 'row', alignItems: 'flex-start', gap: SIZES.gap },
+  main: { flex: 1 },
+  side: { width: 400, gap: SIZES.gap },
+  surface: { borderRadius: SIZES.cardRadius, padding: MARGIN, gap: MARGIN },
+});
+
+export default RideLayout;

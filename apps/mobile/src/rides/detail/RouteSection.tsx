@@ -1,0 +1,69 @@
+// The map over the elevation profile, whose cursor moves the map's marker.
+import type { RideDetail } from '@terrain/contract';
+import { memo, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import RouteMap from '../../map/RouteMap';
+import type { Lighting } from '../../plots/trace/LitStretches';
+import type { Stretch } from '../../plots/trace/ruler';
+import TracePlot from '../../plots/trace/TracePlot';
+import type { Scrub } from '../../plots/trace/useScrub';
+import { useColors } from '../../theme/tokens';
+import Absence from './Absence';
+import { useProfile } from './charts/useTraces';
+import type { Samples } from './samples';
+
+type Props = {
+  ride: RideDetail;
+  samples: Samples;
+  scrub: Scrub;
+  lighting: Lighting | null;
+  selection: Stretch | null;
+};
+
+/** What the bars, the heading and the profile take of the first screen. */
+const BESIDE_MAP = 460;
+const MIN_MAP_HEIGHT = 180;
+
+/** Half the window, less where that would push the profile off it. */
+export function useMapHeight(): number {
+  const { height } = useWindowDimensions();
+  return Math.round(Math.max(MIN_MAP_HEIGHT, Math.min(height / 2, height - BESIDE_MAP)));
+}
+
+const RouteSection = ({ ride, samples, scrub, lighting, selection }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const height = useMapHeight();
+  const profile = useProfile(samples);
+  const highlights = useMemo(
+    () => lighting?.stretches ?? (selection ? [selection] : []),
+    [lighting, selection],
+  );
+  return (
+    <>
+      {samples.hasRoute && (
+        <View style={styles.map}>
+          <RouteMap
+            stream={samples.stream}
+            highlights={highlights}
+            highlightColor={lighting?.color ?? colors.onSurface}
+            cursorIdx={scrub.cursorIdx}
+            height={height}
+          />
+        </View>
+      )}
+      {!samples.hasRoute && ride.kind !== 'indoor' && (
+        <Absence
+          icon="map-marker-off-outline"
+          title={t(ride.isRouteHidden ? 'detail.gap.route-hidden' : 'detail.gap.no-route')}
+        />
+      )}
+      {profile && <TracePlot {...profile} scrub={scrub} lighting={lighting} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ map: { borderRadius: 10, overflow: 'hidden' } });
+
+export default memo(RouteSection);

@@ -1,0 +1,79 @@
+// Adds a dated value or corrects one, and says which rides that will change.
+import type { DatedValue } from '@terrain/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { errorText } from '../api/errors';
+import { useApiMutation } from '../api/mutations';
+import { todayIso } from '../format/dates';
+import { useUnits } from '../format/useUnits';
+import { TYPE } from '../theme/tokens';
+import DateField from '../ui/DateField';
+import DialogFrame from '../ui/DialogFrame';
+import NumberField from '../ui/NumberField';
+import { coverageOf, isWhole, MEASURE_OF, readValue } from './entries';
+import FtpOffers from './FtpOffers';
+import type { ThresholdHistory } from './useThresholds';
+
+/** With an `id`, it is the entry to correct. */
+export type EntryDraft = { id?: string; value?: number; from: string };
+
+type Props = { history: ThresholdHistory; draft: EntryDraft; onDismiss: () => void };
+
+const EntryDialog = ({ history, draft, onDismiss }: Props): ReactElement => {
+  const { kind, entries, offers } = history;
+  const { t } = useTranslation();
+  const measure = useUnits()[MEASURE_OF[kind]];
+  const [typed, setTyped] = useState(draft.value === undefined ? '' : measure.figure(draft.value));
+  const [from, setFrom] = useState(draft.from);
+  const [isTried, setTried] = useState(false);
+  const options = { invalidates: 'all', showsError: true, onSuccess: onDismiss } as const;
+  const add = useApiMutation('addThreshold', options);
+  const correct = useApiMutation('correctThreshold', options);
+  const { error, isPending } = draft.id ? correct : add;
+
+  const { value, problem } = readValue(kind, typed, measure);
+  const others = entries.filter((entry) => entry.id !== draft.id);
+  const rival = others.find((entry) => entry.from === from);
+  const isDateTaken = !!rival && !!draft.id;
+  const save = (): void => {
+    setTried(true);
+    if (value === undefined || isDateTaken || isPending) return;
+    if (draft.id) correct.mutate({ params: { id: draft.id }, body: { value, from } });
+    else add.mutate({ body: { kind, value, from } });
+  };
+  const fillIn = (offer: DatedValue): void => {
+    setTyped(measure.figure(offer.value));
+    setFrom(offer.from);
+  };
+
+  return (
+    <DialogFrame
+      title={t(`thresholds.${kind}.${draft.id ? 'correct' : others.length ? 'add' : 'set'}`)}
+      onDismiss={onDismiss}
+      error={isDateTaken ? t('thresholds.date-taken') : error && errorText(error)}
+      confirm={{ label: t('common.save'), onPress: save, isBusy: isPending }}>
+      <NumberField
+        autoFocus={draft.value === undefined}
+        label={t(`thresholds.${kind}.title`)}
+        hint={t(`thresholds.${kind}.hint`)}
+        unit={measure.unit}
+        isWhole={isWhole(kind)}
+        value={typed}
+        error={isTried ? problem : null}
+        onChangeText={setTyped}
+        onSubmitEditing={save}
+      />
+      <DateField label={t('thresholds.from')} value={from} latest={todayIso()} onChange={setFrom} />
+      <Text style={TYPE.line}>
+        {t(rival && !draft.id ? 'thresholds.replaces' : 'thresholds.applies', {
+          rides: coverageOf(from, others),
+          old: measure.text(rival?.value),
+        })}
+      </Text>
+      {draft.value === undefined && <FtpOffers offers={offers} onChoose={fillIn} />}
+    </DialogFrame>
+  );
+};
+
+export default EntryDialog;

@@ -1,0 +1,69 @@
+// One setting's dated entries, each to correct or delete, with a button for a new one.
+import type { Threshold } from '@terrain/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useViewer } from '../api/useViewer';
+import { useUnits } from '../format/useUnits';
+import { TYPE } from '../theme/tokens';
+import ActionButton from '../ui/ActionButton';
+import IconAction from '../ui/IconAction';
+import ListRow from '../ui/ListRow';
+import DeleteEntryDialog from './DeleteEntryDialog';
+import { coverageOf, MEASURE_OF } from './entries';
+import EntryDialog, { type EntryDraft } from './EntryDialog';
+import FtpOffers from './FtpOffers';
+import type { ThresholdHistory } from './useThresholds';
+
+type Props = {
+  history: ThresholdHistory;
+  /** The date that a new entry starts out with. */
+  newFrom: string;
+};
+
+const EntryList = ({ history, newFrom }: Props): ReactElement => {
+  const { kind, entries, offers } = history;
+  const { t } = useTranslation();
+  const { guardWrite } = useViewer();
+  const measure = useUnits()[MEASURE_OF[kind]];
+  const [draft, setDraft] = useState<EntryDraft | null>(null);
+  const [doomed, setDoomed] = useState<Threshold | null>(null);
+  const edit = (next: EntryDraft): void => guardWrite(() => setDraft(next));
+
+  return (
+    <>
+      <Text style={TYPE.body}>
+        {t(entries.length ? 'thresholds.explanation' : `thresholds.${kind}.without`)}
+      </Text>
+      {entries.length > 0 && (
+        <View>
+          {entries.map((entry) => (
+            <ListRow
+              key={entry.id}
+              title={measure.text(entry.value)}
+              value={t('thresholds.for', { rides: coverageOf(entry.from, entries) })}
+              icon="pencil-outline"
+              onPress={() => edit(entry)}
+              actions={
+                <IconAction
+                  icon="delete-outline"
+                  label={t('thresholds.delete.action', { value: measure.text(entry.value) })}
+                  onPress={() => guardWrite(() => setDoomed(entry))}
+                />
+              }
+            />
+          ))}
+        </View>
+      )}
+      <FtpOffers offers={offers} onChoose={({ value, from }) => edit({ value, from })} />
+      <ActionButton mode="contained" icon="plus" onPress={() => edit({ from: newFrom })}>
+        {t(`thresholds.${kind}.${entries.length ? 'add' : 'set'}`)}
+      </ActionButton>
+      {draft && <EntryDialog history={history} draft={draft} onDismiss={() => setDraft(null)} />}
+      {doomed && <DeleteEntryDialog entry={doomed} entries={entries} onDismiss={() => setDoomed(null)} />}
+    </>
+  );
+};
+
+export default EntryList;

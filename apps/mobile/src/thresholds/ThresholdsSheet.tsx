@@ -1,0 +1,36 @@
+// The same editor over a ride. With nothing set yet, it goes straight to the form.
+import type { ThresholdKind } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import DialogFrame from '../ui/DialogFrame';
+import QueryView from '../ui/QueryView';
+import Skeleton from '../ui/Skeleton';
+import EntryDialog from './EntryDialog';
+import EntryList from './EntryList';
+import { useThresholds } from './useThresholds';
+
+export interface ThresholdEdit {
+  kind: ThresholdKind;
+  isUnset: boolean;
+  rideDate: string;
+}
+
+type Props = ThresholdEdit & { onDismiss: () => void };
+
+const ThresholdsSheet = ({ kind, isUnset, rideDate, onDismiss }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const query = useThresholds(kind);
+  if (isUnset) {
+    const history = query.data ?? { kind, entries: [], offers: [] };
+    return <EntryDialog history={history} draft={{ from: rideDate }} onDismiss={onDismiss} />;
+  }
+  return (
+    <DialogFrame isSheet title={t(`thresholds.${kind}.title`)} dismissLabel={t('common.close')} onDismiss={onDismiss}>
+      <QueryView query={query} skeleton={<Skeleton count={1} />}>
+        {(history) => <EntryList history={history} newFrom={rideDate} />}
+      </QueryView>
+    </DialogFrame>
+  );
+};
+
+export default ThresholdsSheet;

@@ -1,0 +1,40 @@
+import { dayOfIso, isoOfDay } from '@terrain/analytics';
+import { thresholdValues, type DatedValue, type ThresholdKind } from '@terrain/contract';
+import { formatDate } from '../format/dates';
+import { parseFigure } from '../format/figures';
+import type { Measure } from '../format/measures';
+import { t } from '../i18n';
+
+export const MEASURE_OF = { ftpW: 'power', maxHr: 'heartRate', massKg: 'mass' } as const;
+
+export const isWhole = (kind: ThresholdKind): boolean => kind !== 'massKg';
+
+/** Reads what was typed, in the rider's units, by the rule that the server applies. */
+export function readValue(
+  kind: ThresholdKind,
+  typed: string,
+  measure: Measure,
+): { value: number; problem?: never } | { value?: never; problem: string } {
+  const rule = thresholdValues[kind];
+  const { data } = rule.safeParse(measure.toStored(parseFigure(typed) ?? NaN));
+  if (data !== undefined) return { value: data };
+  return {
+    problem: t(isWhole(kind) ? 'common.whole-number-range' : 'common.number-range', {
+      min: Math.ceil(measure.convert(rule.minValue ?? 0)),
+      max: Math.floor(measure.convert(rule.maxValue ?? Infinity)),
+    }),
+  };
+}
+
+/** Which rides an entry of this date covers, among the other entries of its kind. */
+export function coverageOf(from: string, entries: readonly DatedValue[]): string {
+  const dates = entries.map((entry) => entry.from).sort();
+  const isFirst = !dates.some((date) => date < from);
+  const next = dates.find((date) => date > from);
+  const start = formatDate(from);
+  if (!next) return isFirst ? t('thresholds.covers.all') : t('thresholds.covers.from', { start });
+  const end = formatDate(isoOfDay(dayOfIso(next) - 1));
+  return isFirst
+    ? t('thresholds.covers.until', { end })
+    : t('thresholds.covers.between', { start, end });
+}
