@@ -26,7 +26,10 @@ const DeleteEntryDialog = ({ entry, entries, onDismiss }: Props): ReactElement =
       message={
         heir === null
           ? t(`thresholds.${entry.kind}.without`)
-          : t('thresholds.delete.heir', { value: measure.text(heir), rides: coverageOf(entry.from, others) })
+          : t('thresholds.delete.heir', {
+              value: measure.text(heir),
+              rides: coverageOf(entry.from, others),
+            })
       }
       error={error && errorText(error)}
       onDismiss={onDismiss}

@@ -61,7 +61,9 @@ const EntryList = ({ history, newFrom }: Props): ReactElement => {
         {t(`thresholds.${kind}.${entries.length ? 'add' : 'set'}`)}
       </ActionButton>
       {draft && <EntryDialog history={history} draft={draft} onDismiss={() => setDraft(null)} />}
-      {doomed && <DeleteEntryDialog entry={doomed} entries={entries} onDismiss={() => setDoomed(null)} />}
+      {doomed && (
+        <DeleteEntryDialog entry={doomed} entries={entries} onDismiss={() => setDoomed(null)} />
+      )}
     </>
   );
 };

@@ -25,7 +25,11 @@ const ThresholdsSheet = ({ kind, isUnset, rideDate, onDismiss }: Props): ReactEl
     return <EntryDialog history={history} draft={{ from: rideDate }} onDismiss={onDismiss} />;
   }
   return (
-    <DialogFrame isSheet title={t(`thresholds.${kind}.title`)} dismissLabel={t('common.close')} onDismiss={onDismiss}>
+    <DialogFrame
+      isSheet
+      title={t(`thresholds.${kind}.title`)}
+      dismissLabel={t('common.close')}
+      onDismiss={onDismiss}>
       <QueryView query={query} skeleton={<Skeleton count={1} />}>
         {(history) => <EntryList history={history} newFrom={rideDate} />}
       </QueryView>

@@ -1,16 +1,28 @@
 // Text that follows the cursor. A read-only input is the one native text that changes with no render.
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
+import { useCallback, type ReactElement } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import Animated, {
+  useAnimatedProps,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { useCursorListener } from '../../map/useCursorListener';
 import { useColors } from '../../theme/tokens';
-import { useCursorText, type CursorTextProps } from './useCursorText';
+
+export type CursorTextProps = {
+  cursorIdx: SharedValue<number>;
+  /** Keep it stable. It is also asked for -1, where there is no cursor. */
+  textAt: (index: number) => string;
+  style?: TextStyle;
+};
 
 const AnimatedInput = Animated.createAnimatedComponent(TextInput);
 
-const CursorText = ({ style, ...source }: CursorTextProps): ReactElement => {
+const CursorText = ({ cursorIdx, textAt, style }: CursorTextProps): ReactElement => {
   const color = useColors().onSurface;
   const text = useSharedValue('');
-  useCursorText(source, (shown) => text.set(shown));
+  const show = useCallback((index: number) => text.set(textAt(index)), [text, textAt]);
+  useCursorListener(cursorIdx, show);
   const animatedProps = useAnimatedProps(() => ({ text: text.get() }) as TextInputProps);
   return (
     <AnimatedInput

@@ -1,17 +1,28 @@
 // Text that follows the cursor, written straight into its element.
-import { useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { Text } from 'react-native';
+import { useCursorListener } from '../../map/useCursorListener';
 import { useColors } from '../../theme/tokens';
-import { useCursorText, type CursorTextProps } from './useCursorText';
+import type { CursorTextProps } from './CursorText';
 
-const CursorText = ({ style, ...source }: CursorTextProps): ReactElement => {
+const CursorText = ({ cursorIdx, textAt, style }: CursorTextProps): ReactElement => {
   const color = useColors().onSurface;
   const element = useRef<Text>(null);
-  useCursorText(source, (text) => {
-    if (element.current) Object.assign(element.current, { textContent: text });
-  });
+  const show = useCallback(
+    (index: number) => {
+      if (element.current) Object.assign(element.current, { textContent: textAt(index) });
+    },
+    [textAt],
+  );
+  useCursorListener(cursorIdx, show);
   return (
-    <Text ref={element} aria-hidden testID="cursor-text" numberOfLines={1} style={[{ color }, style]} />
+    <Text
+      ref={element}
+      aria-hidden
+      testID="cursor-text"
+      numberOfLines={1}
+      style={[{ color }, style]}
+    />
   );
 };
 

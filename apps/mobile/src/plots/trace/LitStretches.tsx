@@ -1,9 +1,10 @@
 // Stretches of a ride, as coloured columns behind a plot's marks.
+import type { Stretch } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import type { PlotArea } from '../layout';
 import { barPath } from '../paths';
-import { shareAt, type Ruler, type Stretch } from './ruler';
+import { shareAt, type Ruler } from './ruler';
 
 export interface Lighting {
   stretches: Stretch[];

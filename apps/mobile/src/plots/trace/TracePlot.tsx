@@ -1,5 +1,5 @@
 // One series of a ride along its time or distance, with the cursor and selection that all share.
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -52,10 +52,14 @@ const TracePlot = ({ trace, course, scrub, lighting }: Props): ReactElement | nu
     const { low = NaN, high = NaN } = reduceToColumns(ruler, values, 1).pop() ?? {};
     return Number.isNaN(low) ? null : { low, high, axis: levelAxis(low, high, minSpan, measure) };
   }, [ruler, values, minSpan, measure]);
+  const textAt = useCallback(
+    (index: number) =>
+      index < 0 ? '' : `${course.textAt(index)} · ${measure.text(values[index])}`,
+    [course, measure, values],
+  );
   if (!extent) return null;
 
   const [low, high] = [measure.text(extent.low), measure.text(extent.high)];
-  const textAt = (index: number) => `${course.textAt(index)} · ${measure.text(values[index])}`;
   return (
     <View>
       <View style={styles.head}>

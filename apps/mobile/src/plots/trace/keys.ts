@@ -1,4 +1,5 @@
-import { indexAt, shareAt, stretchBetween, type Ruler, type Stretch } from './ruler';
+import type { Stretch } from '@terrain/analytics';
+import { indexAt, shareAt, stretchBetween, type Ruler } from './ruler';
 
 const STEPS: Partial<Record<string, number>> = {
   ArrowLeft: -0.01,

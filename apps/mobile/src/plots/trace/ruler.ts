@@ -1,10 +1,4 @@
-import { movingSecondsOf, type RideStream } from '@terrain/analytics';
-
-/** A run of samples, both ends included. */
-export interface Stretch {
-  startIdx: number;
-  endIdx: number;
-}
+import { movingSecondsOf, type RideStream, type Stretch } from '@terrain/analytics';
 
 /** Where each sample lies along a chart: from 0, never falling, never missing. */
 export type Ruler = Float64Array;

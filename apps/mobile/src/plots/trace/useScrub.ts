@@ -1,6 +1,6 @@
+import type { Stretch } from '@terrain/analytics';
 import { useCallback, useMemo, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { Stretch } from './ruler';
 
 export const NO_CURSOR = -1;
 

@@ -11,9 +11,18 @@ const FigureRow = ({ figures }: Props): ReactElement => {
   return (
     <View style={styles.row}>
       {figures.map(([label, value]) => (
-        <View key={label} accessible role="group" aria-label={`${label}, ${value}`} style={styles.cell}>
-          <Text maxFontSizeMultiplier={1.4} style={styles.value}>{value}</Text>
-          <Text maxFontSizeMultiplier={1.4} style={[TYPE.caption, { color }]}>{label}</Text>
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}, ${value}`}
+          style={styles.cell}>
+          <Text maxFontSizeMultiplier={1.4} style={styles.value}>
+            {value}
+          </Text>
+          <Text maxFontSizeMultiplier={1.4} style={[TYPE.caption, { color }]}>
+            {label}
+          </Text>
         </View>
       ))}
     </View>

@@ -50,7 +50,9 @@ const RideBody = ({ ride }: Props): ReactElement => {
   const charts = samples && samples.facts.movingS > 0 && (
     <>
       <ChartsSection {...{ ride, samples, scrub, lighting }} />
-      {bestPowers.length > 0 && <BestPowersSection {...{ bestPowers, selection }} onSelect={scrub.select} />}
+      {bestPowers.length > 0 && (
+        <BestPowersSection {...{ bestPowers, selection }} onSelect={scrub.select} />
+      )}
     </>
   );
 
@@ -58,17 +60,30 @@ const RideBody = ({ ride }: Props): ReactElement => {
     <>
       <RideLayout
         heading={<RideHeading ride={ride} canWatch={canWatch} />}
-        glance={(showLoad) => ride.kind !== 'indoor' && <LoadGlance ride={ride} onPress={showLoad} />}
+        glance={(showLoad) =>
+          ride.kind !== 'indoor' && <LoadGlance ride={ride} onPress={showLoad} />
+        }
         route={route}
-        load={(isFirst) => <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />}
+        load={(isFirst) => (
+          <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />
+        )}
         zones={
-          <ZonesSection {...{ ride, samples, selected, peers, litZone }} onLight={setLitZone} onEditSetting={editSetting} />
+          <ZonesSection
+            {...{ ride, samples, selected, peers, litZone }}
+            onLight={setLitZone}
+            onEditSetting={editSetting}
+          />
         }
         charts={charts}
-        cards={<RideCards ride={ride} onSelect={scrub.select} />}
+        cards={<RideCards ride={ride} />}
       />
       {selection && selected && (
-        <SelectionPanel {...{ ride, canWatch }} stretch={selection} figures={selected} onClear={() => scrub.select(null)} />
+        <SelectionPanel
+          {...{ ride, canWatch }}
+          stretch={selection}
+          figures={selected}
+          onClear={() => scrub.select(null)}
+        />
       )}
       {editor}
     </>

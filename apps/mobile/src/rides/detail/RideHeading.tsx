@@ -54,7 +54,11 @@ const RideHeading = ({ ride, canWatch }: Props): ReactElement => {
               {t('detail.fly')}
             </ActionButton>
           )}
-          <ActionButton mode="outlined" icon="play" style={styles.action} onPress={() => navigation.navigate('Replay', params)}>
+          <ActionButton
+            mode="outlined"
+            icon="play"
+            style={styles.action}
+            onPress={() => navigation.navigate('Replay', params)}>
             {t('detail.replay')}
           </ActionButton>
         </View>

@@ -19,7 +19,15 @@ type Props = {
 const TWO_COLUMNS_FROM = 960;
 const MARGIN = 10;
 
-const RideLayout = ({ heading, glance, route, load, zones, charts, cards }: Props): ReactElement => {
+const RideLayout = ({
+  heading,
+  glance,
+  route,
+  load,
+  zones,
+  charts,
+  cards,
+}: Props): ReactElement => {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [width, onLayout] = useContainerWidth();
@@ -33,7 +41,11 @@ const RideLayout = ({ heading, glance, route, load, zones, charts, cards }: Prop
   const surface = [styles.surface, { backgroundColor: colors.elevation.level1 }];
 
   return (
-    <ScrollView ref={scroller} tabIndex={0} onLayout={onLayout} contentContainerStyle={{ paddingBottom: bottom }}>
+    <ScrollView
+      ref={scroller}
+      tabIndex={0}
+      onLayout={onLayout}
+      contentContainerStyle={{ paddingBottom: bottom }}>
       {width >= TWO_COLUMNS_FROM && (
         <View style={[styles.page, styles.widePage]}>
           <View style={[surface, styles.main]}>
@@ -70,7 +82,13 @@ const RideLayout = ({ heading, glance, route, load, zones, charts, cards }: Prop
 };
 
 const styles = StyleSheet.create({
-  page: { width: '100%', maxWidth: SIZES.column, alignSelf: 'center', padding: MARGIN, gap: MARGIN },
+  page: {
+    width: '100%',
+    maxWidth: SIZES.column,
+    alignSelf: 'center',
+    padding: MARGIN,
+    gap: MARGIN,
+  },
   widePage: { maxWidth: 1240, flexDirection: 'row', alignItems: 'flex-start', gap: SIZES.gap },
   main: { flex: 1 },
   side: { width: 400, gap: SIZES.gap },

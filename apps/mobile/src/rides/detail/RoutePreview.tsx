@@ -9,9 +9,15 @@ type Props = { ride: RideDetail; height: number };
 const RoutePreview = ({ ride, height }: Props): ReactElement => (
   <>
     {ride.polyline !== null && (
-      <RouteSketch polyline={ride.polyline} style={{ height, borderRadius: 10, overflow: 'hidden' }} />
+      <RouteSketch
+        polyline={ride.polyline}
+        style={{ height, borderRadius: 10, overflow: 'hidden' }}
+      />
     )}
-    <SensorAbsence sensor="power" gap={ride.streamState === 'pending' ? 'importing' : 'totals-only'} />
+    <SensorAbsence
+      sensor="power"
+      gap={ride.streamState === 'pending' ? 'importing' : 'totals-only'}
+    />
   </>
 );
 

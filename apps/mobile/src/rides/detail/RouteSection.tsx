@@ -1,11 +1,11 @@
 // The map over the elevation profile, whose cursor moves the map's marker.
+import type { Stretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
 import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import RouteMap from '../../map/RouteMap';
 import type { Lighting } from '../../plots/trace/LitStretches';
-import type { Stretch } from '../../plots/trace/ruler';
 import TracePlot from '../../plots/trace/TracePlot';
 import type { Scrub } from '../../plots/trace/useScrub';
 import { useColors } from '../../theme/tokens';

@@ -1,5 +1,6 @@
 // The figures of the selected part, docked at the foot of the page so that any chart can be dragged.
 import { useNavigation } from '@react-navigation/native';
+import type { Stretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatStopwatch } from '../../format/durations';
 import { formatFigure } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
-import type { Stretch } from '../../plots/trace/ruler';
 import { TYPE, useColors } from '../../theme/tokens';
 import Column from '../../ui/Column';
 import IconAction from '../../ui/IconAction';
@@ -33,7 +33,11 @@ const SelectionPanel = ({ ride, stretch, figures, canWatch, onClear }: Props): R
   const { bottom } = useSafeAreaInsets();
   const { movingS, distanceM, climbM, avgPowerW, npW, ifactor, tss, avgHr, isWhole } = figures;
   const ground = distanceM
-    ? [distance.text(distanceM), climbM !== null && `↑ ${climb.text(climbM)}`, speed.text(distanceM / movingS)]
+    ? [
+        distance.text(distanceM),
+        climbM !== null && `↑ ${climb.text(climbM)}`,
+        speed.text(distanceM / movingS),
+      ]
     : [];
   const load = (value: number | null, decimals: number): string =>
     ride.isOwn && !ride.ftp ? t('thresholds.ftpW.set') : formatFigure(value, decimals);
@@ -59,7 +63,9 @@ const SelectionPanel = ({ ride, stretch, figures, canWatch, onClear }: Props): R
         <View style={styles.head}>
           <View style={styles.titles}>
             <Text style={styles.title}>
-              {t(`detail.selection.${isWhole ? 'whole' : 'part'}`, { time: formatStopwatch(movingS) })}
+              {t(`detail.selection.${isWhole ? 'whole' : 'part'}`, {
+                time: formatStopwatch(movingS),
+              })}
             </Text>
             <Text style={TYPE.caption}>{ground.filter(Boolean).join(' · ')}</Text>
           </View>

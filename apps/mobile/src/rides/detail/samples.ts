@@ -7,9 +7,10 @@ import {
   type Load,
   type RideFacts,
   type RideStream,
+  type Stretch,
 } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
-import { movingTimeRuler, type Ruler, type Stretch } from '../../plots/trace/ruler';
+import { movingTimeRuler, type Ruler } from '../../plots/trace/ruler';
 
 /** A ride's stream with what the page measures from it once. */
 export interface Samples {

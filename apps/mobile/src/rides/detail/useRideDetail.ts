@@ -25,7 +25,11 @@ export const useRide = (id: string): UseQueryResult<RideDetail, ApiError> =>
 const measure = (stream: Stream): Samples => samplesOf(streamFromJson(stream));
 
 export const useSamples = ({ id, streamState }: RideDetail): UseQueryResult<Samples, ApiError> =>
-  useApiQuery('getStream', { params: { id } }, { enabled: streamState === 'ready', select: measure });
+  useApiQuery(
+    'getStream',
+    { params: { id } },
+    { enabled: streamState === 'ready', select: measure },
+  );
 
 /** None on another rider's ride, as the history at hand is the viewer's own. */
 export function usePeers({ id, kind, tier, isOwn }: RideDetail): HistoryRide[] {

@@ -22,5 +22,8 @@ export function useSettingEditor(ride: RideDetail): SettingEditor {
     return (kind: ThresholdKind) =>
       setEdit({ kind, isUnset: !ride[SETTING_OF[kind]], rideDate: ride.localDate });
   }, [ride, hasActions, isDemo]);
-  return { editSetting, editor: edit && <ThresholdsSheet {...edit} onDismiss={() => setEdit(null)} /> };
+  return {
+    editSetting,
+    editor: edit && <ThresholdsSheet {...edit} onDismiss={() => setEdit(null)} />,
+  };
 }

@@ -18,11 +18,19 @@ const AboutCard = ({ ride }: Props): ReactElement => {
   const canEdit = useViewer().hasActions && ride.isOwn;
   const links = ride.sources.map((source) => source.link).filter((link) => link !== null);
   return (
-    <SectionCard role="region" aria-label={t('detail.about.title')} title={t('detail.about.title')} style={styles.card}>
+    <SectionCard
+      role="region"
+      aria-label={t('detail.about.title')}
+      title={t('detail.about.title')}
+      style={styles.card}>
       <View style={styles.rows}>
         {canEdit && <RideEditRows ride={ride} />}
-        {!canEdit && ride.bikeName !== null && <ListRow title={t('detail.about.bike')} value={ride.bikeName} />}
-        {ride.elapsedS !== null && <ListRow title={t('detail.about.elapsed')} value={formatDuration(ride.elapsedS)} />}
+        {!canEdit && ride.bikeName !== null && (
+          <ListRow title={t('detail.about.bike')} value={ride.bikeName} />
+        )}
+        {ride.elapsedS !== null && (
+          <ListRow title={t('detail.about.elapsed')} value={formatDuration(ride.elapsedS)} />
+        )}
         {ride.sources.map(({ label, deviceName, isShown }, i) => (
           <ListRow
             key={i}

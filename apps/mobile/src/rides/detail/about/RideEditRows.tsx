@@ -20,15 +20,27 @@ const RideEditRows = ({ ride }: Props): ReactElement => {
   const bikes = useApiQuery('listBikes', {}).data?.bikes ?? [];
   const { mutate } = useRideChange();
   const change = (body: RideChanges): void => mutate({ params: { id: ride.id }, body });
-  const dialog = { title: field ? t(`detail.about.${field}`) : '', onDismiss: () => setField(null) };
+  const dialog = {
+    title: field ? t(`detail.about.${field}`) : '',
+    onDismiss: () => setField(null),
+  };
   const row = (name: Field, value: string, icon = 'pencil-outline'): ReactElement => (
-    <ListRow title={t(`detail.about.${name}`)} value={value} icon={icon} onPress={() => guardWrite(() => setField(name))} />
+    <ListRow
+      title={t(`detail.about.${name}`)}
+      value={value}
+      icon={icon}
+      onPress={() => guardWrite(() => setField(name))}
+    />
   );
 
   return (
     <>
       {ride.ownerOnlyBecauseOf === null ? (
-        row('visibility', t(`visibility.${ride.visibility}`), ride.visibility === 'private' ? 'lock-outline' : 'account-multiple-outline')
+        row(
+          'visibility',
+          t(`visibility.${ride.visibility}`),
+          ride.visibility === 'private' ? 'lock-outline' : 'account-multiple-outline',
+        )
       ) : (
         <ListRow
           title={t('detail.about.visibility')}

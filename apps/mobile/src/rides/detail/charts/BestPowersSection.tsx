@@ -1,12 +1,11 @@
 // The ride's best powers. Tapping one selects its stretch.
-import type { BestPower } from '@terrain/analytics';
+import type { BestPower, Stretch } from '@terrain/analytics';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatDuration } from '../../../format/durations';
 import { useUnits } from '../../../format/useUnits';
-import type { Stretch } from '../../../plots/trace/ruler';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
 import Part from '../Part';
 

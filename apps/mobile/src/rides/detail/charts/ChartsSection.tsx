@@ -17,7 +17,9 @@ const ChartsSection = ({ ride, samples, scrub, lighting }: Props): ReactElement 
   const { course, charts } = useTimeCharts(ride, samples);
   const hasChart = charts.some((chart) => chart.trace);
   return (
-    <Part title={t('detail.charts.title')} subtitle={hasChart ? t('detail.charts.hint') : undefined}>
+    <Part
+      title={t('detail.charts.title')}
+      subtitle={hasChart ? t('detail.charts.hint') : undefined}>
       {charts.map(({ sensor, trace }) =>
         trace ? (
           <TracePlot key={sensor} {...{ trace, course, scrub, lighting }} />

@@ -11,10 +11,31 @@ import { TRACE_COLORS } from '../../../theme/zoneLooks';
 import type { Samples } from '../samples';
 
 const TIME_CHARTS = [
-  { sensor: 'power', channel: 'powerW', measure: 'power', average: 'avgPowerW', minSpan: 100, height: 160 },
+  {
+    sensor: 'power',
+    channel: 'powerW',
+    measure: 'power',
+    average: 'avgPowerW',
+    minSpan: 100,
+    height: 160,
+  },
   { sensor: 'hr', channel: 'hr', measure: 'heartRate', average: 'avgHr', minSpan: 40, height: 130 },
-  { sensor: 'cadence', channel: 'cadence', measure: 'cadence', average: 'avgCadence', minSpan: 40, height: 110 },
-  { sensor: 'speed', channel: 'speedMs', measure: 'speed', average: 'avgSpeedMs', minSpan: 5, height: 110 },
+  {
+    sensor: 'cadence',
+    channel: 'cadence',
+    measure: 'cadence',
+    average: 'avgCadence',
+    minSpan: 40,
+    height: 110,
+  },
+  {
+    sensor: 'speed',
+    channel: 'speedMs',
+    measure: 'speed',
+    average: 'avgSpeedMs',
+    minSpan: 5,
+    height: 110,
+  },
 ] as const;
 
 const PROFILE_HEIGHT = 120;
@@ -64,7 +85,11 @@ export function useProfile(samples: Samples): { course: Course; trace: Trace } |
     const ruler = distanceM && distanceRuler(distanceM);
     const course: Course =
       ruler && lengthOf(ruler) > 0
-        ? { ruler, axis: lengthAxis(lengthOf(ruler), distance), textAt: (index) => distance.text(ruler[index]) }
+        ? {
+            ruler,
+            axis: lengthAxis(lengthOf(ruler), distance),
+            textAt: (index) => distance.text(ruler[index]),
+          }
         : timeCourse(samples);
     const trace = {
       title: t('detail.sensor.elevation'),

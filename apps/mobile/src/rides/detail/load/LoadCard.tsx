@@ -27,7 +27,11 @@ const LoadCard = ({ title, caption, figure, isPrompt, onPress, children }: Props
         style={({ pressed }) => pressed && PRESSED}>
         <View style={styles.head}>
           <Text style={TYPE.title}>{title}</Text>
-          <Icon source={isPrompt ? 'pencil-outline' : 'information-outline'} size={18} color={colors.primary} />
+          <Icon
+            source={isPrompt ? 'pencil-outline' : 'information-outline'}
+            size={18}
+            color={colors.primary}
+          />
         </View>
         <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>{caption}</Text>
         <Text style={[styles.figure, isPrompt && [styles.prompt, { color: colors.primary }]]}>

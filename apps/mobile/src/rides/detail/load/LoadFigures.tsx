@@ -38,20 +38,30 @@ const LoadFigures = ({ ride, onEditSetting }: Props): ReactElement => {
       <View style={styles.cards}>
         {card(
           'tss',
-          <TappableFigure value={power.text(ride.npW)} label={t('detail.load.np')} onPress={() => explain('np')} />,
+          <TappableFigure
+            value={power.text(ride.npW)}
+            label={t('detail.load.np')}
+            onPress={() => explain('np')}
+          />,
         )}
         {card(
           'ifactor',
           <TappableFigure
             value={power.text(ride.ftp?.value)}
-            label={ride.ftp ? t('detail.load.ftp-of', { date: formatDate(ride.ftp.from) }) : t('detail.load.no-ftp')}
+            label={
+              ride.ftp
+                ? t('detail.load.ftp-of', { date: formatDate(ride.ftp.from) })
+                : t('detail.load.no-ftp')
+            }
             onPress={editFtp}
           />,
         )}
       </View>
       <View style={styles.lesser}>
         <TappableFigure
-          value={figures.work === null ? UNKNOWN : t('detail.load.kilojoules', { value: figures.work })}
+          value={
+            figures.work === null ? UNKNOWN : t('detail.load.kilojoules', { value: figures.work })
+          }
           label={t('detail.load.work')}
           onPress={() => explain('work')}
         />
@@ -68,7 +78,9 @@ const LoadFigures = ({ ride, onEditSetting }: Props): ReactElement => {
           />
         )}
       </View>
-      {explained && <FormulaDialog ride={ride} figure={explained} onDismiss={() => explain(null)} />}
+      {explained && (
+        <FormulaDialog ride={ride} figure={explained} onDismiss={() => explain(null)} />
+      )}
     </>
   );
 };

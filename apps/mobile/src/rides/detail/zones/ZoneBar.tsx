@@ -13,14 +13,32 @@ const ZoneBar = ({ color, length, coasting, usual }: Props): ReactElement => {
   return (
     <View style={[styles.track, { backgroundColor: colors.wash }]}>
       {length > 0 && (
-        <View style={[styles.bar, { width: widthOf(length), backgroundColor: color, borderColor: colors.hairline }]}>
+        <View
+          style={[
+            styles.bar,
+            { width: widthOf(length), backgroundColor: color, borderColor: colors.hairline },
+          ]}>
           {coasting > 0 && (
-            <View style={[styles.coasting, { width: widthOf(coasting / length), backgroundColor: colors.surface }]} />
+            <View
+              style={[
+                styles.coasting,
+                { width: widthOf(coasting / length), backgroundColor: colors.surface },
+              ]}
+            />
           )}
         </View>
       )}
       {usual !== null && (
-        <View style={[styles.tick, { left: widthOf(usual), backgroundColor: colors.onSurface, borderColor: colors.surface }]} />
+        <View
+          style={[
+            styles.tick,
+            {
+              left: widthOf(usual),
+              backgroundColor: colors.onSurface,
+              borderColor: colors.surface,
+            },
+          ]}
+        />
       )}
     </View>
   );
@@ -30,7 +48,15 @@ const styles = StyleSheet.create({
   track: { flex: 1, height: 12, borderRadius: 3 },
   bar: { flex: 1, minWidth: 3, borderRadius: 3, borderWidth: 1 },
   coasting: { flex: 1, borderRadius: 2, opacity: 0.7 },
-  tick: { position: 'absolute', top: -3, bottom: -3, width: 4, marginLeft: -2, borderRadius: 2, borderWidth: 1 },
+  tick: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    width: 4,
+    marginLeft: -2,
+    borderRadius: 2,
+    borderWidth: 1,
+  },
 });
 
 export default ZoneBar;

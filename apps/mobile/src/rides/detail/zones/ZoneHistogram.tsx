@@ -54,7 +54,10 @@ const ZoneHistogram = ({ kind, floors, secondsAt }: Props): ReactElement => {
       <Readout
         title={t('detail.zones.between', { from: Math.max(1, from), to, unit })}
         figures={formatStopwatch(sum(zoneS))}
-        detail={looks.filter((_, i) => zoneS[i] > 0).map((look) => look.name).join(', ')}
+        detail={looks
+          .filter((_, i) => zoneS[i] > 0)
+          .map((look) => look.name)
+          .join(', ')}
         onPrevious={picked > 0 ? () => setPickedValue(from - binStep) : undefined}
         onNext={picked < last ? () => setPickedValue(from + binStep) : undefined}
       />

@@ -30,7 +30,8 @@ const ZoneRow = (props: Props): ReactElement => {
   const faint = [TYPE.caption, { color: colors.onSurfaceVariant }];
   const time = formatStopwatch(seconds);
   const usual = usualPercent !== null && t('detail.zones.usual', { percent: usualPercent });
-  const coasting = coastingS > 0 && t('detail.zones.coasting', { time: formatStopwatch(coastingS) });
+  const coasting =
+    coastingS > 0 && t('detail.zones.coasting', { time: formatStopwatch(coastingS) });
   const spoken = [t('detail.zones.zone', { zone: number }), name, range, time, `${percent}%`];
 
   return (

@@ -55,7 +55,9 @@ const ZoneRows = (props: Props): ReactElement => {
             usualPercent={usualPercents?.[i] ?? null}
             coastingS={zoneCoastingS}
             isLit={isLit}
-            onPress={onLight && (zoneS[i] > 0 || isLit) ? () => onLight(isLit ? null : i) : undefined}
+            onPress={
+              onLight && (zoneS[i] > 0 || isLit) ? () => onLight(isLit ? null : i) : undefined
+            }
             bar={
               <ZoneBar
                 color={look.color}

@@ -61,7 +61,9 @@ const ZonesSection = (props: Props): ReactElement => {
         <Absence
           icon="tune-variant"
           title={t(`detail.zones.needs-${kind}`)}
-          action={editSetting && { label: t(`thresholds.${scale.settingKind}.set`), onPress: editSetting }}
+          action={
+            editSetting && { label: t(`thresholds.${scale.settingKind}.set`), onPress: editSetting }
+          }
         />
       );
     }
@@ -80,7 +82,9 @@ const ZonesSection = (props: Props): ReactElement => {
           coastingS={kind === 'power' ? (times.coastingS ?? 0) : 0}
           usualPercents={usual?.percents ?? null}
           litIndex={litZone?.kind === kind ? litZone.index : null}
-          onLight={samples ? (index) => onLight(index === null ? null : { kind, index }) : undefined}
+          onLight={
+            samples ? (index) => onLight(index === null ? null : { kind, index }) : undefined
+          }
         />
         {hints.length > 0 && <Note>{hints.join(' ')}</Note>}
       </>
@@ -88,7 +92,9 @@ const ZonesSection = (props: Props): ReactElement => {
   };
 
   const basis =
-    !gap && setting && t(`detail.zones.basis-${kind}`, { value: setting.value, date: formatDate(setting.from) });
+    !gap &&
+    setting &&
+    t(`detail.zones.basis-${kind}`, { value: setting.value, date: formatDate(setting.from) });
   return (
     <Part
       title={t('detail.zones.title')}
@@ -98,8 +104,15 @@ const ZonesSection = (props: Props): ReactElement => {
           : t('detail.zones.of-ride')
       }
       corner={
-        floors && secondsAt && (
-          <ChoiceToggle iconsOnly label={t('detail.zones.form')} value={form} choices={forms} onChange={setForm} />
+        floors &&
+        secondsAt && (
+          <ChoiceToggle
+            iconsOnly
+            label={t('detail.zones.form')}
+            value={form}
+            choices={forms}
+            onChange={setForm}
+          />
         )
       }>
       <ChoiceToggle
@@ -112,7 +125,12 @@ const ZonesSection = (props: Props): ReactElement => {
         }}
       />
       {body()}
-      {basis && (editSetting ? <PillAction icon="pencil-outline" label={basis} onPress={editSetting} /> : <Note>{basis}</Note>)}
+      {basis &&
+        (editSetting ? (
+          <PillAction icon="pencil-outline" label={basis} onPress={editSetting} />
+        ) : (
+          <Note>{basis}</Note>
+        ))}
     </Part>
   );
 };

@@ -1,4 +1,5 @@
-import { lengthOf, type Ruler, type Stretch } from '../../../plots/trace/ruler';
+import type { Stretch } from '@terrain/analytics';
+import { lengthOf, type Ruler } from '../../../plots/trace/ruler';
 
 /** About one slot to a pixel of a phone's chart. */
 const SLOTS = 300;
