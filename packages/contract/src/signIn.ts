@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { user } from './accounts.ts';
 import { defineRoutes } from './route.ts';
 
+/** A phone begins its `state` with this, so that the relay returns to the app and not the web. */
+export const PHONE_SIGN_IN_STATE = 'phone.';
+
 export const signInRoutes = defineRoutes({
   signIn: {
     method: 'POST',

@@ -1,17 +1,12 @@
-import { verifyIdentity } from '../apple/identity.ts';
 import type { Feature } from '../platform/feature.ts';
 import type { Services } from '../platform/services.ts';
 import { deleteAccount, deleteRideData } from './deletion.ts';
 import { changeUser, readUser } from './profile.ts';
-import { closeSession, identifyRider, openSession } from './sessions.ts';
+import { closeSession, identifyRider } from './sessions.ts';
 
 export const accountsFeature = (services: Services): Feature => ({
   identify: { Bearer: (token) => identifyRider(services, token) },
   handlers: {
-    async signIn({ body }) {
-      const { token, userId } = await openSession(services, await verifyIdentity(services, body));
-      return { token, user: await readUser(services, userId) };
-    },
     signOut: ({ viewer }) => closeSession(services.db, viewer.sessionId),
     getMe: ({ viewer }) => readUser(services, viewer.userId),
     async updateMe({ viewer, body }) {

@@ -16,7 +16,7 @@ const STYLE = `
   button[name=approve] { color: #fff; background: #1b1f23 }
   button:active { opacity: .7 }`;
 
-const escaped = (text: unknown): string =>
+export const escaped = (text: unknown): string =>
   String(text).replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 /** Plainly not the provider's own page: it carries none of its branding, and says what it is. */
