@@ -7,3 +7,4 @@ export { heightAt, LANDSCAPE_BOUNDS } from './world/landscape.ts';
 export { sampleSegments, type SampleSegment } from './world/segments.ts';
 export { sampleZones } from './zones.ts';
 export * from './tiles/index.ts';
+export { SAMPLE_NEIGHBOURS } from './neighbours.ts';

@@ -4,8 +4,11 @@ import { readFeed } from './feed.ts';
 import { block, endFollow, follow, unblock } from './follows.ts';
 import { addComment, deleteComment, listComments, setSmile } from './reactions.ts';
 import { listConnections, searchRiders } from './riders.ts';
+import { addSampleRiders, addSampleRidersJob, settleSampleRiders } from './sampleRiders.ts';
 
 export const communityFeature = (services: Services): Feature => ({
+  start: () => settleSampleRiders(services),
+  jobs: (work) => work(addSampleRidersJob, () => addSampleRiders(services)),
   handlers: {
     searchRiders: async ({ viewer, query }) => ({
       riders: await searchRiders(services.db, viewer.userId, query.q),

@@ -33,7 +33,14 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     await empty.stop();
   });
   const { LOG_LEVEL = 'error' } = process.env;
-  const env = { PORT: '0', LOG_LEVEL, SAMPLE_RIDES: '20', ...storage.env, ...options.env };
+  const env = {
+    PORT: '0',
+    LOG_LEVEL,
+    SAMPLE_RIDES: '20',
+    SAMPLE_RIDERS: '0',
+    ...storage.env,
+    ...options.env,
+  };
   let running = await startServer(env, options).catch(async (error: unknown) => {
     await storage.remove();
     throw error;
