@@ -3,6 +3,7 @@ import { appleFeature } from './apple/feature.ts';
 import { billingFeature } from './billing/feature.ts';
 import { communityFeature } from './community/feature.ts';
 import { comparisonFeature } from './comparison/feature.ts';
+import { crashesFeature } from './crashes/feature.ts';
 import { goalsFeature } from './goals/feature.ts';
 import { historyFeature } from './history/feature.ts';
 import { importsFeature } from './imports/feature.ts';
@@ -20,6 +21,7 @@ export const FEATURES = [
   billingFeature,
   communityFeature,
   comparisonFeature,
+  crashesFeature,
   goalsFeature,
   historyFeature,
   importsFeature,

@@ -3,6 +3,7 @@ export * from './bikes.ts';
 export * from './billing.ts';
 export * from './community.ts';
 export * from './comparison.ts';
+export * from './crashReport.ts';
 export * from './errors.ts';
 export * from './goals.ts';
 export * from './history.ts';

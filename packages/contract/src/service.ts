@@ -10,6 +10,7 @@ export const serviceInfo = z.object({
   /** With no token, local mode serves tiles of the sample landscape under `/tiles`. */
   mapboxToken: z.string().nullable(),
   hasSampleTiles: z.boolean(),
+  sentryDsn: z.string().nullable(),
 });
 export type ServiceInfo = z.infer<typeof serviceInfo>;
 

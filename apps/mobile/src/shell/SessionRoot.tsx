@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { createQueryClient } from '../api/queryClient';
 import { apiFor } from '../api/sessionApi';
+import CrashReporter from '../crashes/CrashReporter';
 import SignInScreen from '../signin/SignInScreen';
 import { closePrompt } from '../stores/prompts';
 import type { Session } from '../stores/session';
@@ -35,6 +36,7 @@ const SessionRoot = ({ session }: Props): ReactElement => {
         </StatusBanners>
       )}
       <NoticeHost />
+      {(session.kind === 'rider' || session.kind === 'link') && <CrashReporter />}
     </ViewerScope>
   );
 };

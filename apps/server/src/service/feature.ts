@@ -12,6 +12,7 @@ export function serviceFeature({ config }: Services): Feature {
     version: VERSION,
     apple: describeAppleSignIn(config),
     mapboxToken,
+    sentryDsn: config.env.SENTRY_DSN ?? null,
     hasSampleTiles: config.mode === 'local' && !mapboxToken,
   };
   return { handlers: { getServiceInfo: async () => info } };
