@@ -1,0 +1,110 @@
+import { rankEfforts } from '@terrain/analytics';
+import type { Attempt, RideEffort } from '@terrain/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import { isAnyOf } from '../platform/bulk.ts';
+import type { Database, Db } from '../platform/schema.ts';
+import type { Services } from '../platform/services.ts';
+import type { Viewer } from '../platform/viewer.ts';
+import { seeRide, type Sight } from '../rides/sight.ts';
+import { readStream } from '../rides/streams.ts';
+
+type EffortQuery = SelectQueryBuilder<Database, 'efforts' | 'copies' | 'rides', object>;
+
+/** A matched effort counts only while its ride shows the stream that it was found in. */
+export const countedEfforts = (db: Db): EffortQuery =>
+  db
+    .selectFrom('efforts')
+    .innerJoin('copies', 'copies.id', 'efforts.copyId')
+    .innerJoin('rides', 'rides.id', 'copies.rideId')
+    .where((eb) =>
+      eb('reportedStartAt', 'is not', null).or('efforts.streamId', '=', eb.ref('rides.streamId')),
+    );
+
+/** In the order ridden. */
+async function readEfforts(query: EffortQuery): Promise<Omit<Attempt, 'rank'>[]> {
+  const rows = await query
+    .select(['efforts.id', 'segmentId', 'rideId', 'rides.userId', 'efforts.elapsedS', 'localDate'])
+    .select(['kind', 'startIdx', 'endIdx', 'efforts.avgPowerW', 'efforts.avgHr'])
+    .select(['reportedPowerW', 'reportedHr'])
+    .select((eb) => eb('efforts.streamId', '=', eb.ref('rides.streamId')).as('isPlaced'))
+    .orderBy('rides.startAt')
+    .orderBy('startIdx')
+    .orderBy('reportedStartAt')
+    .execute();
+  return rows.map(({ isPlaced, reportedPowerW, reportedHr, ...effort }) => ({
+    ...effort,
+    startIdx: isPlaced ? effort.startIdx : null,
+    endIdx: isPlaced ? effort.endIdx : null,
+    avgPowerW: (isPlaced ? effort.avgPowerW : null) ?? reportedPowerW,
+    avgHr: (isPlaced ? effort.avgHr : null) ?? reportedHr,
+  }));
+}
+
+export async function readAttempts(db: Db, segmentId: string): Promise<Attempt[]> {
+  return rankEfforts(await readEfforts(countedEfforts(db).where('segmentId', '=', segmentId)));
+}
+
+async function withRanks(db: Db, efforts: RideEffort[]): Promise<RideEffort[]> {
+  const rivals = new Map(efforts.map(({ segmentId }) => [segmentId, [] as Rival[]]));
+  type Rival = Pick<Attempt, 'id' | 'elapsedS' | 'kind'>;
+  const rows = await countedEfforts(db)
+    .select(['efforts.id', 'segmentId', 'efforts.elapsedS', 'kind'])
+    .where(isAnyOf('segmentId', [...rivals.keys()]))
+    .execute();
+  for (const row of rows) rivals.get(row.segmentId)?.push(row);
+  const ranks = new Map(
+    [...rivals.values()].flatMap(rankEfforts).map(({ id, rank }) => [id, rank]),
+  );
+  return efforts.map((effort) => ({ ...effort, rank: ranks.get(effort.id) ?? null }));
+}
+
+/** A segment's name says where it lies, so none shows that touches a hidden position. */
+async function clearOfHiddenPlaces(
+  db: Db,
+  { ride, hides }: Sight,
+  efforts: RideEffort[],
+): Promise<RideEffort[]> {
+  if (!ride.streamId || efforts.length === 0) return [];
+  const { lat, lon } = await readStream(db, ride.streamId);
+  if (!lat || !lon) return [];
+  return efforts.filter(({ startIdx, endIdx }) => {
+    if (startIdx === null || endIdx === null) return false;
+    for (let i = startIdx; i <= endIdx; i++) {
+      if (Number.isNaN(lat[i]) && i !== startIdx && i !== endIdx) continue;
+      if (Number.isNaN(lat[i]) || hides({ lat: lat[i], lon: lon[i] })) return false;
+    }
+    return true;
+  });
+}
+
+export async function listRideEfforts(
+  services: Services,
+  viewer: Viewer,
+  rideId: string,
+): Promise<RideEffort[]> {
+  const { db, sources } = services;
+  const sight = await seeRide(services, viewer, rideId);
+  if (!sight.showsRoute) return [];
+  const ridden = await readEfforts(countedEfforts(db).where('rides.id', '=', rideId));
+  const segments = await db
+    .selectFrom('segments')
+    .select(['id', 'name', 'lengthM', 'avgGradePct', 'provider', 'isPrivate'])
+    .where(
+      isAnyOf(
+        'id',
+        ridden.map(({ segmentId }) => segmentId),
+      ),
+    )
+    .execute();
+
+  const efforts = ridden.flatMap((effort) => {
+    const segment = segments.find(({ id }) => id === effort.segmentId);
+    if (!segment) return [];
+    const { name, lengthM, avgGradePct, provider, isPrivate } = segment;
+    const isOwnersAlone = isPrivate || provider === null || sources[provider].ownerOnly;
+    return isOwnersAlone && !sight.isOwn
+      ? []
+      : [{ ...effort, name, lengthM, avgGradePct, rank: null }];
+  });
+  return sight.isOwn ? withRanks(db, efforts) : clearOfHiddenPlaces(db, sight, efforts);
+}

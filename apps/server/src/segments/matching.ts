@@ -1,0 +1,112 @@
+import { courseOf } from '@terrain/analytics';
+import { sql, type NotNull } from 'kysely';
+import { batchesOf, isAnyOf } from '../platform/bulk.ts';
+import type { Db } from '../platform/schema.ts';
+import { inRiderTransaction } from '../rides/riderLock.ts';
+import { BOUNDS, type Matcher } from './matcher.ts';
+import type { FoundEffort, MatchTask } from './matching.worker.ts';
+
+/*
+ * A segment is stored before the rides are listed for it, and rides are listed before the segments
+ * are read for them. So of a segment and a ride that arrive together, one always meets the other.
+ */
+
+const ridesWithTracks = (db: Db, userId: string) =>
+  db
+    .selectFrom('rides')
+    .select(['rides.id', 'rides.streamId', ...BOUNDS])
+    .where('userId', '=', userId)
+    .where('rides.streamId', 'is not', null)
+    .$narrowType<{ streamId: NotNull }>();
+
+async function drawnCourses(
+  db: Db,
+  userId: string,
+  segmentId?: string,
+): Promise<MatchTask['courses']> {
+  const segments = await db
+    .selectFrom('segments')
+    .select(['id', 'polyline', 'lengthM'])
+    .where('userId', '=', userId)
+    .where('provider', 'is', null)
+    .$if(segmentId !== undefined, (query) => query.where('id', '=', segmentId ?? null))
+    .$narrowType<{ polyline: NotNull }>()
+    .execute();
+  return segments.map((segment) => ({ segmentId: segment.id, ...courseOf(segment) }));
+}
+
+/** The joins leave out efforts whose stream or segment went while they were being found. */
+async function saveEfforts(trx: Db, efforts: FoundEffort[]): Promise<void> {
+  if (efforts.length === 0) return;
+  await sql`
+    insert into efforts
+      (segment_id, copy_id, stream_id, elapsed_s, start_idx, end_idx, avg_power_w, avg_hr)
+    select segments.id, copy_id, streams.id, "elapsedS", "startIdx", "endIdx", "avgPowerW", "avgHr"
+    from json_to_recordset(${JSON.stringify(efforts)}) as found(
+      "segmentId" uuid, "streamId" uuid, "elapsedS" int, "startIdx" int, "endIdx" int,
+      "avgPowerW" float8, "avgHr" float8)
+    join streams on streams.id = "streamId"
+    join segments on segments.id = "segmentId"
+    on conflict do nothing`.execute(trx);
+}
+
+export async function matchHistory(
+  db: Db,
+  matcher: Matcher,
+  userId: string,
+  segmentId: string,
+): Promise<void> {
+  const courses = await drawnCourses(db, userId, segmentId);
+  const efforts = await matcher.findEfforts(courses, await ridesWithTracks(db, userId).execute());
+  await inRiderTransaction(db, userId, async (trx) => {
+    await saveEfforts(trx, efforts);
+    await trx
+      .updateTable('segments')
+      .set({ isMatched: true })
+      .where('id', '=', segmentId)
+      .execute();
+  });
+}
+
+/** Finishes the searches that a crash cut short. */
+export async function matchUnmatchedSegments(
+  db: Db,
+  matcher: Matcher,
+  userId: string,
+): Promise<void> {
+  const unmatched = await db
+    .selectFrom('segments')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('isMatched', '=', false)
+    .execute();
+  for (const { id } of unmatched) await matchHistory(db, matcher, userId, id);
+}
+
+/** Searches the rides that are new, or that show another stream than when last searched. */
+export async function matchUnmatchedRides(db: Db, matcher: Matcher, userId: string): Promise<void> {
+  const unmatched = await ridesWithTracks(db, userId)
+    .leftJoin('matchedRides', 'matchedRides.rideId', 'rides.id')
+    .whereRef('matchedRides.streamId', 'is distinct from', 'rides.streamId')
+    .execute();
+  if (unmatched.length === 0) return;
+  const courses = await drawnCourses(db, userId);
+
+  for (const rides of batchesOf(unmatched)) {
+    const efforts = await matcher.findEfforts(courses, rides);
+    const rideIds = rides.map(({ id }) => id);
+    const searched = rides.map(({ streamId }) => streamId);
+    await inRiderTransaction(db, userId, async (trx) => {
+      await sql`
+        delete from efforts using copies, rides
+        where copies.id = copy_id and rides.id = ride_id and ${isAnyOf('rides.id', rideIds)}
+          and reported_start_at is null and efforts.stream_id <> rides.stream_id`.execute(trx);
+      await saveEfforts(trx, efforts);
+      await sql`
+        insert into matched_rides (ride_id, stream_id)
+        select id, stream_id from rides
+        where ${isAnyOf('id', rideIds)} and ${isAnyOf('streamId', searched)}
+        on conflict (ride_id) do update set stream_id = excluded.stream_id`.execute(trx);
+    });
+  }
+}

@@ -1,0 +1,85 @@
+import { placeEffort, shapeOf } from '@terrain/analytics';
+import { unpackStream } from '@terrain/ride-files';
+import { sql, type NotNull } from 'kysely';
+import { isAnyOf } from '../platform/bulk.ts';
+import type { Db } from '../platform/schema.ts';
+import { inRiderTransaction } from '../rides/riderLock.ts';
+
+/** Few enough that unpacking them holds up no request. */
+const STREAMS_AT_ONCE = 20;
+
+const unplacedEfforts = (db: Db, userId: string) =>
+  db
+    .selectFrom('segments')
+    .innerJoin('efforts', 'efforts.segmentId', 'segments.id')
+    .innerJoin('copies', 'copies.id', 'efforts.copyId')
+    .innerJoin('rides', 'rides.id', 'copies.rideId')
+    .where('segments.userId', '=', userId)
+    .where('segments.provider', 'is not', null)
+    .where('rides.streamId', 'is not', null)
+    .whereRef('efforts.streamId', 'is distinct from', 'rides.streamId')
+    .select(['efforts.id', 'segmentId', 'rides.streamId', 'reportedStartAt', 'efforts.elapsedS'])
+    .select((eb) => eb('segments.polyline', 'is', null).as('lacksLine'))
+    .$narrowType<{ streamId: NotNull; reportedStartAt: NotNull }>()
+    .execute();
+
+type Unplaced = Awaited<ReturnType<typeof unplacedEfforts>>[number];
+
+async function placeOnStreams(
+  db: Db,
+  userId: string,
+  byStream: Map<string, Unplaced[]>,
+): Promise<void> {
+  const streams = await db
+    .selectFrom('streams')
+    .select(['id', 'startAt', 'bytes'])
+    .where(isAnyOf('id', [...byStream.keys()]))
+    .execute();
+  const lines = new Map<string, string>();
+  const placements = streams.flatMap(({ id: streamId, startAt, bytes }) => {
+    const stream = unpackStream(bytes);
+    return (byStream.get(streamId) ?? []).map(({ id, segmentId, lacksLine, ...effort }) => {
+      const startS = (effort.reportedStartAt.getTime() - startAt.getTime()) / 1000;
+      const placed = placeEffort(stream, startS, effort.elapsedS);
+      // Taking a segment's line from a ride saves a call to the provider.
+      const shape = placed && lacksLine && !lines.has(segmentId) && shapeOf(stream, placed);
+      if (shape) lines.set(segmentId, shape.polyline);
+      return { id, streamId, ...placed };
+    });
+  });
+
+  await inRiderTransaction(db, userId, async (trx) => {
+    await sql`
+      update efforts set stream_id = "streamId", start_idx = "startIdx", end_idx = "endIdx",
+        avg_power_w = "avgPowerW", avg_hr = "avgHr"
+      from json_to_recordset(${JSON.stringify(placements)}) as placed(
+        id uuid, "streamId" uuid, "startIdx" int, "endIdx" int, "avgPowerW" float8, "avgHr" float8)
+      where efforts.id = placed.id`.execute(trx);
+    if (lines.size === 0) return;
+    await sql`
+      update segments set polyline = line.value
+      from json_each_text(${JSON.stringify(Object.fromEntries(lines))}) as line
+      where id = line.key::uuid and polyline is null`.execute(trx);
+  });
+}
+
+/** Finds providers' efforts in the streams that their rides now show. */
+export async function placeProviderEfforts(db: Db, userId: string): Promise<void> {
+  const byStream = new Map<string, Unplaced[]>();
+  for (const effort of await unplacedEfforts(db, userId)) {
+    byStream.set(effort.streamId, [...(byStream.get(effort.streamId) ?? []), effort]);
+  }
+  const waiting = [...byStream];
+  while (waiting.length > 0) {
+    await placeOnStreams(db, userId, new Map(waiting.splice(0, STREAMS_AT_ONCE)));
+  }
+}
+
+/** A provider's segment says where the rider has been, so it goes with its last effort. */
+export async function removeUnriddenSegments(db: Db, userId: string): Promise<void> {
+  await inRiderTransaction(db, userId, (trx) =>
+    sql`
+      delete from segments where user_id = ${userId} and provider is not null
+      and not exists (select from efforts where segment_id = segments.id)`.execute(trx),
+  );
+}
