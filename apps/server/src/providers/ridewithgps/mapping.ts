@@ -1,0 +1,132 @@
+import { emptySummary, type RideKind, type RideSummary } from '@terrain/analytics';
+import { z } from 'zod';
+import { ProviderFault } from '../adapter/fault.ts';
+import * as field from '../adapter/fields.ts';
+import { parseReply, revisionOf, samplesOf } from '../adapter/mapping.ts';
+import type { Entry, Samples } from '../adapter/types.ts';
+
+const SPORT_BY_FIT_NUMBER = new Map([
+  [2, 'cycling'],
+  [21, 'e_biking'],
+]);
+const KMH_PER_MS = 3.6;
+
+const { sample } = field;
+const point = z.object({
+  t: sample,
+  x: sample,
+  y: sample,
+  e: sample,
+  d: sample,
+  s: sample,
+  p: sample,
+  h: sample,
+  c: sample,
+  T: sample,
+  k: z.boolean().nullish(),
+});
+type Point = z.infer<typeof point>;
+
+const trip = z.object({
+  id: field.id,
+  name: field.text,
+  departed_at: field.optional(field.instant),
+  updated_at: field.text,
+  time_zone: field.text,
+  activity_type: field.text,
+  fit_sport: field.figure,
+  is_stationary: field.flag,
+  distance: field.figure,
+  duration: field.figure,
+  moving_time: field.figure,
+  elevation_gain: field.figure,
+  avg_watts: field.sensorFigure,
+  avg_hr: field.sensorFigure,
+  avg_cad: field.sensorFigure,
+  first_lat: sample,
+  first_lng: sample,
+  device: field.text,
+  gear: field.optional(z.object({ id: field.id, make: field.text, model: field.text })),
+  track_points: z.array(point).nullish(),
+});
+type Trip = z.infer<typeof trip>;
+
+function kindOf({ activity_type, fit_sport, is_stationary }: Trip): RideKind | null {
+  const [named = 'unknown', variant] = activity_type?.split(':') ?? [];
+  // This is a cycling site: a trip that names no sport at all is a ride.
+  const sport = named === 'unknown' ? SPORT_BY_FIT_NUMBER.get(fit_sport || 2) : named;
+  if (sport === 'e_biking') return 'ebike';
+  if (sport !== 'cycling') return null;
+  if (variant === 'virtual') return 'virtual';
+  return variant === 'indoor' || is_stationary ? 'indoor' : 'outdoor';
+}
+
+/** The reference says km/h and its own example fits m/s, so the trip's totals pick the unit. */
+function speedsOf(points: Point[], { distance, moving_time }: Trip): (number | null)[] | null {
+  const moving = points.flatMap(({ s }) => (s ? [s] : []));
+  if (!distance || !moving_time || moving.length === 0) return null;
+  const mean = moving.reduce((sum, speed) => sum + speed, 0) / moving.length;
+  const divisor = mean / (distance / moving_time) > Math.sqrt(KMH_PER_MS) ? KMH_PER_MS : 1;
+  return points.map(({ s }) => (s == null ? null : s / divisor));
+}
+
+function samplesOfTrip(ride: Trip, points: Point[], startAt: Date): Samples | null {
+  const column = (key: Exclude<keyof Point, 'k'>): (number | null | undefined)[] =>
+    points.map((each) => each[key]);
+  return samplesOf(
+    points.map(({ t }) => (t ?? NaN) - startAt.getTime() / 1000),
+    {
+      lat: column('y'),
+      lon: column('x'),
+      altM: column('e'),
+      distanceM: column('d'),
+      speedMs: speedsOf(points, ride),
+      powerW: column('p'),
+      hr: column('h'),
+      cadence: column('c'),
+      tempC: column('T'),
+    },
+  );
+}
+
+/** A listed trip has no points and no gear; one fetched by id has both. */
+export function entryOf(row: unknown): Entry {
+  const ride = parseReply(trip, row);
+  const kind = kindOf(ride);
+  if (!kind) return { kind: 'skipped', externalId: ride.id, cause: 'other-sport' };
+  const points = ride.track_points?.filter(({ t, k }) => t != null && !k);
+  const startAt = ride.departed_at ?? field.epochInstant.safeParse(points?.[0]?.t).data;
+  if (!startAt) throw new ProviderFault('unreadable');
+  const listed: RideSummary = {
+    ...emptySummary(startAt),
+    name: ride.name,
+    kind,
+    timezone: ride.time_zone,
+    distanceM: ride.distance,
+    movingS: ride.moving_time,
+    elapsedS: ride.duration,
+    climbM: ride.elevation_gain,
+    avgHr: ride.avg_hr,
+    avgCadence: ride.avg_cad,
+    start: field.positionOf(ride.first_lat, ride.first_lng),
+    deviceName: ride.device,
+  };
+  const revision = revisionOf(listed, ride.updated_at);
+  const entry = { kind: 'ride', externalId: ride.id, revision } as const;
+  if (!points) return { ...entry, summary: listed, samples: 'later', isAbridged: true };
+
+  const { gear } = ride;
+  return {
+    ...entry,
+    summary: {
+      ...listed,
+      // The average may be an estimate: it is power only if the points carry some.
+      avgPowerW: points.some(({ p }) => p) ? ride.avg_watts : null,
+      bike: gear && {
+        externalId: gear.id,
+        name: [gear.make, gear.model].filter(Boolean).join(' ') || null,
+      },
+    },
+    samples: samplesOfTrip(ride, points, startAt) ?? 'none',
+  };
+}
