@@ -1,21 +1,32 @@
-import { sourceId, type Credit, type SourceId } from '@terrain/contract';
+import type { Credit, SourceId } from '@terrain/contract';
 import type { Config } from '../platform/config.ts';
+import type { Descriptor } from './adapter/descriptor.ts';
+import { configureProviders } from './settings.ts';
 
 interface Source {
   label: string;
+  /** Its terms keep a ride known only from it out of feeds, share links and the comparison. */
   ownerOnly: boolean;
+  /** The wording that must stand beside a ride from this source and device. */
   credits(deviceName: string | null): Credit[];
   link(externalId: string): Credit | null;
 }
 
 export type Sources = Record<SourceId, Source>;
 
-const plain = (label: string): Source => ({
-  label,
-  ownerOnly: false,
-  credits: () => [],
-  link: () => null,
-});
+function sourceOf(own: Descriptor, all: Descriptor[]): Source {
+  return {
+    label: own.label,
+    ownerOnly: own.ownerOnly ?? false,
+    credits: (deviceName) =>
+      [own, ...all.filter((other) => other !== own && other.creditsDevices?.test(deviceName ?? ''))]
+        .flatMap(({ credit }) => credit?.(deviceName) ?? []),
+    link: (externalId) => own.linkTo?.(externalId) ?? null,
+  };
+}
 
-export const describeSources: (config: Config) => Sources = () =>
-  Object.fromEntries(sourceId.options.map((id) => [id, plain(id)])) as Sources;
+export function describeSources(config: Config): Sources {
+  const all = Object.values(configureProviders(config)).map(({ descriptor }) => descriptor);
+  const file: Source = { label: 'File', ownerOnly: false, credits: () => [], link: () => null };
+  return { ...Object.fromEntries(all.map((own) => [own.id, sourceOf(own, all)])), file } as Sources;
+}

@@ -24,6 +24,9 @@ export interface Adapter {
   webhook: Webhook;
 }
 
+/** Reads one of the provider's settings: `CLIENT_ID` is `STRAVA_CLIENT_ID` for Strava. */
+export type ReadSetting = (name: string) => string | undefined;
+
 export type Query = Record<string, string | number>;
 
 /** A rider's data at one provider. It can only read. */

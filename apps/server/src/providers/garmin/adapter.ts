@@ -1,5 +1,6 @@
 import type { Permission } from '@terrain/contract';
 import { z } from 'zod';
+import { StartupRefusal } from '../../platform/startupRefusal.ts';
 import * as field from '../adapter/fields.ts';
 import {
   deauthorizeByDelete,
@@ -8,8 +9,7 @@ import {
   standardGrantFault,
 } from '../adapter/grants.ts';
 import { validItems } from '../adapter/mapping.ts';
-import type { Adapter, ProviderApi, WebhookEvent } from '../adapter/types.ts';
-import type { ReadSetting } from '../settings.ts';
+import type { Adapter, ProviderApi, WebhookEvent, ReadSetting } from '../adapter/types.ts';
 import { requestWindow } from './backfill.ts';
 import { describeGarmin } from './descriptor.ts';
 import { entryOf } from './mapping.ts';
@@ -42,10 +42,12 @@ function eventsOf(body: unknown): WebhookEvent[] {
 /** Garmin has no call that lists rides or gets one: every ride is pushed to the webhook. */
 export function garmin(setting: ReadSetting): Adapter {
   const userPrefix = setting('USER_PREFIX') ?? '/partner-gateway/rest';
-  const offersBackfill = z
-    .stringbool({ error: 'GARMIN_BACKFILL must be true or false' })
-    .default(!setting('CLIENT_ID'))
-    .parse(setting('BACKFILL'));
+  // Only Garmin's Enterprise tier gives history. The stand-in plays that tier.
+  const backfill = setting('BACKFILL') ?? String(!setting('CLIENT_ID'));
+  if (backfill !== 'true' && backfill !== 'false') {
+    throw new StartupRefusal('GARMIN_BACKFILL must be true or false.');
+  }
+  const offersBackfill = backfill === 'true';
 
   async function checkAccess(api: ProviderApi): Promise<Permission[]> {
     const granted = await api.json(`${userPrefix}/user/permissions`, permissions);

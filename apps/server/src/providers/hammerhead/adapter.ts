@@ -60,9 +60,10 @@ export const hammerhead = (): Adapter => ({
     await listOne(api);
   },
 
-  faultOf(_status, body) {
+  faultOf(status, body) {
     if (/insufficient.scope/i.test(body)) return 'permission';
-    return body.includes('invalid_auth_request') ? 'revoked-or-refused' : undefined;
+    if (body.includes('invalid_auth_request')) return 'revoked-or-refused';
+    return status === 400 || status === 401 ? 'revoked' : undefined;
   },
 
   webhook: {

@@ -1,5 +1,6 @@
+import { StartupRefusal } from '../../platform/startupRefusal.ts';
 import { readWindows, type Descriptor } from '../adapter/descriptor.ts';
-import type { ReadSetting } from '../settings.ts';
+import type { ReadSetting } from '../adapter/types.ts';
 
 const TERMS_CHOICE = `Strava's standard API terms let an app show a ride only to its owner, forbid comparing riders, and limit how long data is kept. Set STRAVA_TERMS to one of:
   agreed      Strava has agreed in writing to this service's use of its data
@@ -7,7 +8,7 @@ const TERMS_CHOICE = `Strava's standard API terms let an app show a ride only to
 
 function isOwnerOnly(setting: ReadSetting): boolean {
   const terms = setting('TERMS') ?? (setting('CLIENT_ID') ? undefined : 'agreed');
-  if (terms !== 'agreed' && terms !== 'owner-only') throw new Error(TERMS_CHOICE);
+  if (terms !== 'agreed' && terms !== 'owner-only') throw new StartupRefusal(TERMS_CHOICE);
   return terms === 'owner-only';
 }
 

@@ -55,29 +55,34 @@ const activity = z.object({
 type Activity = z.infer<typeof activity>;
 
 const effort = z.object({
-  id: field.id,
   start_date: field.instant,
-  elapsed_time: z.number().positive(),
+  elapsed_time: z.number().positive().max(1e7),
+  device_watts: field.flag,
+  average_watts: field.sensorFigure,
+  average_heartrate: field.sensorFigure,
   segment: z.object({
     id: field.id,
     name: field.text,
     distance: z.number().positive(),
     average_grade: field.optional(z.number()),
     starred: field.flag,
+    private: field.flag,
   }),
 });
 
 const effortsOf = (rows: unknown[]): ProviderEffort[] =>
-  validItems(effort, rows).map(({ id, start_date, elapsed_time, segment }) => ({
-    externalId: id,
-    startAt: start_date,
-    elapsedS: elapsed_time,
+  validItems(effort, rows).map(({ segment, ...ridden }) => ({
+    startAt: ridden.start_date,
+    elapsedS: ridden.elapsed_time,
+    avgPowerW: ridden.device_watts ? ridden.average_watts : null,
+    avgHr: ridden.average_heartrate,
     segment: {
       externalId: segment.id,
       name: segment.name ?? segment.id,
       lengthM: segment.distance,
       avgGradePct: segment.average_grade,
       starred: segment.starred ?? false,
+      isPrivate: segment.private ?? false,
     },
   }));
 
@@ -112,12 +117,17 @@ export function entryOf(row: unknown): Entry {
   const kind = KIND_BY_SPORT.get(ride.sport_type);
   if (!kind) return { kind: 'skipped', externalId: ride.id, cause: 'other-sport' };
   const summary = summaryOf(ride, kind);
+  const { name, startAt, distanceM, movingS, elapsedS, climbM, avgPowerW } = summary;
   const listedEfforts = summary.start || summary.polyline ? 'later' : [];
   return {
     kind: 'ride',
     externalId: ride.id,
     summary,
-    revision: revisionOf({ ...summary, bike: ride.gear_id }),
+    // Only fields that a listed ride and one fetched by id both have.
+    revision: revisionOf(
+      [name, summary.kind, ride.gear_id],
+      [startAt, distanceM, movingS, elapsedS, climbM, avgPowerW],
+    ),
     samples: ride.manual ? 'none' : 'later',
     // Estimated watts are not power, so they are never asked for.
     hints: { streamTypes: ride.device_watts ? ['watts'] : [] },

@@ -9,8 +9,7 @@ import {
 } from '../adapter/grants.ts';
 import { entriesOf, validItems } from '../adapter/mapping.ts';
 import { secretInField } from '../adapter/proofs.ts';
-import type { Adapter, Entry, ProviderApi } from '../adapter/types.ts';
-import type { ReadSetting } from '../settings.ts';
+import type { Adapter, Entry, ProviderApi, ReadSetting } from '../adapter/types.ts';
 import { describeWahoo } from './descriptor.ts';
 import { entryOf } from './mapping.ts';
 

@@ -1,5 +1,5 @@
 import { readWindows, type Descriptor } from '../adapter/descriptor.ts';
-import type { ReadSetting } from '../settings.ts';
+import type { ReadSetting } from '../adapter/types.ts';
 
 const HOST = 'https://api.wahooligan.com';
 

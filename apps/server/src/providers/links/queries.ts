@@ -1,0 +1,45 @@
+import type { ProviderId } from '@terrain/contract';
+import type { Updateable } from 'kysely';
+import type { Db } from '../../platform/schema.ts';
+import type { Link, ProvidersTables } from '../tables.ts';
+
+export type LinkChanges = Updateable<ProvidersTables['providerLinks']>;
+
+export const findLink = (db: Db, id: string): Promise<Link | undefined> =>
+  db.selectFrom('providerLinks').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const linksOf = (db: Db, userId: string): Promise<Link[]> =>
+  db.selectFrom('providerLinks').selectAll().where('userId', '=', userId).execute();
+
+export const linkTo = async (
+  db: Db,
+  userId: string,
+  provider: ProviderId,
+): Promise<Link | undefined> =>
+  (await linksOf(db, userId)).find((link) => link.provider === provider);
+
+export const linksOfAthletes = (
+  db: Db,
+  provider: ProviderId,
+  athleteIds: (string | null)[],
+): Promise<Link[]> =>
+  db
+    .selectFrom('providerLinks')
+    .selectAll()
+    .where('provider', '=', provider)
+    .where((eb) => eb('athleteId', '=', eb.fn.any(eb.val(athleteIds))))
+    .execute();
+
+/** Does nothing if the rider has relinked, disconnected or deleted rides since `link` was read. */
+export async function changeLink(db: Db, link: Link, changes: LinkChanges): Promise<void> {
+  await db
+    .updateTable('providerLinks')
+    .set(changes)
+    .where('id', '=', link.id)
+    .where('epoch', '=', link.epoch)
+    .execute();
+}
+
+/** Whether the grant is alive, and lets the link read rides. */
+export const canReadRides = ({ problem }: Link): boolean =>
+  problem !== 'access-revoked' && problem !== 'permission-missing';
