@@ -24,8 +24,8 @@ const SHORTEST_PATH_SECRET = 16;
 
 const shared = z.object({
   PROVIDER_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
-  SAMPLE_PROVIDERS_URL: z.url().optional(),
-  SAMPLE_FILES_URL: z.url().optional(),
+  STAND_INS_URL: z.url().optional(),
+  STAND_INS_FILES_URL: z.url().optional(),
   SAMPLE_QUOTAS: z.string().optional(),
 });
 
@@ -40,7 +40,8 @@ function credentialsOf(id: ProviderId, adapter: Adapter, setting: ReadSetting): 
   if (missing.length > 0) {
     throw new StartupRefusal(...missing.map((name) => `${prefix}_${name} is missing.`));
   }
-  const isFitForPath = /^[\w-]+$/.test(webhookSecret) && webhookSecret.length >= SHORTEST_PATH_SECRET;
+  const isFitForPath =
+    /^[\w-]+$/.test(webhookSecret) && webhookSecret.length >= SHORTEST_PATH_SECRET;
   if (proof === 'secret-path' && !isFitForPath) {
     throw new StartupRefusal(
       `${prefix}_WEBHOOK_SECRET must be at least ${SHORTEST_PATH_SECRET} letters and digits. Make one with: openssl rand -hex 24`,
@@ -68,9 +69,9 @@ function configure(id: ProviderId, config: Config): Provider {
     timeoutMs: given.PROVIDER_TIMEOUT_MS,
     pushSilenceMs: 5 * 60_000,
   };
-  if (client || config.mode !== 'local' || !given.SAMPLE_PROVIDERS_URL) return provider;
+  if (client || config.mode !== 'local' || !given.STAND_INS_URL) return provider;
 
-  const base = `${given.SAMPLE_PROVIDERS_URL}/${id}`;
+  const base = `${given.STAND_INS_URL}/${id}`;
   return {
     ...provider,
     mode: 'sample',
@@ -81,7 +82,7 @@ function configure(id: ProviderId, config: Config): Provider {
       deauthorize: rebased(addresses.deauthorize, base),
       api: rebased(addresses.api, base),
       subscriptions: addresses.subscriptions && rebased(addresses.subscriptions, base),
-      files: addresses.files && given.SAMPLE_FILES_URL,
+      files: addresses.files && given.STAND_INS_FILES_URL,
     },
     quotaWindows: given.SAMPLE_QUOTAS === 'real' ? quota.windows : [],
     pushSilenceMs: 2500,

@@ -19,8 +19,10 @@ function sourceOf(own: Descriptor, all: Descriptor[]): Source {
     label: own.label,
     ownerOnly: own.ownerOnly ?? false,
     credits: (deviceName) =>
-      [own, ...all.filter((other) => other !== own && other.creditsDevices?.test(deviceName ?? ''))]
-        .flatMap(({ credit }) => credit?.(deviceName) ?? []),
+      [
+        own,
+        ...all.filter((other) => other !== own && other.creditsDevices?.test(deviceName ?? '')),
+      ].flatMap(({ credit }) => credit?.(deviceName) ?? []),
     link: (externalId) => own.linkTo?.(externalId) ?? null,
   };
 }

@@ -1,8 +1,8 @@
 import type { Position } from '@terrain/analytics';
 import { z } from 'zod';
+import { tidyText } from '../../rides/tidySummary.ts';
 
 const LARGEST_FIGURE = 1e8;
-const LONGEST_TEXT = 200;
 const YEAR_2100_MS = Date.UTC(2100, 0);
 
 /** Ids stay strings, whichever way a provider writes them. */
@@ -23,14 +23,7 @@ export const sensorFigure = optional(numeric.pipe(z.number().positive().max(5000
 
 export const flag = optional(z.boolean());
 
-export const text = optional(
-  z
-    .string()
-    .transform((value) =>
-      [...value.replace(/[\p{Cc}\p{Cs}]/gu, ' ').trim()].slice(0, LONGEST_TEXT).join(''),
-    )
-    .pipe(z.string().min(1)),
-);
+export const text = optional(z.string().transform(tidyText));
 
 export const utcOffsetS = optional(z.number().min(-64_800).max(64_800));
 

@@ -30,12 +30,15 @@ function eventsOf(body: unknown): WebhookEvent[] {
   const itemsOf = (keys: string[]): z.infer<typeof ofUser>[] =>
     keys.flatMap((key) => validItems(ofUser, itemsByKey[key] ?? []));
   return [
-    ...itemsOf(RIDE_KEYS).map(
-      (payload): WebhookEvent => ({ athleteId: payload.userId, kind: 'pushed', payload }),
-    ),
-    ...itemsOf(ACCESS_KEYS).map(
-      ({ userId }): WebhookEvent => ({ athleteId: userId, kind: 'access-changed' }),
-    ),
+    ...itemsOf(RIDE_KEYS).map((payload): WebhookEvent => ({
+      athleteId: payload.userId,
+      kind: 'pushed',
+      payload,
+    })),
+    ...itemsOf(ACCESS_KEYS).map(({ userId }): WebhookEvent => ({
+      athleteId: userId,
+      kind: 'access-changed',
+    })),
   ];
 }
 

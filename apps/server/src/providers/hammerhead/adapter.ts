@@ -60,10 +60,9 @@ export const hammerhead = (): Adapter => ({
     await listOne(api);
   },
 
-  faultOf(status, body) {
+  faultOf(_status, body) {
     if (/insufficient.scope/i.test(body)) return 'permission';
-    if (body.includes('invalid_auth_request')) return 'revoked-or-refused';
-    return status === 400 || status === 401 ? 'revoked' : undefined;
+    return body.includes('invalid_auth_request') ? 'revoked-or-refused' : undefined;
   },
 
   webhook: {

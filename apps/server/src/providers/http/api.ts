@@ -36,7 +36,7 @@ async function download(provider: Provider, address: string): Promise<Uint8Array
     }
     url = new URL(location, url);
   }
-  throw new ProviderFault('unreadable');
+  throw new ProviderFault('forbidden');
 }
 
 /** The only way to a rider's data at a provider. Every request that it makes is a GET. */

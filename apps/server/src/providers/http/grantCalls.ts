@@ -67,7 +67,8 @@ export async function refreshTokens(
     const fresh = tokensOf(jsonOf(await sendGrant(provider, 'token', request)), now);
     return { ...fresh, refreshToken: fresh.refreshToken ?? refreshToken };
   } catch (error) {
-    if (isFault(error, 'unauthorized', 'forbidden')) {
+    const isUnexplained = isFault(error, 'failing') && error.status === 400;
+    if (isUnexplained || isFault(error, 'unauthorized', 'forbidden')) {
       throw new ProviderFault('revoked-or-refused', error.status);
     }
     // A token reply that is absent or odd must not read as a verdict on the ride being fetched.

@@ -75,6 +75,7 @@ export function withReadings(
 /** After a 429: as long as the provider says, else until its shortest long window ends. */
 export function withRefusal(ledger: Ledger, waitS: number, nowMs: number): Ledger {
   const windowEndMs = ledger.windows.find(({ seconds }) => seconds > 60)?.endsAtMs;
-  const untilMs = waitS > 0 ? nowMs + Math.min(waitS, 86_400) * 1000 : (windowEndMs ?? nowMs + 60_000);
+  const untilMs =
+    waitS > 0 ? nowMs + Math.min(waitS, 86_400) * 1000 : (windowEndMs ?? nowMs + 60_000);
   return { ...ledger, blockedUntilMs: Math.max(ledger.blockedUntilMs, untilMs) };
 }

@@ -51,7 +51,7 @@ export const wahoo = (setting: ReadSetting): Adapter => ({
   fetchRide,
 
   async fetchSamples(api, externalId, { fileUrl }) {
-    const file = fileUrl && (await unless(['forbidden', 'missing'], api.download(fileUrl)));
+    const file = fileUrl && (await unless(['forbidden'], api.download(fileUrl)));
     if (file) return { file };
     // A file's address can expire; the workout gives a new one.
     const ride = await unless(['missing'], fetchRide(api, externalId));
