@@ -35,7 +35,7 @@ export async function beginCheck(
   await changeLink(trx, link, {
     nextCheckAt: fromNow(engine, CHECK_EVERY_MS),
     isAccessCheckDue: link.isAccessCheckDue || !lists,
-    ...(lists && !link.listing && beginListing({ isFull })),
+    ...(lists && !link.listing && beginListing(link, { isFull })),
     ...(lists && cause !== 'routine' && { isImporting: true }),
   });
   if (isListable) await retryFailures(trx, link, cause !== 'routine');

@@ -1,20 +1,18 @@
-import { sql } from 'kysely';
 import type { Db } from '../../platform/schema.ts';
 import { nameBikes } from '../../rides/bikes/bikeNames.ts';
 import { isFault, ProviderFault, unless } from '../adapter/fault.ts';
 import type { Page } from '../adapter/types.ts';
 import { changeLink, type LinkChanges } from '../links/queries.ts';
-import type { Listing } from '../tables.ts';
+import type { Link, Listing } from '../tables.ts';
 import { decodeEntry } from './decoding.ts';
 import { doubtUnlisted, readRecords } from './records.ts';
 import { saveEntries } from './saving.ts';
 import { commit, type Step } from './step.ts';
 
-export const beginListing = (listing: Omit<Listing, 'cursor'>) =>
-  ({
-    listing: { ...listing, cursor: null },
-    listingCount: sql<number>`listing_count + 1`,
-  }) satisfies LinkChanges;
+export const beginListing = (link: Link, listing: Omit<Listing, 'cursor'>): LinkChanges => ({
+  listing: { ...listing, cursor: null },
+  listingCount: link.listingCount + 1,
+});
 
 async function importBikes(step: Step): Promise<void> {
   const { engine, link, provider } = step;
@@ -48,7 +46,7 @@ function oldestStartOn({ entries }: Page): Date {
 async function finish(step: Step, trx: Db, listing: Listing, page: Page): Promise<LinkChanges> {
   const { engine, link, provider } = step;
   if (listing.hasShifted && !listing.isRepeat)
-    return beginListing({ isFull: true, isRepeat: true });
+    return beginListing(link, { isFull: true, isRepeat: true });
   const now = engine.clock.now();
   const isWhole = page.next === null;
   if (provider.fetchRide) await doubtUnlisted(trx, link, isWhole ? null : oldestStartOn(page));
