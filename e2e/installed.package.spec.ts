@@ -4,9 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 import { expect, test } from '@playwright/test';
-import { writeFit } from '@terrain/ride-files';
-import { sampleHistory, sampleStream } from '@terrain/sample-rider';
 import { importFile } from '../apps/server/src/testing/riderSteps.ts';
+import { sampleFitFiles } from '../apps/server/src/testing/sampleFiles.ts';
 import { spawnServer } from '../apps/server/src/testing/serverProcess.ts';
 import { openAppAs } from './support/browser.ts';
 
@@ -53,9 +52,7 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
     const command = join(home, 'node_modules/.bin', NAME);
     const server = await spawnServer({ DATA_DIR: join(home, 'data') }, [command]);
     const rider = await server.signIn();
-    const [ride] = sampleHistory({ seed: 1, rideCount: 1, lastDay: '2026-06-01' }).rides;
-    const fit = writeFit({ summary: ride.summary, stream: sampleStream(ride) });
-    expect(await importFile(rider, new File([fit], 'ride.fit'))).toMatchObject({ imported: 1 });
+    expect(await importFile(rider, sampleFitFiles(1)[0])).toMatchObject({ imported: 1 });
 
     const missing = [];
     page.on('response', (response) => response.status() === 404 && missing.push(response.url()));

@@ -120,6 +120,12 @@ describe('local mode', () => {
     expect(await withHost(`localhost:${server.services.config.port}`)).toBe(200);
   });
 
+  test('sends a browser from localhost to the address that providers return to', async () => {
+    const { port } = server.services.config;
+    const response = await fetch(`http://localhost:${port}/app/rides?a=1`, { redirect: 'manual' });
+    expect(response.headers.get('location')).toBe(`${server.url}/app/rides?a=1`);
+  });
+
   // Only Linux has more loopback addresses than one, to stand for other devices.
   test.runIf(process.platform === 'linux')(
     'lets another device in once it shows the code',

@@ -29,13 +29,17 @@ export function guardLocalMode(app: FastifyInstance, { config, secrets }: Servic
   // By address, since a phone's app, its browser and its map do not share headers or cookies.
   const pairedAddresses = new Set([config.host]);
 
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', async (request, reply) => {
     if (!hostnames.has(request.hostname.toLowerCase())) {
       throw new Refusal('forbidden', `In local mode, use ${config.publicUrl}`);
     }
     const { origin } = request.headers;
     if (origin && origin !== `http://${request.host}` && !config.allowedOrigins.includes(origin)) {
       throw new Refusal('forbidden', 'In local mode, other sites may not call this server');
+    }
+    if (request.hostname !== config.host && request.url.startsWith('/app')) {
+      // A browser keeps a session for each name, and providers send it back to this one.
+      return reply.redirect(`http://${config.host}:${request.port ?? 80}${request.url}`);
     }
     if (!config.needsPairing || pairedAddresses.has(request.ip)) return;
     if (!bringsCode(request, code)) {

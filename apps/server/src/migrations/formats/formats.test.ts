@@ -1,0 +1,37 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { startTestServer, testClock } from '../../testing/index.ts';
+import { MIGRATIONS } from '../index.ts';
+import { replaySnapshot } from './snapshot.ts';
+
+const here = new URL('.', import.meta.url);
+const files = readdirSync(here).filter((name) => name.endsWith('.json.gz'));
+
+test.each(files)('a data folder in %s opens and reads as it did', async (file) => {
+  const { recordedAt, snapshot, reads } = JSON.parse(gunzipSync(readFileSync(new URL(file, here))));
+  const released = Object.keys(snapshot.migrations);
+  const changed = released.filter((name) => MIGRATIONS[name] !== snapshot.migrations[name]);
+  expect(changed, 'a released migration never changes').toEqual([]);
+
+  const dataDir = mkdtempSync(join(tmpdir(), 'terrain-test-'));
+  onTestFinished(() => rmSync(dataDir, { recursive: true }));
+  await replaySnapshot(snapshot, dataDir);
+  const env = { DATA_DIR: dataDir, DATABASE_URL: '' };
+  const server = await startTestServer({ env, clock: testClock(recordedAt) });
+  onTestFinished(() => server.stop());
+
+  for (const { authorization, path, reply } of reads) {
+    const response = await server.client(authorization).fetch(path);
+    expect(await response.json(), path).toMatchObject(reply);
+  }
+});
+
+test('a database that a newer release has migrated is refused', async () => {
+  const server = await startTestServer({ features: [] });
+  onTestFinished(() => server.stop());
+  await server.services.pool.query(`insert into kysely_migration values ('9999-future', '2999')`);
+  await expect(server.restart()).rejects.toThrow('written by a newer release');
+});
