@@ -1,6 +1,53 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../api/queries';
+import { useViewer } from '../api/useViewer';
+import { useSubscriberAction } from '../billing/useSubscriberAction';
+import ActionButton from '../ui/ActionButton';
+import EmptyBanner from '../ui/EmptyBanner';
+import QueryView from '../ui/QueryView';
+import ScrollColumn from '../ui/ScrollColumn';
 import TopBar from '../ui/TopBar';
+import NewLinkDialog from './NewLinkDialog';
+import ShareLinkCard from './ShareLinkCard';
 
-const ShareLinksScreen = (): ReactElement => <TopBar />;
+const ShareLinksScreen = (): ReactElement => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'sharing' });
+  const { guardWrite } = useViewer();
+  const asSubscriber = useSubscriberAction();
+  const query = useApiQuery('listShareLinks', {});
+  const [isCreating, setIsCreating] = useState(false);
+  const create = (): void => guardWrite(() => asSubscriber(() => setIsCreating(true)));
+
+  return (
+    <>
+      <TopBar title={t('title')} isLoading={query.isFetching} />
+      <ScrollColumn>
+        <QueryView query={query}>
+          {({ links }) =>
+            links.length === 0 ? (
+              <EmptyBanner
+                icon="link-variant"
+                title={t('empty')}
+                hint={t('empty-hint')}
+                action={{ label: t('create'), onPress: create }}
+              />
+            ) : (
+              <>
+                {links.map((link) => (
+                  <ShareLinkCard key={link.id} link={link} />
+                ))}
+                <ActionButton mode="contained" icon="plus" onPress={create}>
+                  {t('create')}
+                </ActionButton>
+              </>
+            )
+          }
+        </QueryView>
+      </ScrollColumn>
+      {isCreating && <NewLinkDialog onClose={() => setIsCreating(false)} />}
+    </>
+  );
+};
 
 export default ShareLinksScreen;

@@ -1,0 +1,83 @@
+import type { ShareLink } from '@terrain/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { errorText } from '../api/errors';
+import { useApiMutation } from '../api/mutations';
+import { formatInstant } from '../format/dates';
+import { showNotice } from '../stores/notices';
+import { TYPE, useColors } from '../theme/tokens';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import PillAction from '../ui/PillAction';
+import SectionCard from '../ui/SectionCard';
+import { canSendLinks, sendLink } from './sendLink';
+
+type Props = { link: ShareLink };
+
+const ShareLinkCard = ({ link }: Props): ReactElement => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'sharing' });
+  const colors = useColors();
+  const [isAsking, setIsAsking] = useState(false);
+  const revoking = useApiMutation('revokeShareLink', {
+    invalidates: ['listShareLinks'],
+    showsError: true,
+    onSuccess: () => setIsAsking(false),
+  });
+  const noteFailure = (): void => showNotice(t('not-sent'));
+  const copy = (): void =>
+    void setStringAsync(link.url).then(
+      (isCopied) => showNotice(t(isCopied ? 'copied' : 'not-sent')),
+      noteFailure,
+    );
+  const made = link.includesAllRoutes ? 'made-with-all-routes' : 'made-with-shared-routes';
+
+  return (
+    <SectionCard
+      title={link.label ?? t('unnamed')}
+      subtitle={t(made, { date: formatInstant(link.createdAt, 'date') })}>
+      <Text selectable style={[styles.url, { backgroundColor: colors.wash }]}>
+        {link.url}
+      </Text>
+      {link.isPaused && <Text style={[TYPE.line, { color: colors.error }]}>{t('paused')}</Text>}
+      <View style={styles.actions}>
+        {canSendLinks && (
+          <PillAction
+            icon="share-variant"
+            label={t('send')}
+            onPress={() => void sendLink(link.url).catch(noteFailure)}
+          />
+        )}
+        <PillAction icon="content-copy" label={t('copy')} onPress={copy} />
+        <PillAction icon="link-off" label={t('revoke')} onPress={() => setIsAsking(true)} />
+      </View>
+      {isAsking && (
+        <ConfirmDialog
+          title={t('revoke-title')}
+          message={t('revoke-message')}
+          error={revoking.error && errorText(revoking.error)}
+          onDismiss={() => setIsAsking(false)}
+          confirm={{
+            label: t('revoke'),
+            isDestructive: true,
+            isBusy: revoking.isPending,
+            onPress: () => revoking.mutate({ params: { id: link.id } }),
+          }}
+        />
+      )}
+    </SectionCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  url: {
+    ...TYPE.caption,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    padding: 10,
+    borderRadius: 8,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },
+});
+
+export default ShareLinkCard;
