@@ -1,6 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiPages } from '../api/queries';
+import ColumnList from '../ui/ColumnList';
+import EmptyBanner from '../ui/EmptyBanner';
+import IconAction from '../ui/IconAction';
+import OlderRidesFooter, { loadOlderAtEnd } from '../rides/list/OlderRidesFooter';
+import QueryView from '../ui/QueryView';
+import Skeleton from '../ui/Skeleton';
 import TopBar from '../ui/TopBar';
+import QueuedCommentCard from './comments/QueuedCommentCard';
+import FeedCard from './FeedCard';
+import { useQueued } from './outbox/useQueued';
 
-const CommunityTab = (): ReactElement => <TopBar isTab />;
+const CommunityTab = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pages = useApiPages('getFeed', { query: {} });
+  // Their ride may have left the feed, and this is then the only place to find their text.
+  const refused = useQueued().comments.filter((comment) => !comment.pending);
+  const search = {
+    label: t('community.find-riders'),
+    onPress: () => navigation.navigate('RiderSearch'),
+  };
+
+  return (
+    <>
+      <TopBar
+        isTab
+        title={t('community.title')}
+        isLoading={pages.isFetching}
+        onRefresh={() => void pages.refetch()}
+        actions={<IconAction icon="account-search-outline" {...search} />}
+      />
+      <ColumnList
+        data={pages.data?.pages.flatMap((page) => page.rides)}
+        renderItem={({ item }) => <FeedCard ride={item} />}
+        onEndReached={() => loadOlderAtEnd(pages)}
+        ListHeaderComponent={
+          refused.length > 0 ? (
+            <>
+              {refused.map((comment) => (
+                <QueuedCommentCard key={comment.id} comment={comment} />
+              ))}
+            </>
+          ) : null
+        }
+        ListEmptyComponent={
+          <QueryView query={pages} skeleton={<Skeleton count={3} height={240} />}>
+            {() => (
+              <EmptyBanner
+                icon="account-group-outline"
+                title={t('community.empty')}
+                hint={t('community.empty-hint')}
+                action={search}
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={<OlderRidesFooter pages={pages} />}
+      />
+    </>
+  );
+};
 
 export default CommunityTab;

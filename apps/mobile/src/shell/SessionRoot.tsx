@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { createQueryClient } from '../api/queryClient';
 import { apiFor } from '../api/sessionApi';
+import OutboxSender from '../community/outbox/OutboxSender';
 import CrashReporter from '../crashes/CrashReporter';
 import SignInScreen from '../signin/SignInScreen';
 import { closePrompt } from '../stores/prompts';
@@ -36,6 +37,7 @@ const SessionRoot = ({ session }: Props): ReactElement => {
         </StatusBanners>
       )}
       <NoticeHost />
+      {session.kind === 'rider' && <OutboxSender userId={session.userId} />}
       {(session.kind === 'rider' || session.kind === 'link') && <CrashReporter />}
     </ViewerScope>
   );

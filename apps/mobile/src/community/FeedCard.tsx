@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FeedRide } from '@terrain/contract';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSubscriberAction } from '../billing/useSubscriberAction';
+import RideCard from '../rides/cards/RideCard';
+import CreditsLine from '../ui/CreditsLine';
+import PillAction from '../ui/PillAction';
+import ReactionPills from './ReactionPills';
+import RiderRow from './RiderRow';
+
+type Props = { ride: FeedRide };
+
+const FeedCard = ({ ride }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const asSubscriber = useSubscriberAction();
+  const fly = (): void => asSubscriber(() => navigation.navigate('Flyover', { rideId: ride.id }));
+  return (
+    <RideCard
+      ride={ride}
+      header={<RiderRow name={ride.riderName} isSample={ride.isSample} />}
+      footer={
+        <>
+          <ReactionPills rideId={ride.id} reactions={ride}>
+            <PillAction icon="airplane" label={t('community.fly')} onPress={fly} />
+          </ReactionPills>
+          <CreditsLine credits={ride.credits} />
+        </>
+      }
+    />
+  );
+};
+
+export default memo(FeedCard);

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Text } from 'react-native-paper';
+import { TYPE, useColors } from '../theme/tokens';
+
+type Props = { name: string; isSample?: boolean; detail?: string; children?: ReactNode };
+
+/** A rider's initial and name, then any buttons. Generated riders say that they are. */
+const RiderRow = ({ name, isSample, detail, children }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const line = isSample ? t('community.sample-rider') : detail;
+  return (
+    <View style={styles.row}>
+      <Avatar.Text
+        aria-hidden
+        size={34}
+        label={[...name][0].toUpperCase()}
+        color={colors.onSurface}
+        style={{ backgroundColor: colors.primaryContainer }}
+      />
+      <View style={styles.texts}>
+        <Text numberOfLines={2} style={styles.name}>
+          {name}
+        </Text>
+        {line !== undefined && (
+          <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>{line}</Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  texts: { flex: 1, alignItems: 'flex-start' },
+  name: { ...TYPE.body, fontWeight: '600' },
+});
+
+export default RiderRow;

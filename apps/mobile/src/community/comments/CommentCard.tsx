@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Comment } from '@terrain/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { useApi } from '../../api/api';
+import { errorText } from '../../api/errors';
+import { useApiMutation } from '../../api/mutations';
+import { useMe } from '../../api/useMe';
+import { useViewer } from '../../api/useViewer';
+import { formatInstant } from '../../format/dates';
+import { TYPE } from '../../theme/tokens';
+import ConfirmDialog from '../../ui/ConfirmDialog';
+import IconAction from '../../ui/IconAction';
+import SectionCard from '../../ui/SectionCard';
+import { reloadReactions } from '../outbox/deliver';
+import RiderRow from '../RiderRow';
+
+type Props = { comment: Comment };
+
+const CommentCard = ({ comment }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const api = useApi();
+  const client = useQueryClient();
+  const { guardWrite } = useViewer();
+  const isOwn = useMe().data?.id === comment.userId;
+  const [isAsking, setIsAsking] = useState(false);
+  const deletion = useApiMutation('deleteComment', {
+    showsError: true,
+    onSuccess: () => reloadReactions(api, client, comment.rideId),
+  });
+
+  return (
+    <SectionCard>
+      <RiderRow name={comment.riderName} detail={formatInstant(comment.createdAt, 'dateTime')}>
+        {isOwn && (
+          <IconAction
+            icon="trash-can-outline"
+            label={t('community.comments.delete')}
+            onPress={() => guardWrite(() => setIsAsking(true))}
+          />
+        )}
+      </RiderRow>
+      <Text selectable style={TYPE.body}>
+        {comment.body}
+      </Text>
+      {isAsking && (
+        <ConfirmDialog
+          title={t('community.comments.delete-title')}
+          message={comment.body}
+          error={deletion.error && errorText(deletion.error)}
+          onDismiss={() => setIsAsking(false)}
+          confirm={{
+            label: t('common.delete'),
+            isDestructive: true,
+            isBusy: deletion.isPending,
+            onPress: () => deletion.mutate({ params: { id: comment.id } }),
+          }}
+        />
+      )}
+    </SectionCard>
+  );
+};
+
+export default CommentCard;

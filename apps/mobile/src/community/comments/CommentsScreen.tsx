@@ -1,0 +1,57 @@
+import { type ReactElement, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useApiQuery } from '../../api/queries';
+import type { ScreenProps } from '../../shell/routes';
+import Column from '../../ui/Column';
+import EmptyBanner from '../../ui/EmptyBanner';
+import QueryView from '../../ui/QueryView';
+import TopBar from '../../ui/TopBar';
+import { useQueued } from '../outbox/useQueued';
+import CommentCard from './CommentCard';
+import CommentComposer from './CommentComposer';
+import QueuedCommentCard from './QueuedCommentCard';
+
+const CommentsScreen = ({ route }: ScreenProps<'Comments'>): ReactElement => {
+  const { t } = useTranslation();
+  const { rideId } = route.params;
+  const scroller = useRef<ScrollView>(null);
+  const query = useApiQuery('listComments', { params: { id: rideId } }, { staleTime: 0 });
+  const postedIds = new Set(query.data?.comments.map((comment) => comment.id));
+  const queued = useQueued(rideId).comments.filter((comment) => !postedIds.has(comment.id));
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <TopBar
+        title={t('community.comments.title')}
+        isLoading={query.isFetching}
+        onRefresh={() => void query.refetch()}
+      />
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={() => scroller.current?.scrollToEnd({ animated: false })}>
+        <Column style={styles.list}>
+          <QueryView query={query}>
+            {({ comments }) =>
+              comments.length + queued.length === 0 ? (
+                <EmptyBanner icon="comment-outline" title={t('community.comments.empty')} />
+              ) : (
+                comments.map((comment) => <CommentCard key={comment.id} comment={comment} />)
+              )
+            }
+          </QueryView>
+          {queued.map((comment) => (
+            <QueuedCommentCard key={comment.id} comment={comment} />
+          ))}
+        </Column>
+      </ScrollView>
+      <CommentComposer rideId={rideId} />
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, list: { gap: 10 } });
+
+export default CommentsScreen;

@@ -1,0 +1,83 @@
+import type { Rider } from '@terrain/contract';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { useApiQuery } from '../../api/queries';
+import { useViewer } from '../../api/useViewer';
+import { TYPE } from '../../theme/tokens';
+import ConfirmDialog from '../../ui/ConfirmDialog';
+import EmptyBanner from '../../ui/EmptyBanner';
+import IconAction from '../../ui/IconAction';
+import PillAction from '../../ui/PillAction';
+import QueryView from '../../ui/QueryView';
+import ScrollColumn from '../../ui/ScrollColumn';
+import TopBar from '../../ui/TopBar';
+import RidersCard from './RidersCard';
+import { useRelation } from './useRelation';
+
+const FollowersScreen = (): ReactElement => {
+  const { t } = useTranslation(undefined, { keyPrefix: 'community.followers' });
+  const { guardWrite } = useViewer();
+  const connections = useApiQuery('listConnections', {}, { staleTime: 0 });
+  const [toBlock, setToBlock] = useState<Rider | null>(null);
+  const remove = useRelation('removeFollower');
+  const block = useRelation('block');
+  const unblock = useRelation('unblock');
+
+  const followerActions = (rider: Rider): ReactElement => (
+    <>
+      <PillAction
+        label={t('remove')}
+        accessibilityLabel={t('remove-spoken', { name: rider.displayName })}
+        onPress={() => remove(rider)}
+      />
+      <IconAction
+        icon="account-cancel-outline"
+        label={t('block-spoken', { name: rider.displayName })}
+        onPress={() => guardWrite(() => setToBlock(rider))}
+      />
+    </>
+  );
+  const unblockPill = (rider: Rider): ReactElement => (
+    <PillAction
+      label={t('unblock')}
+      accessibilityLabel={t('unblock-spoken', { name: rider.displayName })}
+      onPress={() => unblock(rider)}
+    />
+  );
+
+  return (
+    <>
+      <TopBar title={t('title')} isLoading={connections.isFetching} />
+      <ScrollColumn>
+        <Text style={TYPE.body}>{t('note')}</Text>
+        <QueryView query={connections}>
+          {({ followers, blocked }) => (
+            <>
+              {followers.length === 0 && <EmptyBanner icon="account-outline" title={t('none')} />}
+              <RidersCard title={t('title')} riders={followers} actionsFor={followerActions} />
+              <RidersCard title={t('blocked')} riders={blocked} actionsFor={unblockPill} />
+            </>
+          )}
+        </QueryView>
+      </ScrollColumn>
+      {toBlock && (
+        <ConfirmDialog
+          title={t('block-title', { name: toBlock.displayName })}
+          message={t('block-message')}
+          onDismiss={() => setToBlock(null)}
+          confirm={{
+            label: t('block'),
+            isDestructive: true,
+            onPress() {
+              block(toBlock);
+              setToBlock(null);
+            },
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+export default FollowersScreen;

@@ -1,0 +1,87 @@
+import { keepPreviousData } from '@tanstack/react-query';
+import type { Rider } from '@terrain/contract';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiQuery } from '../../api/queries';
+import EmptyBanner from '../../ui/EmptyBanner';
+import PillAction from '../../ui/PillAction';
+import QueryView from '../../ui/QueryView';
+import ScrollColumn from '../../ui/ScrollColumn';
+import TextField from '../../ui/TextField';
+import TopBar from '../../ui/TopBar';
+import RidersCard from './RidersCard';
+import { useRelation } from './useRelation';
+
+const TYPING_PAUSE_MS = 250;
+
+const RiderSearchScreen = (): ReactElement => {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [q, setQ] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(typed.trim()), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [typed]);
+  const found = useApiQuery(
+    'searchRiders',
+    { query: { q } },
+    { placeholderData: keepPreviousData },
+  );
+  const following = useApiQuery('listConnections', {}).data?.following ?? [];
+  const follow = useRelation('follow');
+  const unfollow = useRelation('unfollow');
+
+  const followPill = (rider: Rider): ReactElement => (
+    <PillAction
+      label={t(rider.isFollowed ? 'community.search.following' : 'community.search.follow')}
+      accessibilityLabel={t(
+        rider.isFollowed ? 'community.search.unfollow-spoken' : 'community.search.follow-spoken',
+        { name: rider.displayName },
+      )}
+      state={rider.isFollowed ? 'filled' : 'idle'}
+      onPress={() => (rider.isFollowed ? unfollow : follow)(rider)}
+    />
+  );
+
+  return (
+    <>
+      <TopBar title={t('community.find-riders')} isLoading={found.isFetching} />
+      <ScrollColumn>
+        <TextField
+          label={t('community.search.field')}
+          value={typed}
+          onChangeText={setTyped}
+          maxLength={60}
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+        {q === '' && (
+          <RidersCard
+            title={t('community.search.following')}
+            riders={following.filter((rider) => !rider.isSample)}
+            actionsFor={followPill}
+          />
+        )}
+        <QueryView query={found}>
+          {({ riders }) =>
+            q !== '' && riders.length === 0 ? (
+              <EmptyBanner
+                icon="account-search-outline"
+                title={t('community.search.none')}
+                hint={t('community.search.none-hint')}
+              />
+            ) : (
+              <RidersCard
+                title={t(q === '' ? 'community.search.samples' : 'community.search.found')}
+                riders={riders}
+                actionsFor={followPill}
+              />
+            )
+          }
+        </QueryView>
+      </ScrollColumn>
+    </>
+  );
+};
+
+export default RiderSearchScreen;

@@ -1,0 +1,12 @@
+import type { Rider } from '@terrain/contract';
+import { useApiMutation } from '../../api/mutations';
+
+type Change = 'follow' | 'unfollow' | 'removeFollower' | 'block' | 'unblock';
+
+/** One change in how the rider stands to another, reloading whatever shows it. */
+export function useRelation(change: Change): (rider: Rider) => void {
+  const { mutate } = useApiMutation(change, {
+    invalidates: ['searchRiders', 'listConnections', 'getFeed', 'listComments'],
+  });
+  return ({ id }) => mutate({ params: { id } });
+}

@@ -1,0 +1,44 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { errorText } from '../../api/errors';
+import { TYPE, useColors } from '../../theme/tokens';
+import ActionButton from '../../ui/ActionButton';
+
+type Props = { pages: UseInfiniteQueryResult };
+
+const loadOlder = (pages: Props['pages']): void =>
+  void pages.fetchNextPage({ cancelRefetch: false });
+
+/** After a failure only the button tries again, or scrolling would retry without end. */
+export function loadOlderAtEnd(pages: Props['pages']): void {
+  if (pages.hasNextPage && !pages.isFetchNextPageError) loadOlder(pages);
+}
+
+/** The foot of a paged list of rides. */
+const OlderRidesFooter = ({ pages }: Props): ReactElement | null => {
+  const { t } = useTranslation();
+  const color = useColors().error;
+  if (!pages.hasNextPage) return null;
+  return (
+    <View style={styles.foot}>
+      {pages.isFetchNextPageError && (
+        <Text role="alert" style={[TYPE.caption, { color }]}>
+          {errorText(pages.error)}
+        </Text>
+      )}
+      <ActionButton
+        mode="outlined"
+        loading={pages.isFetchingNextPage}
+        onPress={() => loadOlder(pages)}>
+        {t('rides.older')}
+      </ActionButton>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ foot: { alignItems: 'center', gap: 6 } });
+
+export default OlderRidesFooter;
