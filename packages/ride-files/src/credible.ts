@@ -1,4 +1,3 @@
-import { MAX_POWER_W, type RideSummary } from '@terrain/analytics';
 import type { Activity } from './recording.ts';
 
 const HOUR_S = 3600;
@@ -39,26 +38,4 @@ export function blankClockGlitches(t: Float64Array): void {
     const isLoneLeap = t[i] - t[i + 1] > HOUR_S && t[i + 1] >= t[i - 1];
     if (isLoneLeap || Math.abs(t[i]) > LONGEST_RIDE_S) t[i] = NaN;
   }
-}
-
-const HIGHEST_TOTALS = {
-  distanceM: 20_000_000,
-  movingS: LONGEST_RIDE_S,
-  elapsedS: LONGEST_RIDE_S,
-  climbM: 200_000,
-  avgPowerW: MAX_POWER_W,
-  npW: MAX_POWER_W,
-  avgHr: 254,
-  avgCadence: 254,
-  ftpW: MAX_POWER_W,
-};
-
-/** A total that no ride could have is unknown. */
-export function withCredibleTotals(summary: RideSummary): RideSummary {
-  const credible = { ...summary };
-  for (const total of Object.keys(HIGHEST_TOTALS) as (keyof typeof HIGHEST_TOTALS)[]) {
-    const value = summary[total] ?? NaN;
-    if (!(value >= 0 && value <= HIGHEST_TOTALS[total])) credible[total] = null;
-  }
-  return credible;
 }

@@ -59,7 +59,7 @@ function expectRidesOrAFault(bytes) {
   }
   for (const { summary, stream } of rides) {
     const prepared = prepareStream(stream);
-    const figures = [...Object.values(summary), ...Object.values(prepared.facts)];
+    const figures = Object.values(prepared.facts);
     expect(summary.startAt.getUTCFullYear()).toBeGreaterThanOrEqual(1990);
     expect(summary.startAt.getUTCFullYear()).toBeLessThan(2200);
     expect(

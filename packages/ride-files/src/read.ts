@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
 import type { Listing } from './archive/listings.ts';
-import { credibleOffsetS, withCredibleTotals } from './credible.ts';
+import { credibleOffsetS } from './credible.ts';
 import { cutShort, damaged, RideFileError, unrecognised } from './errors.ts';
 import { readFit } from './fit/read.ts';
 import { formatOf } from './format.ts';
@@ -44,7 +44,7 @@ function toRecording(activity: Activity, listing: Listing | undefined): Recordin
   return [
     {
       stream,
-      summary: withCredibleTotals({
+      summary: {
         ...summary,
         kind,
         utcOffsetS: credibleOffsetS({ ...activity, sport: kind }),
@@ -52,7 +52,7 @@ function toRecording(activity: Activity, listing: Listing | undefined): Recordin
         distanceM: summary.distanceM || (listing?.distanceM ?? summary.distanceM),
         climbM: summary.climbM || (listing?.climbM ?? summary.climbM),
         bike: listing?.bike ? { externalId: listing.bike, name: listing.bike } : null,
-      }),
+      },
     },
   ];
 }

@@ -17,10 +17,5 @@ export interface Activity extends Recording {
   sport: Sport;
 }
 
-const MAX_TEXT_LENGTH = 120;
-
-/** A name from a file, on one line and free of characters that cannot be stored. */
-export function tidyText(text: string | null | undefined): string | null {
-  const line = text?.slice(0, 10 * MAX_TEXT_LENGTH).replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ') ?? '';
-  return [...line.trim()].slice(0, MAX_TEXT_LENGTH).join('') || null;
-}
+export const oneLine = (text: string | undefined): string | null =>
+  text?.replace(/\s+/g, ' ').trim() || null;

@@ -1,4 +1,31 @@
 import type { Feature } from '../platform/feature.ts';
 import type { Services } from '../platform/services.ts';
+import { sweepUploads } from './cleanUp.ts';
+import { READ_UPLOAD, SWEEP_UPLOADS } from './jobs.ts';
+import { getImport, listImports } from './queries.ts';
+import { readUpload } from './readUpload.ts';
+import { receiveUpload } from './receive.ts';
 
-export const importsFeature: (services: Services) => Feature = () => ({});
+const LONGEST_UPLOAD_MS = 24 * 3600 * 1000;
+
+export function importsFeature(services: Services): Feature {
+  const { config, db, clock } = services;
+  const startedAt = clock.now();
+  const stopping = new AbortController();
+  return {
+    handlers: {
+      createImport: ({ viewer, request }) => receiveUpload(services, viewer.userId, request),
+      getImport: ({ viewer, params }) => getImport(db, viewer.userId, params.id),
+      listImports: async ({ viewer }) => ({ imports: await listImports(db, viewer.userId) }),
+    },
+    jobs(work) {
+      work(READ_UPLOAD, (task) => readUpload(services, task, stopping.signal));
+      work(SWEEP_UPLOADS, () => sweepUploads(services, new Date(+clock.now() - LONGEST_UPLOAD_MS)));
+    },
+    async start() {
+      // On PostgreSQL, an older upload may still be arriving at another process.
+      if (!config.databaseUrl) await sweepUploads(services, startedAt);
+    },
+    stop: async () => stopping.abort(),
+  };
+}

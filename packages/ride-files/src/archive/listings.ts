@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { damaged } from '../errors.ts';
-import { tidyText, type Sport } from '../recording.ts';
+import { oneLine, type Sport } from '../recording.ts';
 import { sportOfLabel } from '../sportLabels.ts';
 
 /** What a Strava export's activities.csv says of one activity. */
@@ -49,9 +49,9 @@ export function readListings(csv: Uint8Array): Listing[] {
   const hasGear = file + FROM_FILE_COLUMN.gear > COLUMN.type;
   return rows.map((row) => ({
     path: row[file]?.trim() ?? '',
-    name: tidyText(row[COLUMN.name]),
+    name: oneLine(row[COLUMN.name]),
     sport: sportOfLabel(row[COLUMN.type] ?? ''),
-    bike: hasGear ? tidyText(row[file + FROM_FILE_COLUMN.gear]) : null,
+    bike: hasGear ? oneLine(row[file + FROM_FILE_COLUMN.gear]) : null,
     distanceM: hasRawFigures ? metresOf(row[file + FROM_FILE_COLUMN.distanceM]) : null,
     climbM: hasRawFigures ? metresOf(row[file + FROM_FILE_COLUMN.climbM]) : null,
   }));

@@ -1,5 +1,4 @@
 import { gzipSync } from 'node:zlib';
-import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { writeFit } from '../index.ts';
 import {
@@ -9,14 +8,11 @@ import {
   STRAVA_HEADINGS,
   stravaRow,
   tcxOf,
+  zipOf,
 } from '../testing/files.ts';
 import { readUpload } from '../testing/upload.ts';
 
 const rideOn = (day, summary) => steadyRide(`2026-06-0${day}T07:00:00Z`, 60, summary);
-const zip = (files) =>
-  Buffer.from(
-    zipSync(Object.fromEntries(Object.entries(files).map(([path, c]) => [path, Buffer.from(c)]))),
-  );
 const fit = writeFit(rideOn(1));
 const photo = Buffer.concat([Buffer.from('ffd8ffe0', 'hex'), Buffer.alloc(200_000, 7)]);
 const route = gpxOf('<trk><trkseg><trkpt lat="46" lon="7"/></trkseg></trk>');
@@ -58,7 +54,7 @@ describe.each([
     'profile.csv': 'Athlete ID\n7',
     'activities.csv': [headings, ...rows.map(stravaRow)].join('\r\n'),
   };
-  const archive = zip(
+  const archive = zipOf(
     Object.fromEntries(Object.entries(files).map(([path, content]) => [folder + path, content])),
   );
 
@@ -81,11 +77,15 @@ test('a Garmin export gives the rides in its nested archives and passes over the
   steps[fit.indexOf(Buffer.from([0, 4, 255, 0])) + 1] = 32;
   steps.fill(0, steps.length - 2);
   const reading = await readUpload(
-    zip({
+    zipOf({
       'DI_CONNECT/': '',
       'DI_CONNECT/user.json': '{}',
-      'DI_CONNECT/Uploaded/Part1.zip': zip({ 'me_1.fit': fit, 'me_2.fit': steps, 'me_3.fit': '' }),
-      'DI_CONNECT/Uploaded/Part2.zip': zip({ 'me_4.fit': writeFit(rideOn(2), 'running') }),
+      'DI_CONNECT/Uploaded/Part1.zip': zipOf({
+        'me_1.fit': fit,
+        'me_2.fit': steps,
+        'me_3.fit': '',
+      }),
+      'DI_CONNECT/Uploaded/Part2.zip': zipOf({ 'me_4.fit': writeFit(rideOn(2), 'running') }),
     }),
   );
 
@@ -99,7 +99,7 @@ test('a Garmin export gives the rides in its nested archives and passes over the
 
 test('files are known by content, whatever their names, in a ZIP made on macOS', async () => {
   const { rides, failed } = await readUpload(
-    zip({
+    zipOf({
       'Rides/MORNING.FIT': fit,
       'Rides/really a fit.gpx': fit,
       'Rides/download': gzipSync(tcxOf(rideOn(2))),
@@ -116,11 +116,11 @@ test('files are known by content, whatever their names, in a ZIP made on macOS',
 
 test('each bad file is named with its cause, and the rest are read', async () => {
   const { rides, failed } = await readUpload(
-    zip({
+    zipOf({
       'Tür.fit': fit.subarray(0, 400),
       'plan.gpx': route,
       'PHOTO.GPX': photo,
-      'half.zip': zip({ 'a.fit': fit }).subarray(0, 300),
+      'half.zip': zipOf({ 'a.fit': fit }).subarray(0, 300),
       'good.fit': fit,
     }),
   );
@@ -139,7 +139,7 @@ test.each([
   ['damaged', (archive) => archive.writeUInt32LE(1, directoryOf(archive) + 16)],
   ['damaged', (archive) => archive.writeUInt32LE(100, directoryOf(archive) + 24)],
 ])('an entry that is %s is named', async (code, spoil) => {
-  const archive = zip({ 'a.fit': fit, 'b.fit': fit });
+  const archive = zipOf({ 'a.fit': fit, 'b.fit': fit });
   spoil(archive);
   const { rides, failed } = await readUpload(archive);
 
@@ -148,7 +148,7 @@ test.each([
 });
 
 test('an archive that says it unpacks to gigabytes is refused before any of it is read', async () => {
-  const archive = zip({ 'big.fit': fit, 'b.fit': fit });
+  const archive = zipOf({ 'big.fit': fit, 'b.fit': fit });
   archive.writeUInt32LE(4e9, directoryOf(archive) + 24);
 
   expect(await readUpload(archive)).toMatchObject({
@@ -158,7 +158,7 @@ test('an archive that says it unpacks to gigabytes is refused before any of it i
 });
 
 test('archives may be nested three deep and no deeper', async () => {
-  const nested = (depth) => (depth === 0 ? fit : zip({ inner: nested(depth - 1) }));
+  const nested = (depth) => (depth === 0 ? fit : zipOf({ inner: nested(depth - 1) }));
 
   expect((await readUpload(nested(3))).rides).toHaveLength(1);
   expect((await readUpload(nested(4))).failed).toEqual({

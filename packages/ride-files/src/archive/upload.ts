@@ -5,7 +5,7 @@ import { enforce } from '../limits.ts';
 import type { Listing } from './listings.ts';
 import { scratchFile } from './scratch.ts';
 import { isFile, surveyArchive, type Totals } from './survey.ts';
-import { entriesOf, type ZipEntry } from './zip.ts';
+import { chunksOf, entriesOf, type ZipEntry } from './zip.ts';
 
 export interface UploadedFile {
   name: string;
@@ -65,8 +65,7 @@ export class Upload {
       if (formatOf(head.buffer.subarray(0, head.bytesRead)) === 'zip') {
         yield* this.archive(file, []);
       } else {
-        const chunks = file.createReadStream({ start: 0, autoClose: false });
-        yield { name, content: await gathered(chunks, size) };
+        yield { name, content: await gathered(chunksOf(file, 0, size), size) };
       }
     } catch (error) {
       yield { name, content: asFault(error) };

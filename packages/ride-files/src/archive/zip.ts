@@ -1,7 +1,11 @@
 import type { FileHandle } from 'node:fs/promises';
-import { crc32 } from 'node:zlib';
+import { pipeline, Readable } from 'node:stream';
+import { crc32, createInflateRaw } from 'node:zlib';
 import yauzl, { type Entry, type ZipFile } from 'yauzl';
 import { cutShort, damaged, RideFileError } from '../errors.ts';
+
+const STORED = 0;
+const CHUNK_BYTES = 128 * 1024;
 
 export interface ZipEntry {
   /** Only ever shown and compared: nothing is written under this name. */
@@ -19,13 +23,42 @@ function faultOf(error: unknown): unknown {
   return hasNoDirectory ? cutShort('ZIP archive') : damaged('ZIP archive', error.message);
 }
 
-async function* contentOf(zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
+/** Unlike a read stream, it leaves the file open when its reader stops early. */
+export async function* chunksOf(
+  file: FileHandle,
+  start: number,
+  size: number,
+): AsyncGenerator<Buffer> {
+  for (let done = 0; done < size;) {
+    const buffer = Buffer.allocUnsafe(Math.min(CHUNK_BYTES, size - done));
+    const { bytesRead } = await file.read({ buffer, position: start + done });
+    if (bytesRead === 0) throw cutShort('file');
+    done += bytesRead;
+    yield buffer.subarray(0, bytesRead);
+  }
+}
+
+/** Errors reach the reader through the inflater, which the pipeline destroys with them. */
+const inflated = (packed: AsyncIterable<Buffer>): AsyncIterable<Buffer> =>
+  pipeline(
+    Readable.from(packed, { objectMode: false }),
+    createInflateRaw({ chunkSize: CHUNK_BYTES }),
+    () => {},
+  );
+
+async function* contentOf(file: FileHandle, zip: ZipFile, entry: Entry): AsyncGenerator<Buffer> {
   if (entry.isEncrypted()) {
     throw new RideFileError('encrypted', 'The file has a password. Pack it again without one.');
   }
   try {
+    if (!entry.canDecodeFileData()) throw new Error('it is not compressed with Deflate.');
+    const { fileDataStart } = await zip.readLocalFileHeaderPromise(entry, { minimal: true });
+    const packed = chunksOf(file, fileDataStart, entry.compressedSize);
     let checksum = 0;
-    for await (const chunk of (await zip.openReadStreamPromise(entry)) as AsyncIterable<Buffer>) {
+    let size = 0;
+    for await (const chunk of entry.compressionMethod === STORED ? packed : inflated(packed)) {
+      size += chunk.length;
+      if (size > entry.uncompressedSize) throw new Error('a file is larger than it says.');
       checksum = crc32(chunk, checksum);
       yield chunk;
     }
@@ -47,7 +80,7 @@ export async function* entriesOf(
       yield {
         path: entry.fileNameRaw.toString().replaceAll('\\', '/'),
         size: entry.uncompressedSize,
-        content: () => contentOf(zip, entry),
+        content: () => contentOf(file, zip, entry),
       };
     }
   } catch (error) {

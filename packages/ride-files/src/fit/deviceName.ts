@@ -1,5 +1,5 @@
 import { getFitGarminProductDisplayName, getFitManufacturerName } from 'fit-file-parser/profile';
-import { tidyText } from '../recording.ts';
+import { oneLine } from '../recording.ts';
 import type { FitContents } from './scan.ts';
 
 const RECORDER_INDEX = 0;
@@ -26,5 +26,5 @@ export function deviceNameOf({ fileId, deviceInfo }: FitContents['first']): stri
     fileId?.productName ||
     (deviceInfo?.index === RECORDER_INDEX && deviceInfo.productName) ||
     '';
-  return tidyText(model.toLowerCase().includes(brand.toLowerCase()) ? model : `${brand} ${model}`);
+  return oneLine(model.toLowerCase().includes(brand.toLowerCase()) ? model : `${brand} ${model}`);
 }

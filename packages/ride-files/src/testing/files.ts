@@ -1,9 +1,10 @@
 import { emptySummary, mapChannels, type RideStream, type RideSummary } from '@terrain/analytics';
+import { zipSync } from 'fflate';
 import type { Recording } from '../recording.ts';
 
 /** A ride due north at 8 m/s and 200 W, with every channel. */
 export function steadyRide(
-  startAt: string,
+  startAt: string | Date,
   seconds = 60,
   summary: Partial<RideSummary> = {},
 ): Recording {
@@ -119,3 +120,8 @@ export const stravaRow = ({
   climbM = '',
 }: Row): string =>
   `1,"Jun 8, 2026, 7:00:00 AM","${name}",${type},"Two\nlines",60,"0,48",,,false,,${bike},${path},,,60,60,${distanceM},,,${climbM}`;
+
+export function zipOf(files: Record<string, Uint8Array | string>): Buffer {
+  const entries = Object.entries(files).map(([path, content]) => [path, Buffer.from(content)]);
+  return Buffer.from(zipSync(Object.fromEntries(entries) as Record<string, Buffer>));
+}

@@ -1,7 +1,7 @@
 import { emptySummary } from '@terrain/analytics';
 import { noActivity, plannedRoute } from '../errors.ts';
 import { enforce } from '../limits.ts';
-import { tidyText, type Activity, type Sport } from '../recording.ts';
+import { oneLine, type Activity, type Sport } from '../recording.ts';
 import { Samples, SLOT, type Rows } from '../samples.ts';
 import { sportOfLabel } from '../sportLabels.ts';
 import type { Attributes, Dialect } from './dialect.ts';
@@ -49,7 +49,7 @@ export class GpxReader implements Dialect {
       const track: Track = { from, to: from, name: null, sport: 'unstated', utcOffsetS: null };
       enforce('activities', this.tracks.push(track));
     } else if (name === 'rtept') this.hasPoints = true;
-    else if (name === 'gpx') this.creator = tidyText(attributes.creator);
+    else if (name === 'gpx') this.creator = oneLine(attributes.creator);
   }
 
   close(name: string, text: string, parent: string | undefined): void {
@@ -66,9 +66,9 @@ export class GpxReader implements Dialect {
       samples.set(SLOT.time, this.times.secondsOf(text));
       if (track?.from === samples.length) track.utcOffsetS = this.times.offsetS;
     } else if (track && parent === 'trk') {
-      if (name === 'name') track.name = tidyText(text);
+      if (name === 'name') track.name = oneLine(text);
       if (name === 'type') track.sport = sportOfLabel(text);
-    } else if (name === 'name' && parent === 'metadata') this.fileName = tidyText(text);
+    } else if (name === 'name' && parent === 'metadata') this.fileName = oneLine(text);
   }
 
   finish(): Activity[] {

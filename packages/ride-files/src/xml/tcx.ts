@@ -2,7 +2,7 @@ import { emptySummary } from '@terrain/analytics';
 import { isRealTime } from '../credible.ts';
 import { noActivity, plannedRoute } from '../errors.ts';
 import { enforce } from '../limits.ts';
-import { tidyText, type Activity, type Sport } from '../recording.ts';
+import { oneLine, type Activity, type Sport } from '../recording.ts';
 import { Samples, SLOT, type Rows } from '../samples.ts';
 import { sportOfLabel } from '../sportLabels.ts';
 import type { Attributes, Dialect } from './dialect.ts';
@@ -71,7 +71,7 @@ export class TcxReader implements Dialect {
     } else if (parent === 'lap') {
       if (name === 'distancemeters') entry.distanceM += numberOf(text) || 0;
       if (name === 'totaltimeseconds') entry.timerS += numberOf(text) || 0;
-    } else if (name === 'name' && parent === 'creator') entry.deviceName = tidyText(text);
+    } else if (name === 'name' && parent === 'creator') entry.deviceName = oneLine(text);
     else if (name === 'activity') this.entry = null;
   }
 

@@ -1,0 +1,36 @@
+import type { Db } from '../platform/schema.ts';
+import type { Services } from '../platform/services.ts';
+import { uploadStoreOf } from './uploadStore.ts';
+
+export async function removeIfEnded(services: Services, importId: string): Promise<void> {
+  const unfinished = await services.db
+    .selectFrom('imports')
+    .select('id')
+    .where('id', '=', importId)
+    .where('state', '!=', 'done')
+    .executeTakeFirst();
+  if (!unfinished) await uploadStoreOf(services).remove(services.db, importId);
+}
+
+/** Removes what a killed process left: uploads that broke off before this time, or were read. */
+export async function sweepUploads(services: Services, brokenOffBefore: Date): Promise<void> {
+  await services.db
+    .deleteFrom('imports')
+    .where('state', '=', 'receiving')
+    .where('createdAt', '<', brokenOffBefore)
+    .execute();
+  for (const importId of await uploadStoreOf(services).detached()) {
+    await removeIfEnded(services, importId);
+  }
+}
+
+/** Ends and forgets a rider's imports, and deletes their uploads. Needs the rider's lock. */
+export async function discardImports(services: Services, trx: Db, userId: string): Promise<void> {
+  const discarded = await trx
+    .deleteFrom('imports')
+    .where('userId', '=', userId)
+    .returning(['id', 'state'])
+    .execute();
+  const store = uploadStoreOf(services);
+  for (const { id, state } of discarded) if (state !== 'done') await store.remove(trx, id);
+}

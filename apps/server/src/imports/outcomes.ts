@@ -1,0 +1,68 @@
+import { createHash } from 'node:crypto';
+import type { FailedFile } from '@terrain/contract';
+import { isWorthReporting, RideFileError, type UploadedFile } from '@terrain/ride-files';
+import type { DecodedRide } from '../decoding/decoder.ts';
+import type { Services } from '../platform/services.ts';
+import type { IncomingCopy } from '../rides/copies.ts';
+
+/** What came of one file. With none of these it was no ride file, and is passed over. */
+export interface Outcome {
+  copies?: IncomingCopy[];
+  isOtherSport?: true;
+  failure?: FailedFile;
+}
+
+const FILES_PER_THREAD = 2;
+const MAX_BYTES_AT_ONCE = 32e6;
+
+/** The id is a digest of the ride, so it is the same however the file was named or packed. */
+function copyOf({ summary, stream }: DecodedRide): IncomingCopy {
+  const digest = createHash('sha256').update(JSON.stringify(summary));
+  if (stream !== 'none') digest.update(stream.bytes);
+  return { source: 'file', externalId: digest.digest('hex').slice(0, 32), summary, stream };
+}
+
+export const serverFault = (file: string): FailedFile => ({
+  file,
+  code: 'internal',
+  reason: 'The server could not read this. The fault is ours; try again later.',
+});
+
+async function outcomeOf({ decoder, log }: Services, file: UploadedFile): Promise<Outcome> {
+  const { name, content, listing } = file;
+  if (content === null) return {};
+  try {
+    if (content instanceof RideFileError) throw content;
+    const rides = await decoder.readFile(content, listing);
+    return rides.length > 0 ? { copies: rides.map(copyOf) } : { isOtherSport: true };
+  } catch (err) {
+    if (err instanceof RideFileError) {
+      const failure = { file: name, code: err.code, reason: err.message };
+      return isWorthReporting(file, err) ? { failure } : {};
+    }
+    log.error({ err }, 'A ride file could not be decoded');
+    return { failure: serverFault(name) };
+  }
+}
+
+/** Decodes a few files at once, and gives their outcomes in the files' order. */
+export async function* outcomesOf(
+  services: Services,
+  files: AsyncIterable<UploadedFile>,
+  alreadyRead: number,
+): AsyncGenerator<Outcome> {
+  const maxAtOnce = services.decoder.threads * FILES_PER_THREAD;
+  const underWay: { outcome: Promise<Outcome>; bytes: number }[] = [];
+  const isFull = (): boolean =>
+    underWay.length >= maxAtOnce ||
+    underWay.reduce((sum, { bytes }) => sum + bytes, 0) > MAX_BYTES_AT_ONCE;
+
+  let seen = 0;
+  for await (const file of files) {
+    if (seen++ < alreadyRead) continue;
+    const bytes = file.content instanceof Uint8Array ? file.content.length : 0;
+    underWay.push({ outcome: outcomeOf(services, file), bytes });
+    while (isFull()) yield await underWay.splice(0, 1)[0].outcome;
+  }
+  for (const { outcome } of underWay) yield await outcome;
+}

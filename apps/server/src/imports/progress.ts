@@ -1,0 +1,75 @@
+import type { FailedFile } from '@terrain/contract';
+import { noActivity } from '@terrain/ride-files';
+import type { Services } from '../platform/services.ts';
+import { saveCopies } from '../rides/copies.ts';
+import { inRiderTransaction } from '../rides/riderLock.ts';
+import { tidyText } from '../rides/tidySummary.ts';
+import type { Outcome } from './outcomes.ts';
+import type { ImportRow } from './tables.ts';
+
+const MAX_LISTED_FAILURES = 200;
+
+export interface Batch {
+  outcomes: Outcome[];
+  totalFiles: number;
+  isLast: boolean;
+}
+
+const storable = ({ file, code, reason }: FailedFile): FailedFile => ({
+  file: tidyText(file) ?? '',
+  code,
+  reason: tidyText(reason) ?? '',
+});
+
+function countsAfter(before: ImportRow, { outcomes, isLast }: Batch, imported: number) {
+  const copyCount = outcomes.reduce((sum, { copies = [] }) => sum + copies.length, 0);
+  const failures = outcomes.flatMap(({ failure }) => (failure ? [storable(failure)] : []));
+  const counts = {
+    imported: before.imported + imported,
+    duplicates: before.duplicates + copyCount - imported,
+    skipped: before.skipped + outcomes.filter(({ isOtherSport }) => isOtherSport).length,
+    failedCount: before.failedCount + failures.length,
+  };
+  if (isLast && Object.values(counts).every((count) => count === 0)) {
+    const { code, message } = noActivity('archive');
+    counts.failedCount = failures.push({ file: before.fileName, code, reason: message });
+  }
+  const failed = [...before.failed, ...failures].slice(0, MAX_LISTED_FAILURES);
+  return { ...counts, failed: JSON.stringify(failed) };
+}
+
+/**
+ * Saves the rides of the files after `before.readFiles`, with the new counts. Gives the import as
+ * it then is, or nothing if it was deleted or another process has taken it further.
+ */
+export async function saveBatch(
+  services: Services,
+  before: ImportRow,
+  batch: Batch,
+): Promise<ImportRow | undefined> {
+  const { id, userId, readFiles } = before;
+  return inRiderTransaction(services.db, userId, async (trx) => {
+    const isOurs = await trx
+      .selectFrom('imports')
+      .select('id')
+      .where((eb) => eb.and({ id, readFiles, state: 'reading' }))
+      .executeTakeFirst();
+    if (!isOurs) return undefined;
+
+    const copies = batch.outcomes.flatMap((outcome) => outcome.copies ?? []);
+    const saved = await saveCopies(services, trx, userId, copies);
+    const imported = saved.filter(({ outcome }) => outcome === 'imported').length;
+    const nowRead = readFiles + batch.outcomes.length;
+    return trx
+      .updateTable('imports')
+      .set({
+        ...countsAfter(before, batch, imported),
+        readFiles: nowRead,
+        totalFiles: batch.isLast ? nowRead : Math.max(batch.totalFiles, nowRead),
+        state: batch.isLast ? 'done' : 'reading',
+      })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst();
+  });
+}
