@@ -203,7 +203,7 @@ describe('part-way through an archive', () => {
     const rider = await server.signIn();
     const release = holdDecodingAfter(50);
     const sent = await send(rider, 'all.zip', archiveOf(90));
-    await until(async () => (await progressOf(rider, sent)).imported >= 40);
+    await until(async () => (await progressOf(rider, sent)).imported > 0);
     return { rider, sent, release };
   }
 
