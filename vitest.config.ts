@@ -12,6 +12,8 @@ export default defineConfig(({ mode }) => {
         ...(process.env.REAL_RIDES_DIR ? [] : ['**/*.real.test.ts']),
       ],
       globalSetup: isOnPostgres ? 'apps/server/src/testing/onPostgres.ts' : [],
+      // Each file's embedded database is too short-lived to repay the optimising compiler.
+      execArgv: ['--liftoff-only'],
       maxWorkers: isSoak ? 1 : '100%',
       testTimeout: isSoak ? 1_800_000 : 60_000,
       hookTimeout: isSoak ? 1_800_000 : 120_000,

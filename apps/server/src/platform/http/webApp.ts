@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { extname, join } from 'node:path';
+import { extname } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../refusal.ts';
@@ -9,6 +9,8 @@ const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 /** The app's web build, under /app. Its router handles every address that is not a file. */
 export async function serveWebApp(app: FastifyInstance, folder: string): Promise<void> {
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
+  // The server's own tests run without a web build.
+  if (!existsSync(folder)) return;
 
   await app.register(
     async (scope) => {
@@ -26,7 +28,7 @@ export async function serveWebApp(app: FastifyInstance, folder: string): Promise
       scope.setNotFoundHandler((request, reply) => {
         const isPage =
           ['GET', 'HEAD'].includes(request.method) && !extname(request.url.split('?')[0]);
-        if (!isPage || !existsSync(join(folder, 'index.html'))) throw notFound('page');
+        if (!isPage) throw notFound('page');
         return reply.sendFile('index.html');
       });
     },

@@ -1,0 +1,64 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { startStandIns, type StandIns } from '@terrain/stand-ins';
+import type { Env } from '../platform/config.ts';
+import { startPostgres, type Postgres } from '../testing/postgres.ts';
+import { createProcessStorage, spawnServer, type ServerProcess } from '../testing/serverProcess.ts';
+
+export interface Cluster {
+  postgres: Postgres;
+  standIns: StandIns;
+  /** In the order of the roles given. A process that is replaced keeps its place and port. */
+  processes: ServerProcess[];
+  /** Every line that any process has printed. */
+  output(): string[];
+  killAndReplace(index: number): Promise<void>;
+  stop(): Promise<void>;
+}
+
+interface ClusterOptions {
+  roles: string[];
+  sampleRides: number;
+  env?: Env;
+}
+
+/** Server processes that share only PostgreSQL and a key: each has a data folder of its own. */
+export async function startCluster({ roles, sampleRides, env }: ClusterOptions): Promise<Cluster> {
+  const [postgres, standIns] = await Promise.all([startPostgres(), startStandIns({ sampleRides })]);
+  const storage = await createProcessStorage(postgres.url);
+  const spawned: ServerProcess[] = [];
+  const start = async (index: number, port = '0') => {
+    const server = await spawnServer({
+      ...env,
+      DATABASE_URL: storage.env.DATABASE_URL,
+      DATA_DIR: `${storage.env.DATA_DIR}/${index}`,
+      SECRET_KEY: 'one key for every process of the cluster',
+      STAND_INS_URL: standIns.url,
+      STAND_INS_FILES_URL: standIns.filesUrl,
+      SAMPLE_RIDERS: '0',
+      ROLE: roles[index],
+      PORT: port,
+    });
+    spawned.push(server);
+    return server;
+  };
+  // All at once on an empty database, so that they race to migrate it.
+  const processes = await Promise.all(roles.map((_, index) => start(index)));
+
+  return {
+    postgres,
+    standIns,
+    processes,
+    output: () => spawned.flatMap(({ output }) => output),
+    async killAndReplace(index) {
+      await processes[index].stop('SIGKILL');
+      await sleep(200);
+      processes[index] = await start(index, new URL(processes[index].url).port);
+    },
+    async stop() {
+      await Promise.all(processes.map((server) => server.stop()));
+      await standIns.close();
+      await storage.remove();
+      await postgres.stop();
+    },
+  };
+}
