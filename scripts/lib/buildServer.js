@@ -17,9 +17,9 @@ function noticesFor(inputs) {
   return [...new Set(folders.filter(Boolean))].sort().map((folder) => {
     const { name, version, license } = JSON.parse(readFileSync(inRoot(folder, 'package.json')));
     if (/^A?GPL/.test(license)) throw new Error(`${name} is ${license}: it must not be bundled`);
-    const texts = readdirSync(inRoot(folder))
-      .filter((file) => /^(licen[cs]e|notice)/i.test(file))
-      .map((file) => readFileSync(inRoot(folder, file), 'utf8'));
+    const texts = readdirSync(inRoot(folder), { withFileTypes: true })
+      .filter((entry) => entry.isFile() && /^(licen[cs]e|notice)/i.test(entry.name))
+      .map((entry) => readFileSync(inRoot(folder, entry.name), 'utf8'));
     return [`${name} ${version} (${license})`, ...texts].join('\n\n');
   });
 }

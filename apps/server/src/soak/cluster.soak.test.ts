@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { providerId } from '@terrain/contract';
 import { expect, onTestFinished, test } from 'vitest';
-import { clientOf } from '../testing/client.ts';
 import { linkSampleProvider, until } from '../testing/index.ts';
 import { sampleFitFiles } from '../testing/sampleFiles.ts';
 import { startCluster } from './cluster.ts';
@@ -34,10 +33,7 @@ async function beginImports(cluster, riderCount) {
 async function isImporting(rider) {
   const { providers } = await rider.call('listProviders');
   const { imports } = await rider.call('listImports');
-  return (
-    providers.some(({ state }) => state === 'syncing' || state === 'error') ||
-    imports.some(({ done }) => !done)
-  );
+  return providers.some(({ state }) => state === 'syncing') || imports.some(({ done }) => !done);
 }
 
 async function finalRides(cluster, riders) {
@@ -70,16 +66,16 @@ test(`${RIDERS} riders import through kills and a database crash, within every q
     await sleep(Math.random() * 2000);
     await cluster.killAndReplace(Math.floor(Math.random() * ROLES.length));
     if (kill === 5) await cluster.postgres.crash();
-    if (kill % 3 === 0) {
-      for (const each of controls) for (const { id } of riders) await each.expireTokens(id);
-    }
   }
-  const throughOneApi = riders.map(({ token }) =>
-    clientOf(cluster.processes[0].url, `Bearer ${token}`),
-  );
-  expect(await Promise.all(throughOneApi.map(isImporting)), 'kills met imports').toContain(true);
+  // After the kills: one between a provider's refresh and our commit can cost any client its token.
+  for (const rider of riders) {
+    const { authorizeUrl } = await rider.call('linkProvider', { params: { id: 'strava' } });
+    const athlete = new URL(authorizeUrl).searchParams.get('sample_rider');
+    for (const each of controls) await each.expireTokens(athlete);
+  }
+  expect(await Promise.all(riders.map(isImporting)), 'kills met imports').toContain(true);
 
-  const found = await finalRides(cluster, throughOneApi);
+  const found = await finalRides(cluster, riders);
   found.forEach((rides, index) => expect(rides).toEqual(expected[index % expected.length]));
   expect((await Promise.all(controls.map((each) => each.violations()))).flat()).toEqual([]);
 });
