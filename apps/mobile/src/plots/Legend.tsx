@@ -13,16 +13,21 @@ export interface LegendEntry {
   onToggle?: () => void;
 }
 
-type Props = { kind: SwatchKind; entries: readonly LegendEntry[] };
+type Props = {
+  /** Without it the entries are names alone. */
+  kind?: SwatchKind;
+  entries: readonly LegendEntry[];
+  align?: 'center' | 'flex-start';
+};
 
-const Legend = ({ kind, entries }: Props): ReactElement => {
+const Legend = ({ kind, entries, align = 'center' }: Props): ReactElement => {
   const colors = useColors();
   return (
-    <View style={styles.legend}>
+    <View style={[styles.legend, { justifyContent: align }]}>
       {entries.map(({ look, detail, isChosen = false, onToggle }) => {
         const content = (
           <>
-            <Swatch look={look} kind={kind} />
+            {kind && <Swatch look={look} kind={kind} />}
             <Text style={styles.name}>
               {look.name}
               {detail !== undefined && <Text style={styles.detail}>{` ${detail}`}</Text>}
@@ -55,7 +60,7 @@ const Legend = ({ kind, entries }: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 6 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   entry: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
   plain: { paddingHorizontal: 3, paddingVertical: 3 },
   target: { maxWidth: '100%', minHeight: SIZES.touch, justifyContent: 'center' },

@@ -12,6 +12,7 @@ import TouchLayer from './TouchLayer';
 type Props = Omit<PlotSpace, 'width'> & {
   /** What a screen reader says in place of the picture. */
   label: string;
+  hidesGrid?: boolean;
   /** The marks, as SVG. */
   children: (area: PlotArea) => ReactNode;
   /** Views laid over the plot. */
@@ -23,7 +24,7 @@ type Props = Omit<PlotSpace, 'width'> & {
 const TICK_LENGTH = 4;
 
 const PlotFrame = (props: Props): ReactElement => {
-  const { height, x, y, gutter, endGutter, label, children, overlay, onTouch } = props;
+  const { height, x, y, gutter, endGutter, hidesGrid, label, children, overlay, onTouch } = props;
   const { colors } = useTheme();
   const [width, onLayout] = useContainerWidth();
   const layout = useMemo(
@@ -35,7 +36,7 @@ const PlotFrame = (props: Props): ReactElement => {
   const axes = useMemo(() => {
     if (!layout) return null;
     const { area, xTicks, yTicks } = layout;
-    const grid = [...yTicks.map((tick) => tick.at), area.bottom]
+    const grid = [...(hidesGrid ? [] : yTicks.map((tick) => tick.at)), area.bottom]
       .map((at) => `M${area.left} ${Math.round(at) + 0.5}H${area.right}`)
       .concat(xTicks.map((tick) => `M${area.x(tick.value)} ${area.bottom}v${TICK_LENGTH}`));
     const xLabelY = area.bottom + LABEL_GAP + LABEL_HEIGHT / 2;
@@ -50,7 +51,7 @@ const PlotFrame = (props: Props): ReactElement => {
         ))}
       </>
     );
-  }, [layout, colors.outlineVariant]);
+  }, [layout, hidesGrid, colors.outlineVariant]);
 
   return (
     <View style={{ height }} onLayout={onLayout}>

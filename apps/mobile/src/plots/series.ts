@@ -4,6 +4,8 @@ import type { MarkerShape } from './paths';
 export interface SeriesLook {
   key: string;
   name: string;
+  /** For a line of figures, where the legend has already given the name. */
+  shortName?: string;
   color: string;
   /** The paler inside of its bars. */
   fill?: string;

@@ -6,7 +6,7 @@ import type { Day, DayRange, HistoryRide } from './types.ts';
 
 const FITNESS_DAYS = 42;
 const FATIGUE_DAYS = 7;
-export const USUAL_WEEKS = 6;
+const USUAL_WEEKS = 6;
 
 /** One value for the end of each day of a range. */
 export interface FitnessCurves {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { averageOf, dayOfIso, rideTrend, tierTrends, totalOf } from './index.ts';
+import { againstYearBefore, averageOf, dayOfIso, rideTrend, tierTrends, totalOf } from './index.ts';
 import { rideOn } from './testRides.ts';
 
 const today = dayOfIso('2026-10-01');
@@ -73,4 +73,14 @@ describe("a ride's badge", () => {
     expect(rideTrend([...three(89), ride], ride)).toBeNull();
     expect(rideTrend(three(1), { ...ride, kind: 'virtual' })).toBeNull();
   });
+});
+
+test('a range meets the same dates a year before, and a long one is cut to its last year', () => {
+  const rides = [...three(365), ...three(200, { kmh: 40 }), ...three(0, { kmh: 26 })];
+  const short = againstYearBefore(rides, { from: today - 30, to: today });
+  expect(short.trends[0].speed.trend.change).toBeCloseTo(0.04);
+
+  const long = againstYearBefore(rides, { from: today - 3000, to: today });
+  expect(long.current).toEqual({ from: dayOfIso('2025-10-02'), to: today });
+  expect(long.trends[0]).toMatchObject({ rideCount: 6, priorRideCount: 3 });
 });

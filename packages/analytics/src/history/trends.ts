@@ -1,6 +1,6 @@
 import { TIERS, type Tier } from '../ride/tiers.ts';
 import { averageOf, isComparable, speedOf, type Average, type Measure } from './averages.ts';
-import { isWithin } from './days.ts';
+import { dateOfDay, dayOfDate, isWithin } from './days.ts';
 import type { Day, DayRange, HistoryRide } from './types.ts';
 
 export const TREND_WINDOW_DAYS = 90;
@@ -39,7 +39,7 @@ const comparableRides = (rides: readonly HistoryRide[], tier: Tier | null, range
   rides.filter((ride) => ride.tier === tier && isWithin(ride.day, range) && isComparable(ride));
 
 /** Each of the five tiers, flat first, in one range against another. */
-export function tierTrendsBetween(
+function tierTrendsBetween(
   rides: readonly HistoryRide[],
   currentRange: DayRange,
   priorRange: DayRange,
@@ -70,6 +70,22 @@ export function tierTrends(rides: readonly HistoryRide[], today: Day): TierTrend
   // A ride east of the viewer can already carry tomorrow's date.
   const current = { from, to: today + 1 };
   return tierTrendsBetween(rides, current, { from: from - TREND_WINDOW_DAYS, to: from - 1 });
+}
+
+function yearBefore(day: Day): Day {
+  const { year, month, dayOfMonth } = dateOfDay(day);
+  // 29 February falls back to the 28th.
+  return Math.min(dayOfDate(year - 1, month, dayOfMonth), dayOfDate(year - 1, month + 1, 0));
+}
+
+/** A range, cut to its last year, against the same dates a year before: like seasons meet. */
+export function againstYearBefore(
+  rides: readonly HistoryRide[],
+  range: DayRange,
+): { current: DayRange; trends: TierTrend[] } {
+  const current = { from: Math.max(range.from, yearBefore(range.to) + 1), to: range.to };
+  const prior = { from: yearBefore(current.from), to: yearBefore(current.to) };
+  return { current, trends: tierTrendsBetween(rides, current, prior) };
 }
 
 /** A ride's badge: its speed against its tier's in the 90 days before its date. */

@@ -39,8 +39,7 @@ export function yearLineOf(
   };
 }
 
-/** How far a year is ahead of another on its own last date; negative when it is behind. */
-export function leadOver(line: YearLine, earlier: YearLine): number {
-  const slot = line.totals.length - 1;
+/** How far a year is ahead of another on one date, its last unless given; negative when behind. */
+export function leadOver(line: YearLine, earlier: YearLine, slot = line.totals.length - 1): number {
   return line.totals[slot] - earlier.totals[slot];
 }

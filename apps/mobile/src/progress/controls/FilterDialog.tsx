@@ -1,0 +1,66 @@
+// Narrows every chart to some tiers, bikes or kinds of ride. Each choice applies at once.
+import { isFiltering, NO_FILTER } from '@terrain/analytics';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import Legend from '../../plots/Legend';
+import { TYPE } from '../../theme/tokens';
+import ActionButton from '../../ui/ActionButton';
+import DialogFrame from '../../ui/DialogFrame';
+import { filterEntries } from './filterEntries';
+import type { ProgressView } from './useProgressView';
+
+type Props = { view: ProgressView; onDismiss: () => void };
+
+const FilterDialog = ({ view, onDismiss }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { groups, choices, choose, filtered, totalCount } = view;
+  const kinds = groups.kinds.map((value) => ({
+    value,
+    look: { key: value, name: t(`kinds.${value}`), color: 'none' },
+  }));
+  const parts = [
+    {
+      title: t('progress.filter.tiers'),
+      kind: 'marker',
+      entries: filterEntries(view, 'tiers', groups.tiers),
+    },
+    {
+      title: t('progress.filter.bikes'),
+      kind: 'marker',
+      entries: filterEntries(view, 'bikeIds', groups.bikes),
+    },
+    {
+      title: t('progress.filter.kinds'),
+      kind: undefined,
+      entries: filterEntries(view, 'kinds', kinds),
+    },
+  ] as const;
+
+  return (
+    <DialogFrame
+      isSheet
+      title={t('progress.filter.title')}
+      dismissLabel={t('progress.done')}
+      onDismiss={onDismiss}>
+      <Text aria-live="polite" style={TYPE.body}>
+        {t('progress.filter.count', { shown: filtered.length, count: totalCount })}
+      </Text>
+      {parts.map(({ title, kind, entries }) => (
+        <View key={title} role="group" aria-label={title}>
+          <Text style={TYPE.title}>{title}</Text>
+          <Legend kind={kind} entries={entries} align="flex-start" />
+        </View>
+      ))}
+      <ActionButton
+        mode="outlined"
+        disabled={!isFiltering(choices.filter)}
+        onPress={() => choose({ filter: NO_FILTER })}>
+        {t('progress.filter.clear')}
+      </ActionButton>
+    </DialogFrame>
+  );
+};
+
+export default FilterDialog;

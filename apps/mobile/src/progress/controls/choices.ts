@@ -1,0 +1,46 @@
+import {
+  dateOfDay,
+  dayOfDate,
+  NO_FILTER,
+  periodOf,
+  type Day,
+  type DayRange,
+  type PeriodUnit,
+  type RideFilter,
+} from '@terrain/analytics';
+
+export const RANGE_PRESETS = ['12-weeks', '12-months', 'this-year', 'all'] as const;
+export type RangePreset = (typeof RANGE_PRESETS)[number];
+
+/** What the rider has chosen; every chart follows it. */
+export interface Choices {
+  range: RangePreset | DayRange;
+  grouping: PeriodUnit | 'auto';
+  filter: RideFilter;
+  splitsByTier: boolean;
+}
+
+export const FIRST_CHOICES: Choices = {
+  range: 'all',
+  grouping: 'auto',
+  filter: NO_FILTER,
+  splitsByTier: true,
+};
+
+/** A preset starts with a whole period, so that its first bar is a fair one. */
+export function daysOfRange(range: Choices['range'], history: DayRange, today: Day): DayRange {
+  if (typeof range !== 'string') return range;
+  const { year, month } = dateOfDay(today);
+  const twelveWeeks = periodOf(today, 'week').from - 11 * 7;
+  const from = {
+    '12-weeks': twelveWeeks,
+    '12-months': dayOfDate(year, month - 11, 1),
+    'this-year': dayOfDate(year, 0, 1),
+    // A newcomer's first ride is one bar among twelve, not the whole chart.
+    all: Math.min(history.from, twelveWeeks),
+  }[range];
+  return { from, to: range === 'all' ? history.to : Math.min(history.to, today + 1) };
+}
+
+export const toggled = <Value>(values: readonly Value[], value: Value): Value[] =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];

@@ -1,0 +1,103 @@
+import {
+  bucketRides,
+  filterRides,
+  finestUnitFor,
+  ridesIn,
+  spanOf,
+  type Bucket,
+  type Day,
+  type DayRange,
+  type HistoryRide,
+  type PeriodUnit,
+} from '@terrain/analytics';
+import type { Bike } from '@terrain/contract';
+import { useCallback, useMemo, useState } from 'react';
+import type { Axis } from '../../plots/axes';
+import { dayAxis } from '../../plots/dayAxis';
+import { rangeText } from '../parts/periodText';
+import { daysOfRange, FIRST_CHOICES, type Choices } from './choices';
+import { groupsOf, type RideGroups } from './groups';
+
+/** The range cut into periods, with the axis that they stand on. */
+export interface Periods {
+  unit: PeriodUnit;
+  buckets: Bucket[];
+  axis: Axis;
+}
+
+/** The history as the rider's choices show it. */
+export interface ProgressView {
+  today: Day;
+  choices: Choices;
+  choose: (changes: Partial<Choices>) => void;
+  groups: RideGroups;
+  totalCount: number;
+  firstRideDay: Day;
+  /** What "All time" covers. */
+  span: DayRange;
+  range: DayRange;
+  rangeLabel: string;
+  /** The rides of any date that pass the filter, and those of them in the range. */
+  filtered: HistoryRide[];
+  inRange: HistoryRide[];
+  periods: Periods;
+}
+
+const PX_PER_BAR = 6;
+
+export function periodsOf(
+  rides: HistoryRide[],
+  range: DayRange,
+  unit: PeriodUnit,
+  today: Day,
+): Periods {
+  const buckets = bucketRides(rides, range, unit, today);
+  const whole = { from: buckets[0].period.from, to: buckets[buckets.length - 1].period.to };
+  return { unit, buckets, axis: dayAxis(whole, { barUnit: unit }) };
+}
+
+export function useProgressView(
+  rides: readonly HistoryRide[],
+  bikes: readonly Bike[],
+  today: Day,
+  width: number,
+): ProgressView {
+  const [choices, setChoices] = useState(FIRST_CHOICES);
+  const choose = useCallback(
+    (changes: Partial<Choices>) => setChoices((before) => ({ ...before, ...changes })),
+    [],
+  );
+  const groups = useMemo(() => groupsOf(rides, bikes), [rides, bikes]);
+  const history = useMemo(() => spanOf(rides, today), [rides, today]);
+  const span = useMemo(() => daysOfRange('all', history, today), [history, today]);
+  const range = useMemo(
+    () => daysOfRange(choices.range, history, today),
+    [choices.range, history, today],
+  );
+  const filtered = useMemo(() => filterRides(rides, choices.filter), [rides, choices.filter]);
+  const inRange = useMemo(() => ridesIn(filtered, range), [filtered, range]);
+  const unit =
+    choices.grouping === 'auto' ? finestUnitFor(range, width / PX_PER_BAR) : choices.grouping;
+  const periods = useMemo(
+    () => periodsOf(filtered, range, unit, today),
+    [filtered, range, unit, today],
+  );
+
+  return useMemo(
+    () => ({
+      today,
+      choices,
+      choose,
+      groups,
+      totalCount: rides.length,
+      firstRideDay: history.from,
+      span,
+      range,
+      rangeLabel: rangeText(range),
+      filtered,
+      inRange,
+      periods,
+    }),
+    [today, choices, choose, groups, rides, history, span, range, filtered, inRange, periods],
+  );
+}

@@ -1,0 +1,62 @@
+// The rider's goals. They count every ride, whatever the range and the filter.
+import type { Day, HistoryRide } from '@terrain/analytics';
+import { FREE_GOALS, MAX_GOALS, type Goal } from '@terrain/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useViewer } from '../../api/useViewer';
+import { useSubscriberAction } from '../../billing/useSubscriberAction';
+import ActionButton from '../../ui/ActionButton';
+import EmptyBanner from '../../ui/EmptyBanner';
+import QueryView from '../../ui/QueryView';
+import GoalCard from './GoalCard';
+import GoalDialog from './GoalDialog';
+import { useGoals } from './useGoals';
+
+type Props = { rides: readonly HistoryRide[]; today: Day };
+
+const GoalsSection = ({ rides, today }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const query = useGoals();
+  const { hasActions, guardWrite } = useViewer();
+  const asSubscriber = useSubscriberAction();
+  const [editor, setEditor] = useState<{ goal?: Goal } | null>(null);
+  const edit = (goal?: Goal): void => guardWrite(() => setEditor({ goal }));
+
+  return (
+    <>
+      <QueryView query={query}>
+        {({ goals }) => (
+          <>
+            {goals.length === 0 && (
+              <EmptyBanner
+                icon="flag-checkered"
+                title={t('goals.none')}
+                hint={hasActions ? t('goals.none-hint') : undefined}
+              />
+            )}
+            {goals.map((goal) => (
+              <GoalCard
+                key={goal.id}
+                goal={goal}
+                rides={rides}
+                today={today}
+                onEdit={hasActions ? () => edit(goal) : undefined}
+              />
+            ))}
+            {hasActions && goals.length < MAX_GOALS && (
+              <ActionButton
+                mode="contained"
+                icon="plus"
+                onPress={() => (goals.length < FREE_GOALS ? edit() : asSubscriber(() => edit()))}>
+                {t('goals.add')}
+              </ActionButton>
+            )}
+          </>
+        )}
+      </QueryView>
+      {editor && <GoalDialog goal={editor.goal} today={today} onDismiss={() => setEditor(null)} />}
+    </>
+  );
+};
+
+export default GoalsSection;

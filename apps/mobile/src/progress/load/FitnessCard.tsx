@@ -1,0 +1,128 @@
+// Fitness and fatigue day by day, and form beneath them on the same dates.
+import { fitnessCurves, isWithin, totalOf, type Day } from '@terrain/analytics';
+import { range as numbers } from 'd3-array';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatFigure } from '../../format/figures';
+import { dayAxis } from '../../plots/dayAxis';
+import { clamp } from '../../plots/labels';
+import Legend from '../../plots/Legend';
+import LinePlot from '../../plots/LinePlot';
+import PlotCard from '../../plots/PlotCard';
+import { newestFirst } from '../../plots/PlotTable';
+import Readout from '../../plots/Readout';
+import { extentOf } from '../../plots/series';
+import { useColors } from '../../theme/tokens';
+import type { ProgressView } from '../controls/useProgressView';
+import Headline from '../parts/Headline';
+import { dayText } from '../parts/periodText';
+import { TSS } from '../parts/useMeasures';
+import { useRidesLink } from '../parts/useRidesLink';
+
+type Props = { view: ProgressView; emptyText: string; emptyAction: ReactNode; note: string };
+
+const GUTTER = 32;
+/** Over more days than this the quick curves are a band, and are drawn fine to stay behind. */
+const MAX_BOLD_DAYS = 400;
+const MIN_SHOWN_FITNESS = 0.5;
+
+const FitnessCard = ({ view, emptyText, emptyAction, note }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const linkTo = useRidesLink();
+  const { filtered, range, rangeLabel } = view;
+  const [touched, setTouched] = useState<Day>(NaN);
+
+  const { x, xs, upper, lower } = useMemo(() => {
+    const curves = fitnessCurves(filtered, range);
+    const days = numbers(range.from + 0.5, range.to + 1);
+    const fine = days.length > MAX_BOLD_DAYS ? 0.5 : 1.25;
+    const lineOf = (key: keyof typeof curves, color: string, lineWidth: number) => ({
+      look: { key, name: t(`progress.load.${key}`), color, lineWidth },
+      xs: days,
+      ys: curves[key],
+    });
+    return {
+      x: dayAxis(range),
+      xs: days,
+      upper: [lineOf('fatigue', colors.secondary, fine), lineOf('fitness', colors.primary, 2.5)],
+      lower: [lineOf('form', colors.onSurfaceVariant, fine)],
+    };
+  }, [filtered, range, colors, t]);
+
+  const [fatigue, fitness] = upper;
+  const [form] = lower;
+  const curves = [fitness, fatigue, form];
+  const day = isWithin(touched, range) ? touched : range.to;
+  const figuresOn = (on: Day) => curves.map(({ ys }) => formatFigure(ys[on - range.from], 0));
+  const wordsOn = (on: Day) => {
+    const [fit, tired, fresh] = figuresOn(on);
+    return { fitness: fit, fatigue: tired, form: fresh };
+  };
+  const [, peak] = extentOf([fitness.ys]);
+  const peakWords = {
+    peak: formatFigure(peak, 0),
+    date: dayText(range.from + fitness.ys.indexOf(peak)),
+  };
+  const rides = filtered.filter((ride) => ride.day === day);
+  const dayTss = totalOf(rides, 'tss');
+  const pickedName = dayText(day, 'weekday');
+  const plot = {
+    x,
+    gutter: GUTTER,
+    includesZero: true,
+    onPick: (at: number) => setTouched(clamp(Math.floor(at), range.from, range.to)),
+  };
+
+  return (
+    <PlotCard
+      title={t('progress.load.fitness-title')}
+      subtitle={rangeLabel}
+      emptyText={peak < MIN_SHOWN_FITNESS && emptyText}
+      emptyAction={emptyAction}
+      headline={
+        <Headline
+          figure={t('progress.load.fitness-now', wordsOn(range.to))}
+          caption={t('progress.load.peak', peakWords)}
+        />
+      }
+      note={`${t('progress.load.fitness-note')} ${note}`}
+      table={() =>
+        newestFirst(
+          [t('progress.scatter.date'), ...curves.map(({ look }) => look.name)],
+          xs,
+          (at) => [dayText(Math.floor(at)), ...figuresOn(Math.floor(at))],
+        )
+      }>
+      <Legend kind="line" entries={[fitness, fatigue]} />
+      <LinePlot
+        {...plot}
+        label={t('progress.load.fitness-summary', {
+          range: rangeLabel,
+          ...wordsOn(range.to),
+          ...peakWords,
+        })}
+        height={170}
+        lines={upper}
+        cursor={{ x: day + 0.5, y: fitness.ys[day - range.from] }}
+      />
+      <Legend kind="line" entries={lower} />
+      <LinePlot
+        {...plot}
+        label={t('progress.load.form-summary', { range: rangeLabel, ...wordsOn(range.to) })}
+        height={110}
+        lines={lower}
+        cursor={{ x: day + 0.5, y: form.ys[day - range.from] }}
+      />
+      <Readout
+        title={dayTss > 0 ? `${pickedName} · ${TSS.text(dayTss)}` : pickedName}
+        figures={t('progress.load.figures', wordsOn(day))}
+        link={linkTo(pickedName, rides)}
+        onPrevious={day > range.from ? () => setTouched(day - 1) : undefined}
+        onNext={day < range.to ? () => setTouched(day + 1) : undefined}
+      />
+    </PlotCard>
+  );
+};
+
+export default FitnessCard;

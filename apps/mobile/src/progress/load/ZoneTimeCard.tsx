@@ -1,0 +1,71 @@
+// Hours in each power or heart-rate zone for each period.
+import { timeShareWith, wholePercents, zoneTotalsOf } from '@terrain/analytics';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPercent } from '../../format/figures';
+import { useUnits } from '../../format/useUnits';
+import { ZONE_SCALES } from '../../rides/detail/zones/zoneScales';
+import { ZONE_LOOKS } from '../../theme/zoneLooks';
+import ChoiceToggle from '../../ui/ChoiceToggle';
+import type { ProgressView } from '../controls/useProgressView';
+import PeriodBarsCard from '../parts/PeriodBarsCard';
+
+type Props = { view: ProgressView };
+
+const KINDS = ['power', 'hr'] as const;
+
+const ZoneTimeCard = ({ view }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { hours } = useUnits();
+  const { inRange, periods } = view;
+  const [chosen, setChosen] = useState<(typeof KINDS)[number]>();
+  const kind =
+    chosen ?? KINDS.find((one) => inRange.some((ride) => ride[`${one}ZoneS`])) ?? 'power';
+  const field = `${kind}ZoneS` as const;
+
+  const { stacks, shares } = useMemo(() => {
+    const looks = ZONE_SCALES[kind].names.map((name, zone) => ({
+      key: name,
+      name: t('progress.load.zone', { number: zone + 1, name: t(`detail.zones.names.${name}`) }),
+      shortName: t('progress.load.zone-number', { number: zone + 1 }),
+      color: ZONE_LOOKS[kind][zone].color,
+      texture: zone,
+    }));
+    const amounts = periods.buckets.map(({ rides }) => {
+      const totals = zoneTotalsOf(rides, field);
+      return looks.map((_, zone) => totals[zone] ?? 0);
+    });
+    const percents = wholePercents(
+      looks.map((_, zone) => amounts.reduce((sum, row) => sum + row[zone], 0)),
+    );
+    return {
+      stacks: { looks, amounts },
+      shares: percents.map((percent) => formatPercent(percent / 100)),
+    };
+  }, [periods, kind, field, t]);
+
+  return (
+    <PeriodBarsCard
+      title={t('progress.load.zones')}
+      view={view}
+      stacks={stacks}
+      measure={hours}
+      legendDetails={shares}
+      isBehind={(ride) => ride[field] !== null}
+      emptyText={t(inRange.length ? `progress.empty.${field}` : 'progress.empty.no-rides')}
+      note={t('progress.load.zone-coverage', {
+        share: formatPercent(timeShareWith(inRange, field)),
+      })}
+      controls={
+        <ChoiceToggle
+          label={t('progress.load.zones')}
+          value={kind}
+          choices={KINDS.map((value) => ({ value, label: t(`progress.measure.${value}`) }))}
+          onChange={setChosen}
+        />
+      }
+    />
+  );
+};
+
+export default ZoneTimeCard;

@@ -1,0 +1,100 @@
+// Distance, hours, climb or TSS for each period, split by tier on request, against the rider's goal.
+import {
+  GOAL_SCALES,
+  isFiltering,
+  MEAN_PERIOD_DAYS,
+  targetOf,
+  tierGroupOf,
+  totalOf,
+  type Quantity,
+} from '@terrain/analytics';
+import type { Goal } from '@terrain/contract';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useColors } from '../../theme/tokens';
+import ChoiceRow from '../../ui/ChoiceRow';
+import type { ProgressView } from '../controls/useProgressView';
+import PeriodBarsCard, { type Stacks } from './PeriodBarsCard';
+import { useQuantityMeasure } from './useMeasures';
+
+type Props = {
+  view: ProgressView;
+  quantity: Quantity;
+  goals?: readonly Goal[];
+  emptyText?: string;
+  emptyAction?: ReactNode;
+  note?: string;
+};
+
+const QuantityCard = ({ view, quantity, goals = [], emptyText, ...card }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { primary, primaryContainer } = useColors();
+  const measure = useQuantityMeasure(quantity);
+  const { periods, groups, choices, choose } = view;
+  const { splitsByTier, filter } = choices;
+  const title = t(`progress.quantity.${quantity}`);
+
+  const stacks = useMemo((): Stacks => {
+    if (!splitsByTier) {
+      return {
+        looks: [{ key: quantity, name: title, color: primary, fill: primaryContainer }],
+        amounts: periods.buckets.map(({ rides }) => [totalOf(rides, quantity)]),
+      };
+    }
+    const tiers = groups.tiers.map((group) => group.value);
+    const amounts = periods.buckets.map(({ rides }) => {
+      const byTier = tiers.map(() => 0);
+      for (const ride of rides) byTier[tiers.indexOf(tierGroupOf(ride))] += ride[quantity] ?? 0;
+      return byTier;
+    });
+    const isRidden = (_: unknown, tier: number) => amounts.some((row) => row[tier] > 0);
+    const ridden = tiers.map(isRidden);
+    return {
+      looks: groups.tiers.filter((_, i) => ridden[i]).map((group) => group.look),
+      amounts: amounts.map((row) => row.filter((_, i) => ridden[i])),
+    };
+  }, [splitsByTier, periods, groups, quantity, title, primary, primaryContainer]);
+
+  // A goal counts every ride, so it says nothing about filtered bars.
+  const fitting = isFiltering(filter)
+    ? []
+    : goals.filter(({ type }) => GOAL_SCALES[type].quantity === quantity);
+  const goal = fitting.find(({ period }) => period === periods.unit) ?? fitting.at(0);
+  const level = goal
+    ? (targetOf(goal) * MEAN_PERIOD_DAYS[periods.unit]) / MEAN_PERIOD_DAYS[goal.period]
+    : 0;
+  const tag = t(goal?.period === periods.unit ? 'progress.goal' : 'progress.goal-pace', {
+    target: measure.text(level),
+  });
+
+  return (
+    <PeriodBarsCard
+      {...card}
+      title={title}
+      view={view}
+      stacks={stacks}
+      measure={measure}
+      emptyText={
+        emptyText ?? t(view.inRange.length ? 'progress.empty.no-figure' : 'progress.empty.no-rides')
+      }
+      reference={goal && { value: level, tag }}
+      footer={
+        <View style={styles.footer}>
+          <ChoiceRow
+            role="checkbox"
+            label={t('progress.split')}
+            isChecked={splitsByTier}
+            onPress={() => choose({ splitsByTier: !splitsByTier })}
+          />
+        </View>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  footer: { alignSelf: 'flex-end', marginTop: -4, marginBottom: -8 },
+});
+
+export default QuantityCard;

@@ -1,0 +1,61 @@
+// Totals over every ride that passes the filter, whatever the range.
+import { longestWeekStreakOf, ridingDaysOf, totalOf } from '@terrain/analytics';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatFigure } from '../../format/figures';
+import { useUnits } from '../../format/useUnits';
+import PlotCard from '../../plots/PlotCard';
+import { SIZES } from '../../theme/tokens';
+import RuledFigure from '../../ui/RuledFigure';
+import type { ProgressView } from '../controls/useProgressView';
+import Headline from '../parts/Headline';
+import { dayText } from '../parts/periodText';
+
+type Props = { view: ProgressView };
+
+const LifetimeCard = ({ view: { filtered, firstRideDay } }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { distance, hours, climb } = useUnits();
+  const figures = useMemo(
+    () => [
+      [hours.text(totalOf(filtered, 'movingS')), t('progress.lifetime.time')],
+      [climb.text(totalOf(filtered, 'climbM')), t('progress.lifetime.climb')],
+      [formatFigure(ridingDaysOf(filtered), 0), t('progress.lifetime.days')],
+      [
+        t('progress.lifetime.weeks', { count: longestWeekStreakOf(filtered) }),
+        t('progress.lifetime.streak'),
+      ],
+    ],
+    [filtered, hours, climb, t],
+  );
+  return (
+    <PlotCard
+      title={t('progress.lifetime.title')}
+      subtitle={t('progress.lifetime.since', {
+        date: dayText(filtered.at(0)?.day ?? firstRideDay),
+      })}
+      emptyText={filtered.length === 0 && t('progress.empty.no-rides')}
+      headline={
+        <Headline
+          figure={distance.text(totalOf(filtered, 'distanceM'))}
+          caption={t('common.rides', { count: filtered.length })}
+        />
+      }>
+      <View style={styles.figures}>
+        {figures.map(([value, label]) => (
+          <View key={label} style={styles.figure}>
+            <RuledFigure value={value} label={label} />
+          </View>
+        ))}
+      </View>
+    </PlotCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.inset },
+  figure: { flexGrow: 1, flexBasis: 130 },
+});
+
+export default LifetimeCard;

@@ -1,0 +1,56 @@
+// Where a subscriber stands among this service's other riders, tier by tier.
+import { MIN_COMPARED_RIDERS, MIN_COMPARED_RIDES } from '@terrain/analytics';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from 'react-native-paper';
+import { useApiQuery } from '../../api/queries';
+import { useViewer } from '../../api/useViewer';
+import { useSubscriberAction } from '../../billing/useSubscriberAction';
+import { TYPE, useColors } from '../../theme/tokens';
+import ActionButton from '../../ui/ActionButton';
+import QueryView from '../../ui/QueryView';
+import SectionCard from '../../ui/SectionCard';
+import ComparisonRow from './ComparisonRow';
+
+const ComparisonCard = (): ReactElement => {
+  const { t } = useTranslation();
+  const color = useColors().onSurfaceVariant;
+  const { isPro } = useViewer();
+  const asSubscriber = useSubscriberAction();
+  const query = useApiQuery('getComparison', {}, { enabled: isPro });
+  const title = t('progress.comparison.title');
+  const limits = { riders: MIN_COMPARED_RIDERS, rides: MIN_COMPARED_RIDES };
+
+  return (
+    <SectionCard
+      role="region"
+      aria-label={title}
+      title={title}
+      subtitle={t('progress.comparison.subtitle')}>
+      {isPro ? (
+        <QueryView query={query}>
+          {({ tiers }) => (
+            <>
+              {tiers.map((tier) => (
+                <ComparisonRow key={tier.tier} {...tier} />
+              ))}
+              <Text style={[TYPE.caption, { color }]}>{t('progress.comparison.note', limits)}</Text>
+            </>
+          )}
+        </QueryView>
+      ) : (
+        <>
+          <Text style={TYPE.body}>{t('progress.comparison.pitch')}</Text>
+          <ActionButton
+            mode="contained"
+            icon="lock-open-outline"
+            onPress={() => asSubscriber(() => void query.refetch())}>
+            {t('progress.comparison.unlock')}
+          </ActionButton>
+        </>
+      )}
+    </SectionCard>
+  );
+};
+
+export default memo(ComparisonCard);

@@ -1,0 +1,59 @@
+// Each tier over the range's last twelve months at most, against the same dates a year earlier.
+import { againstYearBefore, isComparable, ridesIn, type Measure } from '@terrain/analytics';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import PlotCard from '../../plots/PlotCard';
+import TrendBadge from '../../tiers/TrendBadge';
+import { tierSeriesLook } from '../controls/groups';
+import type { ProgressView } from '../controls/useProgressView';
+import FigureRow from '../parts/FigureRow';
+import { rangeText } from '../parts/periodText';
+import { useRideMeasure } from '../parts/useMeasures';
+import { useRidesLink } from '../parts/useRidesLink';
+import MeasureToggle from './MeasureToggle';
+
+type Props = { view: ProgressView };
+
+const LastYearCard = ({ view: { filtered, range } }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const linkTo = useRidesLink();
+  const [measure, setMeasure] = useState<Measure>('speed');
+  const shown = useRideMeasure(measure);
+  const { current, trends } = useMemo(() => againstYearBefore(filtered, range), [filtered, range]);
+  const rides = useMemo(() => ridesIn(filtered, current).filter(isComparable), [filtered, current]);
+  const ridden = trends.filter((tier) => tier[measure].current.rideCount > 0);
+
+  return (
+    <PlotCard
+      title={t('progress.last-year.title')}
+      subtitle={rangeText(current)}
+      controls={<MeasureToggle value={measure} onChange={setMeasure} />}
+      emptyText={ridden.length === 0 && t(`progress.empty.${measure}`)}>
+      <View>
+        {ridden.map(({ tier, [measure]: { current: now, prior, trend } }) => {
+          const look = tierSeriesLook(tier);
+          return (
+            <FigureRow
+              key={tier}
+              look={look}
+              detail={t(trend ? 'progress.last-year.both' : 'progress.last-year.now', {
+                now: shown.text(now.value),
+                before: shown.figure(prior.value),
+              })}
+              verdict={trend && <TrendBadge trend={trend} isNeutral={measure === 'hr'} />}
+              onPress={
+                linkTo(
+                  look.name,
+                  rides.filter((ride) => ride.tier === tier),
+                )?.onPress
+              }
+            />
+          );
+        })}
+      </View>
+    </PlotCard>
+  );
+};
+
+export default LastYearCard;

@@ -1,0 +1,112 @@
+// Speed, power or heart rate over the years, a line for each tier.
+import {
+  averageOf,
+  finestUnitFor,
+  groupRides,
+  measureOf,
+  TIERS,
+  type HistoryRide,
+  type Measure,
+} from '@terrain/analytics';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { middleOf } from '../../plots/dayAxis';
+import Legend from '../../plots/Legend';
+import LinePlot from '../../plots/LinePlot';
+import PlotCard from '../../plots/PlotCard';
+import { newestFirst } from '../../plots/PlotTable';
+import Readout from '../../plots/Readout';
+import { tierSeriesLook } from '../controls/groups';
+import { periodsOf, type ProgressView } from '../controls/useProgressView';
+import { bucketText } from '../parts/periodText';
+import { useRideMeasure } from '../parts/useMeasures';
+import { usePickedBucket } from '../parts/usePickedBucket';
+import { useRidesLink } from '../parts/useRidesLink';
+import MeasureToggle from './MeasureToggle';
+
+type Props = { view: ProgressView; rides: readonly HistoryRide[] };
+
+/** Five lines tangle sooner than bars do, so left to itself this card takes longer periods. */
+const MAX_POINTS = 26;
+
+const TierLinesCard = ({ view, rides }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const linkTo = useRidesLink();
+  const { range, rangeLabel, today } = view;
+  const [measure, setMeasure] = useState<Measure>('speed');
+  const shown = useRideMeasure(measure);
+  const { grouping } = view.choices;
+  const unit = grouping === 'auto' ? finestUnitFor(range, MAX_POINTS) : grouping;
+
+  const { buckets, axis, lines } = useMemo(() => {
+    const measured = rides.filter((ride) => measureOf(ride, measure) !== null);
+    const periods = periodsOf(measured, range, unit, today);
+    const byTier = periods.buckets.map((bucket) => groupRides(bucket.rides, (ride) => ride.tier));
+    const tierLines = TIERS.map((tier) => {
+      const means = byTier.map((groups) => averageOf(groups.get(tier) ?? [], measure).value);
+      const known = means.filter((mean) => mean !== null);
+      return {
+        look: tierSeriesLook(tier),
+        means,
+        known,
+        xs: periods.buckets
+          .filter((_, i) => means[i] !== null)
+          .map(({ period }) => middleOf(period)),
+        ys: known.map(shown.convert),
+      };
+    });
+    return { ...periods, lines: tierLines.filter(({ known }) => known.length > 0) };
+  }, [rides, range, unit, today, measure, shown]);
+
+  const { index, pick, steps } = usePickedBucket(buckets, (i) => buckets[i].rides.length > 0);
+  const picked = buckets[index];
+  const pickedName = bucketText(picked, unit, today);
+  const spoken = lines.map(({ look, known }) =>
+    t('progress.tier-lines.line', {
+      name: look.name,
+      from: shown.text(known[0]),
+      to: shown.text(known.at(-1)),
+    }),
+  );
+
+  return (
+    <PlotCard
+      title={t('progress.tier-lines.title')}
+      subtitle={`${t(`progress.by.${unit}`)}, ${shown.unit}`}
+      controls={<MeasureToggle value={measure} onChange={setMeasure} />}
+      emptyText={lines.length === 0 && t(`progress.empty.${measure}`)}
+      table={() =>
+        newestFirst(
+          [t(`progress.grouping.${unit}`), ...lines.map(({ look }) => look.name)],
+          buckets,
+          (bucket, i) => [
+            bucketText(bucket, unit, today),
+            ...lines.map(({ means }) => shown.figure(means[i])),
+          ],
+        )
+      }>
+      <LinePlot
+        label={[`${t(`progress.measure.${measure}`)}, ${rangeLabel}.`, ...spoken].join(' ')}
+        height={220}
+        x={axis}
+        lines={lines}
+        cursor={{ x: middleOf(picked.period) }}
+        onPick={pick}
+      />
+      <Legend
+        kind="marker"
+        entries={lines.map(({ look, means }) => ({ look, detail: shown.figure(means[index]) }))}
+      />
+      <Readout
+        title={pickedName}
+        figures={t('progress.tier-lines.overall', {
+          mean: shown.text(averageOf(picked.rides, measure).value),
+        })}
+        link={linkTo(pickedName, picked.rides)}
+        {...steps}
+      />
+    </PlotCard>
+  );
+};
+
+export default TierLinesCard;

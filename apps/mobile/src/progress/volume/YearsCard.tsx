@@ -1,0 +1,165 @@
+// Each year's running total on one calendar, and how far the latest is ahead of the one before.
+import {
+  dateOfDay,
+  dayOfDate,
+  leadOver,
+  MODEL_YEAR,
+  periodsIn,
+  yearLineOf,
+  yearSlotOf,
+  type YearLine,
+} from '@terrain/analytics';
+import { range as numbers } from 'd3-array';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { dayAxis } from '../../plots/dayAxis';
+import { clamp } from '../../plots/labels';
+import Legend from '../../plots/Legend';
+import type { Line } from '../../plots/LineMarks';
+import LinePlot from '../../plots/LinePlot';
+import PlotCard from '../../plots/PlotCard';
+import Readout from '../../plots/Readout';
+import { useColors } from '../../theme/tokens';
+import ChoiceToggle from '../../ui/ChoiceToggle';
+import type { ProgressView } from '../controls/useProgressView';
+import Headline from '../parts/Headline';
+import { dayText } from '../parts/periodText';
+import { useQuantityMeasure } from '../parts/useMeasures';
+import { useRidesLink } from '../parts/useRidesLink';
+
+export const VOLUMES = ['distanceM', 'movingS', 'climbM'] as const;
+
+type Props = { view: ProgressView };
+
+const AXIS = dayAxis(MODEL_YEAR, { hidesYears: true });
+const XS = numbers(MODEL_YEAR.from + 1, MODEL_YEAR.to + 2);
+const MONTHS = periodsIn(MODEL_YEAR, 'month');
+const STEP_DAYS = 7;
+
+const lastSlotOf = (line: YearLine): number => line.totals.length - 1;
+const dateText = (slot: number): string => dayText(MODEL_YEAR.from + slot, 'dayMonth');
+
+const YearsCard = ({ view }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const linkTo = useRidesLink();
+  const { filtered, range, today, firstRideDay } = view;
+  const [quantity, setQuantity] = useState<(typeof VOLUMES)[number]>('distanceM');
+  const [touched, setTouched] = useState<{ year: number; slot: number } | null>(null);
+  const measure = useQuantityMeasure(quantity);
+
+  const lastYear = dateOfDay(Math.min(range.to, today)).year;
+  const wantedYear = Math.min(dateOfDay(range.from).year, lastYear - 1);
+  const firstYear = clamp(dateOfDay(firstRideDay).year, wantedYear, lastYear);
+  const years = useMemo(
+    () =>
+      numbers(firstYear, lastYear + 1).map((year) => yearLineOf(filtered, year, quantity, today)),
+    [filtered, firstYear, lastYear, quantity, today],
+  );
+  const lines = useMemo(() => {
+    const newest = [
+      { color: colors.primary, lineWidth: 3.5 },
+      { color: colors.secondary, lineWidth: 2.5, dash: '5 2' },
+    ];
+    return years.map(({ year, totals }): Line => ({
+      look: {
+        key: `${year}`,
+        name: `${year}`,
+        ...(newest[lastYear - year] ?? { color: colors.outline, lineWidth: 0.75 }),
+      },
+      xs: XS,
+      ys: totals.map(measure.convert),
+      isNamedAtEnd: totals.length === XS.length,
+    }));
+  }, [years, lastYear, measure, colors]);
+
+  const latest = years[years.length - 1];
+  const picked = years.find(({ year }) => year === touched?.year) ?? latest;
+  const slot = Math.min(touched?.slot ?? Infinity, lastSlotOf(picked));
+  const pickNearest = (x: number, y: number): void => {
+    const at = clamp(Math.round(x) - XS[0], 0, XS.length - 1);
+    const miss = ({ totals }: YearLine) => Math.abs(measure.convert(totals[at] ?? Infinity) - y);
+    setTouched({ slot: at, year: years.reduce((a, b) => (miss(a) < miss(b) ? a : b)).year });
+  };
+  const stepBy = (days: number) => () =>
+    setTouched({ year: picked.year, slot: Math.max(0, slot + days) });
+
+  const leadText = (line: YearLine, at: number): string | undefined => {
+    const before = years.find(({ year }) => year === line.year - 1);
+    if (!before) return undefined;
+    const lead = leadOver(line, before, at);
+    const standing = lead === 0 ? 'level' : lead > 0 ? 'ahead' : 'behind';
+    return t(`progress.years.${standing}`, {
+      amount: measure.text(Math.abs(lead)),
+      year: before.year,
+    });
+  };
+  const totalText = (line: YearLine, at: number) => ({
+    total: measure.text(line.totals[at]),
+    year: line.year,
+    date: dateText(at),
+  });
+  const end = lastSlotOf(latest);
+  const headline = leadText(latest, end) ?? measure.text(latest.totals[end]);
+  const caption = t('progress.years.total-by', totalText(latest, end));
+  const pickedName = t('progress.years.year-to', totalText(picked, slot));
+  const [from, to] = [dayOfDate(picked.year, 0, 1), dayOfDate(picked.year, 11, 31)];
+  const rides = filtered.filter(({ day }) => day >= from && day <= to && yearSlotOf(day) <= slot);
+  const legend = lines
+    .slice(-3)
+    .map(({ look }, i, shown) =>
+      shown.length === 3 && i === 0 ? { ...look, name: t('progress.years.earlier') } : look,
+    );
+
+  return (
+    <PlotCard
+      title={t('progress.years.title')}
+      subtitle={t('progress.years.subtitle', { unit: measure.unit })}
+      controls={
+        <ChoiceToggle
+          label={t('progress.years.title')}
+          value={quantity}
+          choices={VOLUMES.map((value) => ({ value, label: t(`progress.quantity.${value}`) }))}
+          onChange={setQuantity}
+        />
+      }
+      emptyText={
+        years.every((line) => line.totals[lastSlotOf(line)] === 0) && t('progress.empty.no-rides')
+      }
+      headline={<Headline figure={headline} caption={caption} />}
+      table={() => {
+        const slots = [
+          end,
+          ...MONTHS.map((month) => month.to - MODEL_YEAR.from).filter((at) => at !== end),
+        ];
+        return {
+          headings: [t('progress.grouping.year'), ...slots.map(dateText)],
+          rowCount: years.length,
+          rowAt: (row) => {
+            const { year, totals } = years[years.length - 1 - row];
+            return [`${year}`, ...slots.map((at) => measure.figure(totals[at]))];
+          },
+        };
+      }}>
+      <LinePlot
+        label={t('progress.years.summary', { count: years.length, headline, caption })}
+        includesZero
+        x={AXIS}
+        lines={lines}
+        cursor={{ x: XS[slot], y: measure.convert(picked.totals[slot]) }}
+        onPick={pickNearest}
+      />
+      <Legend kind="line" entries={legend.reverse().map((look) => ({ look }))} />
+      <Readout
+        title={pickedName}
+        figures={measure.text(picked.totals[slot])}
+        detail={leadText(picked, slot)}
+        link={linkTo(pickedName, rides)}
+        onPrevious={slot > 0 ? stepBy(-STEP_DAYS) : undefined}
+        onNext={slot < lastSlotOf(picked) ? stepBy(STEP_DAYS) : undefined}
+      />
+    </PlotCard>
+  );
+};
+
+export default YearsCard;
