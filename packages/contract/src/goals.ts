@@ -16,7 +16,7 @@ const goalFields = z.object({
 
 export const goal = goalFields.extend({
   id: z.uuid(),
-  /** The goal holds from the period of this date, and counts that period whole. */
+  /** The day it was set. Rides from earlier in that period count too. */
   startDate: z.iso.date(),
 });
 export type Goal = z.infer<typeof goal>;

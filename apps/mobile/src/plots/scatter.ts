@@ -1,4 +1,3 @@
-import { quantileSorted } from 'd3-array';
 import { clamp } from './labels';
 import type { PlotArea } from './layout';
 import { markerStamp } from './paths';
@@ -10,8 +9,9 @@ const FENCE_SPREADS = 4;
 /** The extent of the values without wild ones, such as a drive home that was recorded as a ride. */
 export function fencedExtentOf(values: readonly number[]): [number, number] {
   const sorted = Float64Array.from(values).sort();
-  const [low, high] = [sorted[0] ?? 0, sorted[sorted.length - 1] ?? 0];
-  const [lower = low, upper = high] = [0.25, 0.75].map((share) => quantileSorted(sorted, share));
+  const [low, lower, upper, high] = [0, 0.25, 0.75, 1].map(
+    (share) => sorted[Math.round(share * (sorted.length - 1))] ?? 0,
+  );
   const reach = FENCE_SPREADS * (upper - lower);
   if (sorted.length < MIN_POINTS_TO_FENCE || reach === 0) return [low, high];
   return [Math.max(low, lower - reach), Math.min(high, upper + reach)];

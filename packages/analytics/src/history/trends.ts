@@ -39,7 +39,7 @@ const comparableRides = (rides: readonly HistoryRide[], tier: Tier | null, range
   rides.filter((ride) => ride.tier === tier && isWithin(ride.day, range) && isComparable(ride));
 
 /** Each of the five tiers, flat first, in one range against another. */
-function tierTrendsBetween(
+export function tierTrendsBetween(
   rides: readonly HistoryRide[],
   currentRange: DayRange,
   priorRange: DayRange,

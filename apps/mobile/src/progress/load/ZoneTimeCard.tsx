@@ -1,5 +1,6 @@
 // Hours in each power or heart-rate zone for each period.
 import { timeShareWith, wholePercents, zoneTotalsOf } from '@terrain/analytics';
+import Color from 'color';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../../format/figures';
@@ -13,6 +14,7 @@ import PeriodBarsCard from '../parts/PeriodBarsCard';
 type Props = { view: ProgressView };
 
 const KINDS = ['power', 'hr'] as const;
+const FILL_PALENESS = 0.5;
 
 const ZoneTimeCard = ({ view }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -29,6 +31,7 @@ const ZoneTimeCard = ({ view }: Props): ReactElement => {
       name: t('progress.load.zone', { number: zone + 1, name: t(`detail.zones.names.${name}`) }),
       shortName: t('progress.load.zone-number', { number: zone + 1 }),
       color: ZONE_LOOKS[kind][zone].color,
+      fill: Color(ZONE_LOOKS[kind][zone].color).mix(Color('white'), FILL_PALENESS).hex(),
       texture: zone,
     }));
     const amounts = periods.buckets.map(({ rides }) => {
