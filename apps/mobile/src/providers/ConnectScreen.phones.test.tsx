@@ -58,12 +58,10 @@ async function press(name: string | RegExp) {
 }
 
 const returnWith = (query: string) =>
-  jest
-    .mocked(openAuthSessionAsync)
-    .mockResolvedValue({
-      type: 'success',
-      url: `cyclingterrain://linked?provider=strava&${query}`,
-    });
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({
+    type: 'success',
+    url: `cyclingterrain://linked?provider=strava&${query}`,
+  });
 
 test('a ticket that comes back twice, as on Android, is confirmed once', async () => {
   returnWith('ticket=t1');

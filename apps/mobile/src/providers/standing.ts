@@ -39,7 +39,7 @@ export const needsRelink = ({ problem }: ProviderStatus): boolean =>
 
 function syncingLine({ phase, done, total }: ImportProgress): string {
   if (total === 0) return t('providers.state.searching');
-  const key = phase === 'done' ? 'streams' : phase;
+  const key = phase === 'listing' ? 'listing' : 'streams';
   return t(`providers.state.${key}`, { done, rides: ridesText(total) });
 }
 
@@ -56,8 +56,13 @@ function shortfallsOf(status: ProviderStatus): [note: string, Remedy | null][] {
   const shortfalls: [string, Remedy | null][] = status.missingPermissions.flatMap((permission) =>
     permission === 'rides' ? [] : [[t(`providers.missing.${permission}`), 'relink']],
   );
+  if (progress?.phase === 'efforts') {
+    const counts = { done: progress.done, rides: ridesText(progress.total) };
+    shortfalls.push([t('providers.efforts', counts), null]);
+  }
   if (progress?.resumesAt) {
-    if (progress.phase === 'streams') shortfalls.push([t('providers.charted'), null]);
+    const isCharted = progress.phase === 'streams' && status.rideCount >= progress.total;
+    if (isCharted) shortfalls.push([t('providers.charted'), null]);
     shortfalls.push([resumeText(label, progress.resumesAt), archive]);
   }
   if (state === 'linked' && failedCount > 0) {

@@ -8,7 +8,7 @@ export const BUSY_POLL_MS = 1000;
 /** Rides that arrive by webhook show within this time. */
 const IDLE_POLL_MS = 20_000;
 
-export const CHANGED_BY_IMPORT: RouteName[] = [
+const CHANGED_BY_IMPORT: RouteName[] = [
   'getHistory',
   'listRides',
   'listLikelyPairs',
@@ -19,7 +19,8 @@ export const CHANGED_BY_IMPORT: RouteName[] = [
 ];
 
 const isFetchingRides = ({ state, progress }: ProviderStatus): boolean =>
-  state === 'syncing' && !progress?.resumesAt;
+  (state === 'syncing' || (state === 'linked' && progress?.phase === 'efforts')) &&
+  !progress?.resumesAt;
 
 interface ImportWatch {
   providers: UseQueryResult<ProviderStatus[], ApiError>;
@@ -52,7 +53,7 @@ export function useImportWatch(): ImportWatch {
   const arrivals =
     providers.data &&
     JSON.stringify([
-      providers.data.map(({ state, rideCount }) => [state, rideCount]),
+      providers.data.map(({ state, rideCount, progress }) => [state, rideCount, progress?.phase]),
       imports.map(({ id, imported, done }) => [id, imported, done]),
     ]);
   const refresh = useRefresh();
