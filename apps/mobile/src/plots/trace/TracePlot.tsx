@@ -97,7 +97,7 @@ const TracePlot = ({ trace, course, scrub, lighting }: Props): ReactElement | nu
               <ReferenceLine
                 area={area}
                 value={measure.convert(average)}
-                tag={t('detail.trace.average', { value: measure.text(average) })}
+                tag={t('detail.trace.average', { value: measure.figure(average) })}
               />
             )}
           </>

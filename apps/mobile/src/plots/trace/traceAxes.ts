@@ -37,5 +37,7 @@ export function levelAxis(low: number, high: number, minSpan: number, measure: M
   const from = low - span * HEADROOM;
   const bottom = low >= 0 ? Math.max(0, from) : from;
   const top = low + span * (1 + HEADROOM);
-  return numberAxis(measure.convert(bottom), measure.convert(top), { nice: false });
+  const axis = numberAxis(measure.convert(bottom), measure.convert(top), { nice: false });
+  // These plots are low, and one tick alone gives no scale.
+  return { ...axis, ticks: (maxCount) => axis.ticks(maxCount + 1) };
 }

@@ -4,7 +4,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useScrub } from '../../plots/trace/useScrub';
 import QueryView from '../../ui/QueryView';
 import Skeleton from '../../ui/Skeleton';
-import BestPowersSection from './charts/BestPowersSection';
 import ChartsSection from './charts/ChartsSection';
 import LoadSection from './load/LoadSection';
 import LoadGlance from './LoadGlance';
@@ -15,6 +14,7 @@ import RoutePreview from './RoutePreview';
 import RouteSection, { useMapHeight } from './RouteSection';
 import { figuresOfStretch } from './samples';
 import SelectionPanel from './SelectionPanel';
+import { hasLoad, hasZones } from './sensors';
 import { usePeers, useSamples } from './useRideDetail';
 import { useSettingEditor } from './useSettingEditor';
 import { useZoneLighting } from './zones/useZoneLighting';
@@ -38,7 +38,6 @@ const RideBody = ({ ride }: Props): ReactElement => {
     [ride, samples, selection],
   );
   const canWatch = isRecorded && (samples?.hasRoute ?? ride.polyline !== null);
-  const bestPowers = samples?.facts.bestPowers ?? [];
 
   const route = isRecorded ? (
     <QueryView query={samplesQuery} skeleton={<Skeleton count={1} height={mapHeight} />}>
@@ -48,10 +47,17 @@ const RideBody = ({ ride }: Props): ReactElement => {
     <RoutePreview ride={ride} height={mapHeight} />
   );
   const charts = samples && samples.facts.movingS > 0 && (
+    <ChartsSection {...{ ride, samples, scrub, lighting, selection }} />
+  );
+  const effort = (isFirst: boolean): ReactElement => (
     <>
-      <ChartsSection {...{ ride, samples, scrub, lighting }} />
-      {bestPowers.length > 0 && (
-        <BestPowersSection {...{ bestPowers, selection }} onSelect={scrub.select} />
+      <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />
+      {hasZones(ride) && (
+        <ZonesSection
+          {...{ ride, samples, selected, peers, litZone }}
+          onLight={setLitZone}
+          onEditSetting={editSetting}
+        />
       )}
     </>
   );
@@ -61,19 +67,10 @@ const RideBody = ({ ride }: Props): ReactElement => {
       <RideLayout
         heading={<RideHeading ride={ride} canWatch={canWatch} />}
         glance={(showLoad) =>
-          ride.kind !== 'indoor' && <LoadGlance ride={ride} onPress={showLoad} />
+          canWatch && hasZones(ride) && <LoadGlance ride={ride} onPress={showLoad} />
         }
         route={route}
-        load={(isFirst) => (
-          <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />
-        )}
-        zones={
-          <ZonesSection
-            {...{ ride, samples, selected, peers, litZone }}
-            onLight={setLitZone}
-            onEditSetting={editSetting}
-          />
-        }
+        effort={hasLoad(ride) ? effort : null}
         charts={charts}
         cards={<RideCards ride={ride} />}
       />

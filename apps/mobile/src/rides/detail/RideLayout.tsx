@@ -10,8 +10,8 @@ type Props = {
   /** Given the action that scrolls to the load. Shown only where the load is out of sight. */
   glance: (showLoad: () => void) => ReactNode;
   route: ReactNode;
-  load: (isFirst: boolean) => ReactNode;
-  zones: ReactNode;
+  /** Null when the ride has neither load nor zones to show. */
+  effort: ((isFirst: boolean) => ReactNode) | null;
   charts: ReactNode;
   cards: ReactNode;
 };
@@ -19,15 +19,7 @@ type Props = {
 const TWO_COLUMNS_FROM = 960;
 const MARGIN = 10;
 
-const RideLayout = ({
-  heading,
-  glance,
-  route,
-  load,
-  zones,
-  charts,
-  cards,
-}: Props): ReactElement => {
+const RideLayout = ({ heading, glance, route, effort, charts, cards }: Props): ReactElement => {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [width, onLayout] = useContainerWidth();
@@ -54,10 +46,7 @@ const RideLayout = ({
             {charts}
           </View>
           <View style={styles.side}>
-            <View style={surface}>
-              {load(true)}
-              {zones}
-            </View>
+            {effort && <View style={surface}>{effort(true)}</View>}
             {cards}
           </View>
         </View>
@@ -68,10 +57,11 @@ const RideLayout = ({
             {heading}
             {glance(showLoad)}
             {route}
-            <View ref={loadPart} collapsable={false}>
-              {load(false)}
-            </View>
-            {zones}
+            {effort && (
+              <View ref={loadPart} collapsable={false} style={styles.stack}>
+                {effort(false)}
+              </View>
+            )}
             {charts}
           </View>
           {cards}
@@ -90,6 +80,7 @@ const styles = StyleSheet.create({
     gap: MARGIN,
   },
   widePage: { maxWidth: 1240, flexDirection: 'row', alignItems: 'flex-start', gap: SIZES.gap },
+  stack: { gap: MARGIN },
   main: { flex: 1 },
   side: { width: 400, gap: SIZES.gap },
   surface: { borderRadius: SIZES.cardRadius, padding: MARGIN, gap: MARGIN },

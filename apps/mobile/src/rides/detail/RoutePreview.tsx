@@ -1,24 +1,42 @@
-// The outline of a ride whose samples are not in, and why it has no charts.
+// A ride with no samples: why it has no charts, the averages that its source gave, and its outline.
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useUnits } from '../../format/useUnits';
 import RouteSketch from '../../map/RouteSketch';
-import SensorAbsence from './SensorAbsence';
+import Absence from './Absence';
+import FigureRow from './FigureRow';
 
 type Props = { ride: RideDetail; height: number };
 
-const RoutePreview = ({ ride, height }: Props): ReactElement => (
-  <>
-    {ride.polyline !== null && (
-      <RouteSketch
-        polyline={ride.polyline}
-        style={{ height, borderRadius: 10, overflow: 'hidden' }}
+const RoutePreview = ({ ride, height }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const { power, heartRate, cadence } = useUnits();
+  const gap = ride.streamState === 'pending' ? 'importing' : 'totals-only';
+  const averages = [
+    [t('detail.averages.power'), ride.avgPowerW, power],
+    [t('detail.averages.hr'), ride.avgHr, heartRate],
+    [t('detail.averages.cadence'), ride.avgCadence, cadence],
+  ] as const;
+  const known = averages.filter(([, value]) => value !== null);
+  return (
+    <>
+      <Absence
+        icon={gap === 'importing' ? 'progress-download' : 'sigma'}
+        title={t(`detail.gap.${gap}`)}
+        hint={t(`detail.gap.${gap}-hint`)}
       />
-    )}
-    <SensorAbsence
-      sensor="power"
-      gap={ride.streamState === 'pending' ? 'importing' : 'totals-only'}
-    />
-  </>
-);
+      {known.length > 0 && (
+        <FigureRow figures={known.map(([label, value, measure]) => [label, measure.text(value)])} />
+      )}
+      {ride.polyline !== null && (
+        <RouteSketch polyline={ride.polyline} style={[styles.sketch, { height }]} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ sketch: { borderRadius: 10, overflow: 'hidden' } });
 
 export default RoutePreview;

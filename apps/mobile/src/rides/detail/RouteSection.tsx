@@ -5,6 +5,7 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import RouteMap from '../../map/RouteMap';
+import { clamp } from '../../plots/labels';
 import type { Lighting } from '../../plots/trace/LitStretches';
 import TracePlot from '../../plots/trace/TracePlot';
 import type { Scrub } from '../../plots/trace/useScrub';
@@ -23,19 +24,19 @@ type Props = {
 
 /** What the bars, the heading and the profile take of the first screen. */
 const BESIDE_MAP = 460;
-const MIN_MAP_HEIGHT = 180;
+const MAP_HEIGHTS = [180, 420] as const;
 
 /** Half the window, less where that would push the profile off it. */
 export function useMapHeight(): number {
   const { height } = useWindowDimensions();
-  return Math.round(Math.max(MIN_MAP_HEIGHT, Math.min(height / 2, height - BESIDE_MAP)));
+  return Math.round(clamp(Math.min(height / 2, height - BESIDE_MAP), ...MAP_HEIGHTS));
 }
 
 const RouteSection = ({ ride, samples, scrub, lighting, selection }: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
   const height = useMapHeight();
-  const profile = useProfile(samples);
+  const profile = useProfile(ride, samples);
   const highlights = useMemo(
     () => lighting?.stretches ?? (selection ? [selection] : []),
     [lighting, selection],

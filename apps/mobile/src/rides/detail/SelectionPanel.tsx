@@ -45,13 +45,13 @@ const SelectionPanel = ({ ride, stretch, figures, canWatch, onClear }: Props): R
   const cells: [string, string][] = [];
   if (ride.avgPowerW !== null) {
     cells.push(
-      [t('detail.selection.average'), power.text(avgPowerW)],
+      [t('detail.averages.power'), power.text(avgPowerW)],
       [t('detail.load.np'), power.text(npW)],
       [t('detail.load.ifactor'), load(ifactor, 2)],
       [t('detail.load.tss'), load(tss, 0)],
     );
   }
-  if (ride.avgHr !== null) cells.push([t('detail.sensor.hr'), heartRate.text(avgHr)]);
+  if (ride.avgHr !== null) cells.push([t('detail.averages.hr'), heartRate.text(avgHr)]);
 
   return (
     <View

@@ -38,8 +38,9 @@ export function usualSharesOf(
 
 export interface LoadStanding {
   verdict: 'easiest' | 'easy' | 'typical' | 'hard' | 'hardest';
-  /** How many of the peers had a lower TSS. */
+  /** How many of the peers had a lower TSS, and how many a higher one. */
   easierCount: number;
+  harderCount: number;
   rideCount: number;
 }
 
@@ -56,5 +57,5 @@ export function loadStandingOf(peers: readonly HistoryRide[], tss: number): Load
     if (easierCount * 3 >= rideCount * 2) return 'hard';
     return harderCount * 3 >= rideCount * 2 ? 'easy' : 'typical';
   };
-  return { verdict: verdictOf(), easierCount, rideCount };
+  return { verdict: verdictOf(), easierCount, harderCount, rideCount };
 }

@@ -2,13 +2,15 @@ import type { RideDetail } from '@terrain/contract';
 
 export type Sensor = 'power' | 'hr' | 'cadence';
 
-/** Why a ride has no samples of a sensor to show. Only `not-recorded` means that it had none. */
-export type SensorGap = 'importing' | 'totals-only' | 'not-recorded';
-
 const AVERAGES = { power: 'avgPowerW', hr: 'avgHr', cadence: 'avgCadence' } as const;
 
-export function sensorGapOf(ride: RideDetail, sensor: Sensor): SensorGap | null {
-  if (ride.streamState === 'pending') return 'importing';
-  if (ride[AVERAGES[sensor]] === null) return 'not-recorded';
-  return ride.streamState === 'none' ? 'totals-only' : null;
-}
+/** Never while the samples are still being imported: they may yet have it. */
+export const lacksSensor = (ride: RideDetail, sensor: Sensor): boolean =>
+  ride.streamState !== 'pending' && ride[AVERAGES[sensor]] === null;
+
+/** Figures, or the certainty that there is no power. A provider's own NP needs no samples. */
+export const hasLoad = (ride: RideDetail): boolean =>
+  ride.npW !== null || ride.streamState === 'ready' || lacksSensor(ride, 'power');
+
+export const hasZones = (ride: RideDetail): boolean =>
+  ride.streamState === 'ready' && !(lacksSensor(ride, 'power') && lacksSensor(ride, 'hr'));

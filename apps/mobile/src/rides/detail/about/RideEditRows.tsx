@@ -1,13 +1,13 @@
 // What the rider may correct on a ride, and who may see it. A row opens its dialog.
 import { RIDE_KINDS } from '@terrain/analytics';
-import { visibility, type RideChanges, type RideDetail } from '@terrain/contract';
+import { rideChanges, visibility, type RideChanges, type RideDetail } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/queries';
 import { useViewer } from '../../../api/useViewer';
 import ChoiceDialog from '../../../ui/ChoiceDialog';
+import FieldDialog from '../../../ui/FieldDialog';
 import ListRow from '../../../ui/ListRow';
-import RenameDialog from './RenameDialog';
 import { useRideChange } from './useRideChange';
 
 type Props = { ride: RideDetail };
@@ -19,6 +19,7 @@ const RideEditRows = ({ ride }: Props): ReactElement => {
   const [field, setField] = useState<Field | null>(null);
   const bikes = useApiQuery('listBikes', {}).data?.bikes ?? [];
   const { mutate } = useRideChange();
+  const rename = useRideChange(() => setField(null));
   const change = (body: RideChanges): void => mutate({ params: { id: ride.id }, body });
   const dialog = {
     title: field ? t(`detail.about.${field}`) : '',
@@ -52,7 +53,21 @@ const RideEditRows = ({ ride }: Props): ReactElement => {
       {row('kind', t(`kinds.${ride.kind}`))}
       {row('bike', ride.bikeName ?? t('detail.about.no-bike'))}
 
-      {field === 'name' && <RenameDialog ride={ride} onDismiss={dialog.onDismiss} />}
+      {field === 'name' && (
+        <FieldDialog
+          title={t('detail.about.rename')}
+          field={{ label: t('detail.about.name') }}
+          initialText={ride.name ?? ''}
+          read={(name) => rideChanges.safeParse({ name }).data}
+          rule={t('detail.about.name-rule')}
+          saving={rename}
+          onSave={(body) => rename.mutate({ params: { id: ride.id }, body })}
+          onDismiss={() => {
+            rename.reset();
+            setField(null);
+          }}
+        />
+      )}
       {field === 'visibility' && (
         <ChoiceDialog
           {...dialog}

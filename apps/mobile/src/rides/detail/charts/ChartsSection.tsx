@@ -1,6 +1,7 @@
-// Power, heart rate, cadence and speed over moving time, on one cursor.
+// Power with its bests, then heart rate, cadence and speed, over moving time and on one cursor.
+import type { Stretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Lighting } from '../../../plots/trace/LitStretches';
 import TracePlot from '../../../plots/trace/TracePlot';
@@ -8,24 +9,40 @@ import type { Scrub } from '../../../plots/trace/useScrub';
 import Part from '../Part';
 import type { Samples } from '../samples';
 import SensorAbsence from '../SensorAbsence';
+import BestPowers from './BestPowers';
 import { useTimeCharts } from './useTraces';
 
-type Props = { ride: RideDetail; samples: Samples; scrub: Scrub; lighting: Lighting | null };
+type Props = {
+  ride: RideDetail;
+  samples: Samples;
+  scrub: Scrub;
+  lighting: Lighting | null;
+  selection: Stretch | null;
+};
 
-const ChartsSection = ({ ride, samples, scrub, lighting }: Props): ReactElement => {
+const ChartsSection = ({ ride, samples, scrub, lighting, selection }: Props): ReactElement => {
   const { t } = useTranslation();
   const { course, charts } = useTimeCharts(ride, samples);
+  const { bestPowers } = samples.facts;
   const hasChart = charts.some((chart) => chart.trace);
   return (
     <Part
       title={t('detail.charts.title')}
       subtitle={hasChart ? t('detail.charts.hint') : undefined}>
-      {charts.map(({ sensor, trace }) =>
-        trace ? (
-          <TracePlot key={sensor} {...{ trace, course, scrub, lighting }} />
-        ) : (
-          sensor !== 'speed' && <SensorAbsence key={sensor} sensor={sensor} gap="not-recorded" />
-        ),
+      {charts.map(
+        ({ sensor, trace }) =>
+          trace && (
+            <Fragment key={sensor}>
+              <TracePlot {...{ trace, course, scrub, lighting }} />
+              {sensor === 'power' && bestPowers.length > 0 && (
+                <BestPowers {...{ bestPowers, selection }} onSelect={scrub.select} />
+              )}
+            </Fragment>
+          ),
+      )}
+      {charts.map(
+        ({ sensor, trace }) =>
+          !trace && sensor !== 'speed' && <SensorAbsence key={sensor} sensor={sensor} />,
       )}
     </Part>
   );

@@ -75,13 +75,17 @@ export function useTimeCharts(ride: RideDetail, samples: Samples): TimeCharts {
 }
 
 /** Along the distance, or along the time where the ride has none. Null with no altitude. */
-export function useProfile(samples: Samples): { course: Course; trace: Trace } | null {
+export function useProfile(
+  ride: RideDetail,
+  samples: Samples,
+): { course: Course; trace: Trace } | null {
   const { climb, distance } = useUnits();
   const color = useColors().primary;
+  // A head unit on a trainer reads a height, but there is no road to draw.
+  const hasRoad = ride.kind !== 'indoor' || !!ride.climbM;
   return useMemo(() => {
     const { altM, distanceM } = samples.stream;
-    // A trainer's barometer reads a height, but there is no road to draw.
-    if (!altM || (!samples.stream.lat && !samples.facts.climbM)) return null;
+    if (!altM || !hasRoad) return null;
     const ruler = distanceM && distanceRuler(distanceM);
     const course: Course =
       ruler && lengthOf(ruler) > 0
@@ -102,5 +106,5 @@ export function useProfile(samples: Samples): { course: Course; trace: Trace } |
       isProfile: true,
     };
     return { course, trace };
-  }, [samples, climb, distance, color]);
+  }, [samples, hasRoad, climb, distance, color]);
 }

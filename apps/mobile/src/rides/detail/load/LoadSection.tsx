@@ -9,7 +9,7 @@ import Note from '../Note';
 import Part from '../Part';
 import { loadStandingOf, peerGroupOf } from '../peers';
 import SensorAbsence from '../SensorAbsence';
-import { sensorGapOf } from '../sensors';
+import { lacksSensor } from '../sensors';
 import { loadCaveatsOf } from './caveats';
 import LoadFigures from './LoadFigures';
 
@@ -22,19 +22,18 @@ type Props = {
 
 const LoadSection = ({ ride, peers, isFirst, onEditSetting }: Props): ReactElement => {
   const { t } = useTranslation();
-  // A provider's own NP gives a load before the samples are in.
-  const gap = ride.npW === null ? sensorGapOf(ride, 'power') : null;
   const standing = ride.tss === null ? null : loadStandingOf(peers, ride.tss);
   return (
     <Part title={t('detail.load.title')} isFirst={isFirst}>
-      {gap ? (
-        <SensorAbsence sensor="power" gap={gap} hint={t('detail.load.needs-power')} />
+      {ride.npW === null && lacksSensor(ride, 'power') ? (
+        <SensorAbsence sensor="power" hint={t('detail.load.needs-power')} />
       ) : (
         <>
           {standing && (
             <Text style={TYPE.body}>
               {t(`detail.peers.${standing.verdict}`, {
                 easier: standing.easierCount,
+                harder: standing.harderCount,
                 rides: peerGroupOf(ride, standing.rideCount),
               })}
             </Text>

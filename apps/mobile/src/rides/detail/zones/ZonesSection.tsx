@@ -3,7 +3,6 @@ import type { HistoryRide } from '@terrain/analytics';
 import type { RideDetail, ThresholdKind } from '@terrain/contract';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../../format/dates';
 import { formatStopwatch } from '../../../format/durations';
 import ChoiceToggle from '../../../ui/ChoiceToggle';
 import PillAction from '../../../ui/PillAction';
@@ -13,7 +12,7 @@ import Part from '../Part';
 import { peerGroupOf, usualSharesOf } from '../peers';
 import type { Samples, StretchFigures } from '../samples';
 import SensorAbsence from '../SensorAbsence';
-import { sensorGapOf } from '../sensors';
+import { lacksSensor } from '../sensors';
 import ZoneHistogram from './ZoneHistogram';
 import ZoneRows from './ZoneRows';
 import { floorsOf, ZONE_SCALES, type ZoneKind, type ZoneRef } from './zoneScales';
@@ -34,11 +33,11 @@ const ZonesSection = (props: Props): ReactElement => {
   const { t } = useTranslation();
   const [chosenKind, setKind] = useState<ZoneKind | null>(null);
   const [form, setForm] = useState<'rows' | 'histogram'>('rows');
-  const kind = chosenKind ?? (ride.avgPowerW === null && ride.avgHr !== null ? 'hr' : 'power');
+  const kind = chosenKind ?? (lacksSensor(ride, 'power') ? 'hr' : 'power');
   const scale = ZONE_SCALES[kind];
   const floors = useMemo(() => floorsOf(ride, kind), [ride, kind]);
   const usual = useMemo(() => usualSharesOf(peers, scale.zoneS), [peers, scale]);
-  const gap = sensorGapOf(ride, kind);
+  const isLacking = lacksSensor(ride, kind);
   const setting = ride[scale.setting];
   const times = selected ?? ride;
   const zoneS = times[scale.zoneS];
@@ -55,7 +54,7 @@ const ZonesSection = (props: Props): ReactElement => {
   ] as const;
 
   const body = (): ReactElement => {
-    if (gap) return <SensorAbsence sensor={kind} gap={gap} />;
+    if (isLacking) return <SensorAbsence sensor={kind} />;
     if (!floors) {
       return (
         <Absence
@@ -67,7 +66,7 @@ const ZonesSection = (props: Props): ReactElement => {
         />
       );
     }
-    if (!zoneS) return <SensorAbsence sensor={kind} gap="not-recorded" />;
+    if (!zoneS) return <SensorAbsence sensor={kind} />;
     if (form === 'histogram' && secondsAt) {
       return <ZoneHistogram key={kind} kind={kind} floors={floors} secondsAt={secondsAt} />;
     }
@@ -91,18 +90,14 @@ const ZonesSection = (props: Props): ReactElement => {
     );
   };
 
-  const basis =
-    !gap &&
-    setting &&
-    t(`detail.zones.basis-${kind}`, { value: setting.value, date: formatDate(setting.from) });
+  const span = selected
+    ? t('detail.zones.of-selection', { time: formatStopwatch(selected.movingS) })
+    : t('detail.zones.of-ride');
+  const basis = !isLacking && setting && t(`detail.zones.basis-${kind}`, { value: setting.value });
   return (
     <Part
       title={t('detail.zones.title')}
-      subtitle={
-        selected
-          ? t('detail.zones.of-selection', { time: formatStopwatch(selected.movingS) })
-          : t('detail.zones.of-ride')
-      }
+      subtitle={basis ? `${span} · ${basis}` : span}
       corner={
         floors &&
         secondsAt && (
@@ -125,12 +120,13 @@ const ZonesSection = (props: Props): ReactElement => {
         }}
       />
       {body()}
-      {basis &&
-        (editSetting ? (
-          <PillAction icon="pencil-outline" label={basis} onPress={editSetting} />
-        ) : (
-          <Note>{basis}</Note>
-        ))}
+      {kind === 'hr' && basis && editSetting && (
+        <PillAction
+          icon="pencil-outline"
+          label={t('detail.zones.change-max-hr')}
+          onPress={editSetting}
+        />
+      )}
     </Part>
   );
 };

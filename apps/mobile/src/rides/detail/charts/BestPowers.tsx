@@ -1,13 +1,13 @@
 // The ride's best powers. Tapping one selects its stretch.
 import type { BestPower, Stretch } from '@terrain/analytics';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatDuration } from '../../../format/durations';
 import { useUnits } from '../../../format/useUnits';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
-import Part from '../Part';
+import Note from '../Note';
 
 type Props = {
   bestPowers: BestPower[];
@@ -15,12 +15,13 @@ type Props = {
   onSelect: (stretch: Stretch | null) => void;
 };
 
-const BestPowersSection = ({ bestPowers, selection, onSelect }: Props): ReactElement => {
+const BestPowers = ({ bestPowers, selection, onSelect }: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
   const { power } = useUnits();
   return (
-    <Part title={t('detail.best.title')} subtitle={t('detail.best.hint')}>
+    <View role="group" aria-label={t('detail.best.title')} style={styles.bests}>
+      <Note>{t('detail.best.hint')}</Note>
       <View style={styles.grid}>
         {bestPowers.map(({ durationS, powerW, startIdx, endIdx }) => {
           const isSelected = selection?.startIdx === startIdx && selection.endIdx === endIdx;
@@ -44,15 +45,16 @@ const BestPowersSection = ({ bestPowers, selection, onSelect }: Props): ReactEle
           );
         })}
       </View>
-    </Part>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  bests: { gap: 6, marginBottom: 4 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  cell: { width: '25%', padding: 3 },
+  cell: { width: '25%', minWidth: 68, padding: 3 },
   face: { flexGrow: 1, alignItems: 'center', paddingVertical: 7, borderWidth: 1, borderRadius: 10 },
   watts: { ...TYPE.body, fontWeight: 'bold', textAlign: 'center' },
 });
 
-export default memo(BestPowersSection);
+export default BestPowers;
