@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { zipSync } from 'fflate';
+import { zipOf } from '@terrain/ride-files/testing';
 import { allRides, linkInBrowser, providerRow, uploadInBrowser } from './support/connect.ts';
 import { expect, test } from './support/fixtures.ts';
 
@@ -38,7 +38,7 @@ test('real rides arrive from Wahoo in their tiers, and their ZIP adds none', asy
   await expect(page.getByText(`${distinct.length} rides in your history`)).toBeVisible();
 
   const files = expected.map(({ file }) => [file, readFileSync(join(folder, file))]);
-  await uploadInBrowser(page, { 'rides.zip': zipSync(Object.fromEntries(files), { level: 0 }) });
+  await uploadInBrowser(page, { 'rides.zip': zipOf(Object.fromEntries(files)) });
   await expect(page.getByTestId('files')).toContainText('No new rides', { timeout: 60_000 });
   await expect(page.getByTestId('files')).not.toContainText('failed');
 

@@ -1,7 +1,6 @@
 import { providerId } from '@terrain/contract';
 import { writeFit } from '@terrain/ride-files';
-import { zipSync } from 'fflate';
-import { steadyRide } from '../packages/ride-files/src/testing/files.ts';
+import { steadyRide, zipOf } from '@terrain/ride-files/testing';
 import {
   allRides,
   answerConsent,
@@ -181,7 +180,7 @@ test('I8: uploads report each file, and one tap merges a likely pair', async ({
   await openApp('/connect');
   await uploadInBrowser(page, {
     'morning.fit': morning,
-    'export.zip': zipSync({
+    'export.zip': zipOf({
       'again.fit': morning,
       'watch.fit': fit('2026-05-02T09:02:30Z', 3480),
       'half.fit': morning.subarray(0, 5000),
