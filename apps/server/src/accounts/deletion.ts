@@ -1,10 +1,14 @@
 import { endAppleGrant } from '../apple/grants.ts';
+import { discardImports } from '../imports/cleanUp.ts';
 import type { Services } from '../platform/services.ts';
+import { endAllLinks, stopImports } from '../providers/links/ending.ts';
 import { deleteAllRides } from '../rides/copies.ts';
 import { inRiderTransaction } from '../rides/riderLock.ts';
 
 export function deleteRideData(services: Services, userId: string): Promise<void> {
   return inRiderTransaction(services.db, userId, async (trx) => {
+    await discardImports(services, trx, userId);
+    await stopImports(services, trx, userId);
     await deleteAllRides(services, trx, userId);
   });
 }
@@ -12,6 +16,8 @@ export function deleteRideData(services: Services, userId: string): Promise<void
 /** Every table of a rider's data hangs on `users` or `rides`, and goes with them. */
 export function deleteAccount(services: Services, userId: string): Promise<void> {
   return inRiderTransaction(services.db, userId, async (trx) => {
+    await discardImports(services, trx, userId);
+    await endAllLinks(services, trx, userId);
     const user = await trx
       .deleteFrom('users')
       .where('id', '=', userId)

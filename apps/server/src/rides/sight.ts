@@ -1,6 +1,6 @@
 import type { Position } from '@terrain/analytics';
 import { sourceId } from '@terrain/contract';
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { notFound } from '../platform/refusal.ts';
 import type { Database } from '../platform/schema.ts';
 import type { Services } from '../platform/services.ts';
@@ -20,13 +20,17 @@ export interface Sight {
   hides: (position: Position) => boolean;
 }
 
+/** False for a ride known only from sources whose terms show it to its owner alone. */
+export function mayLeaveOwner(sources: Services['sources']): RawBuilder<boolean> {
+  const ownerOnly = sourceId.options.filter((source) => sources[source].ownerOnly);
+  return sql`not (rides.sources <@ ${ownerOnly}::text[])`;
+}
+
 /** Which rides exist for a viewer. Every read of rides on someone's behalf starts here. */
 export function ridesVisibleTo({ db, sources }: Services, viewer: Viewer): RideQuery {
-  const ownerOnlySources = sourceId.options.filter((source) => sources[source].ownerOnly);
-  const mayLeaveOwner = sql<boolean>`not (rides.sources <@ ${ownerOnlySources}::text[])`;
   return db.selectFrom('rides').where((eb) => {
     const isViewers = eb('rides.userId', '=', viewer.userId);
-    if (viewer.kind === 'link') return eb.and([isViewers, mayLeaveOwner]);
+    if (viewer.kind === 'link') return eb.and([isViewers, mayLeaveOwner(sources)]);
     const isFollowed = eb.exists(
       eb
         .selectFrom('follows')
@@ -35,7 +39,7 @@ export function ridesVisibleTo({ db, sources }: Services, viewer: Viewer): RideQ
         .select('followeeId'),
     );
     const isShared = eb('rides.visibility', '=', 'followers');
-    return eb.or([isViewers, eb.and([isShared, mayLeaveOwner, isFollowed])]);
+    return eb.or([isViewers, eb.and([isShared, mayLeaveOwner(sources), isFollowed])]);
   });
 }
 
