@@ -1,6 +1,20 @@
 import type { ReactElement } from 'react';
-import TopBar from '../ui/TopBar';
+import { useTranslation } from 'react-i18next';
+import RouteLoader from '../map/RouteLoader';
+import type { ScreenProps } from '../shell/routes';
+import ReplayPlayer from './ReplayPlayer';
 
-const ReplayScreen = (): ReactElement => <TopBar />;
+/** Plays a ride, or one stretch of it, on the flat map. */
+const ReplayScreen = ({ route, navigation }: ScreenProps<'Replay'>): ReactElement => {
+  const { t } = useTranslation();
+  const { rideId, ...stretch } = route.params;
+  return (
+    <RouteLoader rideId={rideId} title={t('flyover.replay')} refusal={t('flyover.cannot-replay')}>
+      {(ride, stream) => (
+        <ReplayPlayer ride={ride} whole={stream} {...stretch} onClose={() => navigation.goBack()} />
+      )}
+    </RouteLoader>
+  );
+};
 
 export default ReplayScreen;

@@ -12,8 +12,8 @@ import type { RendererProps } from './rendererProps';
 const PlainMap = ({ stream, scene, cursorIdx, onTap }: RendererProps): ReactElement => {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const projection = useMemo(
-    () => fitInto(scene.bounds, size, MAP_LOOK.padding),
-    [scene.bounds, size],
+    () => fitInto(scene.bounds, size, scene.padding),
+    [scene.bounds, size, scene.padding],
   );
   const route = useMemo(() => pathOf(projection, scene.route), [projection, scene.route]);
   const highlights = useMemo(

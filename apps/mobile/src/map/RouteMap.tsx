@@ -3,8 +3,10 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '../theme/tokens';
 import { boundsOf, linesOf, placeAt, type MappedStream, type Scene } from './geometry';
+import { MAP_LOOK } from './look';
 import PlainMap from './PlainMap';
 import type { TileMapProps } from './rendererProps';
 import TileMap from './TileMap';
@@ -20,18 +22,30 @@ type Props = Pick<TileMapProps, 'cameraAt' | 'onTap'> & {
   cursorIdx?: SharedValue<number>;
   /** For a map in a scrolling page. Without it, the map fills its parent. */
   height?: number;
+  /** For a full-screen map: the height that other things cover, below the status bar. */
+  coveredTop?: number;
   overlay?: (tiles: TileState, retry: () => void) => ReactNode;
 };
 
 /** A ride on a map. The plain view stands in until the tiles are drawn, or when there are none. */
 const RouteMap = (props: Props): ReactElement | null => {
-  const { stream, highlights, ends, height, cameraAt, onTap, overlay } = props;
+  const { stream, highlights, ends, height, coveredTop, cameraAt, onTap, overlay } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const noCursor = useSharedValue(-1);
   const { state, basemap, onReady, onFail, retry } = useTiles(stream);
   const route = useMemo(() => linesOf(stream), [stream]);
   const bounds = useMemo(() => boundsOf(route), [route]);
+  const statusBar = useSafeAreaInsets().top;
+  const padding = useMemo(() => {
+    const side = MAP_LOOK.padding;
+    return {
+      top: side + (coveredTop ? coveredTop + statusBar : 0),
+      right: side,
+      bottom: coveredTop ? 2 * side : side,
+      left: side,
+    };
+  }, [coveredTop, statusBar]);
   const highlighted = useMemo(
     () => (highlights ?? []).flatMap((stretch) => linesOf(stream, stretch)),
     [stream, highlights],
@@ -42,6 +56,7 @@ const RouteMap = (props: Props): ReactElement | null => {
   const scene: Scene = {
     route,
     bounds,
+    padding,
     highlights: highlighted,
     start: ends ? placeAt(stream, ends.startIdx ?? -1) : route[0][0],
     finish: ends ? placeAt(stream, ends.endIdx ?? -1) : lastLine[lastLine.length - 1],

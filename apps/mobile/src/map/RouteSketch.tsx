@@ -16,7 +16,7 @@ type Props = {
 };
 
 const SIDE = 160;
-const PADDING = 20;
+const PADDING = { top: 20, right: 20, bottom: 20, left: 20 };
 
 const Outline = ({ line }: { line: Line }): ReactElement => {
   const { primary } = useColors();

@@ -8,13 +8,7 @@ import { metresPerPixelAt } from './projection';
 import type { CameraPose, TileMapProps } from './rendererProps';
 import { useCursorListener } from './useCursorListener';
 
-const { padding, casingColor, casingWidth, routeWidth, highlightWidth, markerSize } = MAP_LOOK;
-const PADDING = {
-  paddingTop: padding,
-  paddingBottom: padding,
-  paddingLeft: padding,
-  paddingRight: padding,
-};
+const { casingColor, casingWidth, routeWidth, highlightWidth, markerSize } = MAP_LOOK;
 const ROUND = { lineCap: 'round', lineJoin: 'round' } as const;
 const NO_CURSOR: GeoJSON.FeatureCollection = { type: 'FeatureCollection', features: [] };
 const CURSOR = {
@@ -44,6 +38,13 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
   const route = useMemo(() => linesShape(scene.route), [scene.route]);
   const highlights = useMemo(() => linesShape(scene.highlights), [scene.highlights]);
   const [sw, ne] = scene.bounds;
+  const { top, right, bottom, left } = scene.padding;
+  const padding = {
+    paddingTop: top,
+    paddingRight: right,
+    paddingBottom: bottom,
+    paddingLeft: left,
+  };
 
   const follow = useCallback(
     (idx: number) => {
@@ -81,7 +82,7 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
       }}>
       <Mapbox.Camera
         ref={camera}
-        defaultSettings={cameraAt ? stopOf(cameraAt(0)) : { bounds: { sw, ne }, padding: PADDING }}
+        defaultSettings={cameraAt ? stopOf(cameraAt(0)) : { bounds: { sw, ne }, padding }}
       />
       {cameraAt && (
         <Mapbox.RasterDemSource

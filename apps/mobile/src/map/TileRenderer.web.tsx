@@ -16,7 +16,7 @@ const NO_SUCH_TILE = 404;
 /** The map on the web, drawn by MapLibre. */
 const TileRenderer = (props: TileMapProps): ReactElement => {
   const { basemap, stream, scene, cursorIdx, cameraAt, isEmbedded, onTap, onReady, onFail } = props;
-  const { bounds, route, routeColor, highlights, highlightColor, start, finish } = scene;
+  const { bounds, padding, route, routeColor, highlights, highlightColor, start, finish } = scene;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap | null>(null);
 
@@ -28,7 +28,7 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
     const element = container.current;
     if (!element) return;
     try {
-      const created = createMap(element, { basemap, cameraAt, isEmbedded, bounds });
+      const created = createMap(element, { basemap, cameraAt, isEmbedded, bounds, padding });
       created.once('style.load', () => setMap(created));
       created.once('load', onReady);
       created.on('click', (event) => tap(event));
@@ -44,7 +44,7 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
     } catch {
       onFail();
     }
-  }, [basemap, cameraAt, isEmbedded, bounds, onReady, onFail]);
+  }, [basemap, cameraAt, isEmbedded, bounds, padding, onReady, onFail]);
 
   useEffect(() => {
     if (map) showLines(map, 'route', route, routeColor);

@@ -10,12 +10,15 @@ import {
 export type LonLat = [number, number];
 export type Line = LonLat[];
 export type Bounds = [southWest: LonLat, northEast: LonLat];
+export type Padding = Record<'top' | 'right' | 'bottom' | 'left', number>;
 export type MappedStream = Pick<RideStream, 'lat' | 'lon' | 'altM'>;
 
 /** Everything that a renderer draws, but the cursor. */
 export interface Scene {
   route: Line[];
   bounds: Bounds;
+  /** The pixels to keep clear around the bounds. */
+  padding: Padding;
   highlights: Line[];
   start: LonLat | null;
   finish: LonLat | null;

@@ -1,5 +1,5 @@
 import { METRES_PER_DEGREE } from '@terrain/analytics';
-import type { Bounds, Line, LonLat } from './geometry';
+import type { Bounds, Line, LonLat, Padding } from './geometry';
 
 /** About 100 m, so that a ride on the spot is not blown up to fill the view. */
 const MIN_SPAN_DEG = 0.001;
@@ -16,19 +16,19 @@ export interface Projection {
 export function fitInto(
   [[west, south], [east, north]]: Bounds,
   { width, height }: { width: number; height: number },
-  padding: number,
+  { top, right, bottom, left }: Padding,
 ): Projection {
   const [midLon, midLat] = [(west + east) / 2, (south + north) / 2];
   const shrink = Math.cos((midLat * Math.PI) / 180);
   const scale = Math.min(
-    Math.max(1, width - 2 * padding) / Math.max(MIN_SPAN_DEG, (east - west) * shrink),
-    Math.max(1, height - 2 * padding) / Math.max(MIN_SPAN_DEG, north - south),
+    Math.max(1, width - left - right) / Math.max(MIN_SPAN_DEG, (east - west) * shrink),
+    Math.max(1, height - top - bottom) / Math.max(MIN_SPAN_DEG, north - south),
   );
   const xScale = scale * shrink;
   return {
-    x0: width / 2 - midLon * xScale,
+    x0: (width + left - right) / 2 - midLon * xScale,
     xScale,
-    y0: height / 2 + midLat * scale,
+    y0: (height + top - bottom) / 2 + midLat * scale,
     yScale: -scale,
   };
 }

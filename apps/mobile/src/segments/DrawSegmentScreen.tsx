@@ -1,6 +1,35 @@
+import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import TopBar from '../ui/TopBar';
+import { useTranslation } from 'react-i18next';
+import RouteLoader from '../map/RouteLoader';
+import type { ScreenProps } from '../shell/routes';
+import DrawingBoard from './DrawingBoard';
+import RidePicker from './RidePicker';
 
-const DrawSegmentScreen = (): ReactElement => <TopBar />;
+const DrawSegmentScreen = ({ route, navigation }: ScreenProps<'DrawSegment'>): ReactElement => {
+  const { t } = useTranslation();
+  const rideId = route.params?.rideId;
+  if (rideId === undefined) {
+    return <RidePicker onPick={(picked) => navigation.push('DrawSegment', { rideId: picked })} />;
+  }
+
+  /** The new segment takes the place of both steps, so that Back leads to where drawing began. */
+  const showSegment = (segmentId: string): void =>
+    navigation.dispatch(({ routes }) => {
+      const before = routes.filter(({ name }) => name !== 'DrawSegment');
+      const segment = { name: 'Segment', params: { segmentId } };
+      const kept = before.map(({ key, name, params }) => ({ key, name, params }));
+      return CommonActions.reset({ index: kept.length, routes: [...kept, segment] });
+    });
+
+  return (
+    <RouteLoader
+      rideId={rideId}
+      title={t('segments.draw.title')}
+      refusal={t('segments.draw.no-route')}>
+      {(ride, stream) => <DrawingBoard ride={ride} stream={stream} onSaved={showSegment} />}
+    </RouteLoader>
+  );
+};
 
 export default DrawSegmentScreen;

@@ -1,6 +1,76 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { errorText, isRefusal } from '../api/errors';
+import { useApiMutation } from '../api/mutations';
+import { useApiQuery } from '../api/queries';
+import { useViewer } from '../api/useViewer';
+import type { ScreenProps } from '../shell/routes';
+import ConfirmDialog from '../ui/ConfirmDialog';
+import IconAction from '../ui/IconAction';
+import QueryView from '../ui/QueryView';
+import ScrollColumn from '../ui/ScrollColumn';
 import TopBar from '../ui/TopBar';
+import AttemptList from './AttemptList';
+import StarButton from './StarButton';
 
-const SegmentScreen = (): ReactElement => <TopBar />;
+const SegmentScreen = ({ route, navigation }: ScreenProps<'Segment'>): ReactElement => {
+  const { t } = useTranslation();
+  const { guardWrite } = useViewer();
+  const params = { id: route.params.segmentId };
+  const query = useApiQuery('getSegment', { params });
+  const segment = isRefusal(query.error) ? undefined : query.data;
+  const [isDeleting, setDeleting] = useState(false);
+  const deletion = useApiMutation('deleteSegment', {
+    invalidates: ['listSegments', 'listRideEfforts'],
+    showsError: true,
+    onSuccess() {
+      setDeleting(false);
+      navigation.goBack();
+    },
+  });
+
+  const actions = segment && (
+    <>
+      <StarButton segment={segment} />
+      {segment.source === 'custom' && (
+        <IconAction
+          icon="delete-outline"
+          label={t('segments.delete')}
+          onPress={() => guardWrite(() => setDeleting(true))}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      <TopBar
+        title={segment?.name ?? t('segments.segment')}
+        isLoading={query.isFetching}
+        actions={actions}
+      />
+      {segment ? (
+        <AttemptList segment={segment} />
+      ) : (
+        <ScrollColumn>
+          <QueryView query={query}>{() => null}</QueryView>
+        </ScrollColumn>
+      )}
+      {segment && isDeleting && (
+        <ConfirmDialog
+          title={t('segments.delete-title', { name: segment.name })}
+          message={t('segments.delete-message')}
+          error={deletion.error && errorText(deletion.error)}
+          onDismiss={() => setDeleting(false)}
+          confirm={{
+            label: t('common.delete'),
+            isDestructive: true,
+            isBusy: deletion.isPending,
+            onPress: () => deletion.mutate({ params }),
+          }}
+        />
+      )}
+    </>
+  );
+};
 
 export default SegmentScreen;

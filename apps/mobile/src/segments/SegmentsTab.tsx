@@ -1,6 +1,91 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useApiPages } from '../api/queries';
+import { useSubscriberAction } from '../billing/useSubscriberAction';
+import { SIZES } from '../theme/tokens';
+import ActionButton from '../ui/ActionButton';
+import ChoiceToggle from '../ui/ChoiceToggle';
+import ColumnList from '../ui/ColumnList';
+import EmptyBanner from '../ui/EmptyBanner';
+import QueryView from '../ui/QueryView';
+import Skeleton from '../ui/Skeleton';
 import TopBar from '../ui/TopBar';
+import MoreButton from './MoreButton';
+import SegmentCard from './SegmentCard';
 
-const SegmentsTab = (): ReactElement => <TopBar isTab />;
+const FILTERS = ['all', 'starred'] as const;
+
+const SegmentsTab = (): ReactElement => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const asSubscriber = useSubscriberAction();
+  const [filter, setFilter] = useState<(typeof FILTERS)[number]>('all');
+  const pages = useApiPages('listSegments', { query: { filter } });
+
+  const head = (
+    <View style={styles.head}>
+      <ChoiceToggle
+        label={t('segments.filter')}
+        value={filter}
+        choices={FILTERS.map((value) => ({ value, label: t(`segments.${value}`) }))}
+        onChange={setFilter}
+      />
+      <ActionButton
+        mode="contained"
+        icon="vector-polyline-plus"
+        onPress={() => asSubscriber(() => navigation.navigate('DrawSegment'))}>
+        {t('segments.draw.title')}
+      </ActionButton>
+    </View>
+  );
+  const empty =
+    filter === 'all' ? (
+      <EmptyBanner
+        icon="flag-checkered"
+        title={t('segments.empty')}
+        hint={t('segments.empty-hint')}
+      />
+    ) : (
+      <EmptyBanner
+        icon="star-outline"
+        title={t('segments.none-starred')}
+        hint={t('segments.none-starred-hint')}
+      />
+    );
+
+  return (
+    <>
+      <TopBar
+        isTab
+        title={t('segments.title')}
+        isLoading={pages.isFetching}
+        onRefresh={() => void pages.refetch()}
+      />
+      <ColumnList
+        data={pages.data?.pages.flatMap((page) => page.segments)}
+        renderItem={({ item }) => <SegmentCard segment={item} />}
+        ListHeaderComponent={head}
+        ListEmptyComponent={
+          <QueryView query={pages} skeleton={<Skeleton count={5} height={96} />}>
+            {() => empty}
+          </QueryView>
+        }
+        ListFooterComponent={<MoreButton label={t('segments.more')} pages={pages} />}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SIZES.inset,
+  },
+});
 
 export default SegmentsTab;

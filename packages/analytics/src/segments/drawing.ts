@@ -2,7 +2,7 @@ import { haversineM } from '../ride/geo.ts';
 import { routePolyline } from '../ride/polyline.ts';
 import { sliceStream } from '../ride/stream.ts';
 import type { Position, RideStream } from '../ride/types.ts';
-import { passesOf, trackOf, type Track } from './track.ts';
+import { indexReaching, passesOf, trackOf, type Track } from './track.ts';
 
 /** Any shorter, and the two ends' circles would decide more than the riding between them. */
 export const MIN_SEGMENT_LENGTH_M = 100;
@@ -66,4 +66,10 @@ export function stretchBetween(track: Track, fromIdx: number, toIdx: number): St
     }
   }
   return shortest;
+}
+
+/** The sample about so many metres on, or back; always another one, unless the track ends. */
+export function movedAlong({ sampleIdx, alongM }: Track, idx: number, metres: number): number {
+  const at = indexReaching(alongM, alongM[sampleIdx.indexOf(idx)] + metres);
+  return sampleIdx[metres > 0 ? Math.ceil(at) : Math.floor(at)];
 }

@@ -3,7 +3,6 @@ import { addProtocol, Map as LibreMap, type GeoJSONSource, type MapOptions } fro
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { t } from '../../i18n';
 import { linesShape, type Scene } from '../geometry';
-import { MAP_LOOK } from '../look';
 import type { TileMapProps } from '../rendererProps';
 import { DRAWN_PROTOCOL, styleOf } from './style';
 
@@ -22,16 +21,17 @@ addProtocol(DRAWN_PROTOCOL, async ({ url }, { signal }) => {
   return { data: await createImageBitmap(new ImageData(pixels, TILE_SIZE, TILE_SIZE)) };
 });
 
-type Setup = Pick<TileMapProps, 'basemap' | 'cameraAt' | 'isEmbedded'> & Pick<Scene, 'bounds'>;
+type Setup = Pick<TileMapProps, 'basemap' | 'cameraAt' | 'isEmbedded'> &
+  Pick<Scene, 'bounds' | 'padding'>;
 
 /** Throws in a browser without WebGL. */
 export function createMap(container: HTMLElement, setup: Setup): LibreMap {
-  const { basemap, cameraAt, isEmbedded, bounds } = setup;
+  const { basemap, cameraAt, isEmbedded, bounds, padding } = setup;
   const view: Partial<MapOptions> = cameraAt
     ? { ...cameraAt(0), maxPitch: MAX_PITCH, interactive: false }
     : {
         bounds,
-        fitBoundsOptions: { padding: MAP_LOOK.padding, maxZoom: MAX_FIT_ZOOM },
+        fitBoundsOptions: { padding, maxZoom: MAX_FIT_ZOOM },
         maxPitch: 0,
       };
   const map = new LibreMap({

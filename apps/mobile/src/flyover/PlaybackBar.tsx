@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { formatStopwatch } from '../format/durations';
+import CursorText from '../plots/trace/CursorText';
+import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
+import ChoiceToggle from '../ui/ChoiceToggle';
+import Column from '../ui/Column';
+import Scrubber from './Scrubber';
+import { RATES, type Playback } from './usePlayback';
+
+type Props = { playback: Playback; altM: Float64Array | null };
+
+const PlaybackBar = ({ playback, altM }: Props): ReactElement => {
+  const { isPlaying, toggle, rate, setRate, clockS, lengthS } = playback;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const action = isPlaying ? 'pause' : 'play';
+  return (
+    <View style={{ backgroundColor: colors.surface, paddingBottom: useSafeAreaInsets().bottom }}>
+      <Column style={styles.column}>
+        <Scrubber playback={playback} altM={altM} />
+        <View style={styles.row}>
+          <Pressable
+            role="button"
+            aria-label={t(`flyover.${action}`)}
+            onPress={toggle}
+            style={({ pressed }) => [
+              styles.play,
+              { backgroundColor: colors.primary },
+              pressed && PRESSED,
+            ]}>
+            <Icon source={action} size={28} color={colors.onPrimary} />
+          </Pressable>
+          <View testID="playback-clock" style={styles.clock}>
+            <CursorText cursorIdx={clockS} textAt={formatStopwatch} style={styles.now} />
+            <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>
+              {formatStopwatch(lengthS)}
+            </Text>
+          </View>
+          <ChoiceToggle
+            label={t('flyover.rate')}
+            value={rate}
+            choices={RATES.map((value) => ({ value, label: t('flyover.times', { rate: value }) }))}
+            onChange={setRate}
+          />
+        </View>
+      </Column>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: { gap: 6, paddingVertical: SIZES.inset },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SIZES.inset },
+  play: { width: 48, height: 48, borderRadius: 24, alignItems: 'center', justifyContent: 'center' },
+  clock: { flex: 1 },
+  now: { ...TYPE.title, fontVariant: ['tabular-nums'] },
+});
+
+export default PlaybackBar;

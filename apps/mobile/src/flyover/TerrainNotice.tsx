@@ -1,0 +1,47 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import type { TileState } from '../map/useTiles';
+import { SIZES, TYPE, useColors } from '../theme/tokens';
+import ActionButton from '../ui/ActionButton';
+
+type Props = { state: TileState; onRetry: () => void; onSettled: () => void };
+
+/** Says why the flyover shows the plain route in place of terrain. */
+const TerrainNotice = ({ state, onRetry, onSettled }: Props): ReactElement | null => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  useEffect(() => {
+    if (state !== 'loading') onSettled();
+  }, [state, onSettled]);
+  if (state === 'ready') return null;
+  return (
+    <View role="status" style={[styles.notice, { backgroundColor: colors.inverseSurface }]}>
+      <Text style={[styles.text, { color: colors.inverseOnSurface }]}>
+        {t(`flyover.terrain.${state}`)}
+      </Text>
+      {state === 'unreachable' && (
+        <ActionButton compact textColor={colors.inversePrimary} onPress={onRetry}>
+          {t('common.retry')}
+        </ActionButton>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notice: {
+    position: 'absolute',
+    bottom: SIZES.inset,
+    maxWidth: '94%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    borderRadius: 25,
+  },
+  text: { ...TYPE.line, flexShrink: 1, padding: 10 },
+});
+
+export default TerrainNotice;

@@ -1,0 +1,70 @@
+import type { Attempt } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { useUnits } from '../format/useUnits';
+import { TYPE, useColors } from '../theme/tokens';
+import QueryView from '../ui/QueryView';
+import SectionCard from '../ui/SectionCard';
+import Skeleton from '../ui/Skeleton';
+import ComparedAttempt from './ComparedAttempt';
+import OverlayPlot from './OverlayPlot';
+import { useAttemptSamples } from './useAttemptSamples';
+
+type Props = { lengthM: number; best: Attempt; chosen: Attempt };
+
+const OverlayCard = ({ lengthM, best, chosen }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { speed, distance } = useUnits();
+  const [ofBest, ofChosen] = [useAttemptSamples(best), useAttemptSamples(chosen)];
+  const isPair = chosen.id !== best.id;
+  const bestLook = { key: 'best', name: t('segments.best'), color: colors.primary, lineWidth: 2.5 };
+  const chosenLook = {
+    key: 'chosen',
+    name: t('segments.chosen'),
+    color: colors.secondary,
+    lineWidth: 2.5,
+    dash: '6 3',
+  };
+  const awaited = [ofBest.query, ofChosen.query].find((query) => query && !query.data);
+
+  function plot(): ReactElement {
+    if (awaited) {
+      return (
+        <QueryView query={awaited} skeleton={<Skeleton count={1} height={202} />}>
+          {() => null}
+        </QueryView>
+      );
+    }
+    if (!ofBest.splits || !ofChosen.splits) {
+      return (
+        <Text style={[TYPE.body, { color: colors.onSurfaceVariant }]}>
+          {t('segments.overlay.no-samples')}
+        </Text>
+      );
+    }
+    return (
+      <OverlayPlot
+        lengthM={lengthM}
+        best={{ look: bestLook, splits: ofBest.splits }}
+        chosen={isPair ? { look: chosenLook, splits: ofChosen.splits } : undefined}
+      />
+    );
+  }
+
+  return (
+    <SectionCard
+      title={t(isPair ? 'segments.overlay.title' : 'segments.overlay.only-best')}
+      subtitle={t('segments.overlay.subtitle', { speed: speed.unit, distance: distance.unit })}>
+      {plot()}
+      <View>
+        <ComparedAttempt attempt={best} look={bestLook} />
+        {isPair && <ComparedAttempt attempt={chosen} look={chosenLook} />}
+      </View>
+    </SectionCard>
+  );
+};
+
+export default OverlayCard;

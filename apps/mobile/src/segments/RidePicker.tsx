@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiPages } from '../api/queries';
+import RideCard from '../rides/cards/RideCard';
+import ColumnList from '../ui/ColumnList';
+import EmptyBanner from '../ui/EmptyBanner';
+import QueryView from '../ui/QueryView';
+import Skeleton from '../ui/Skeleton';
+import TopBar from '../ui/TopBar';
+import MoreButton from './MoreButton';
+
+type Props = { onPick: (rideId: string) => void };
+
+/** The rides that have a route to draw on, newest first. */
+const RidePicker = ({ onPick }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const pages = useApiPages('listRides', { query: {} });
+  const rides = pages.data?.pages.flatMap((page) => page.rides);
+  return (
+    <>
+      <TopBar
+        title={t('segments.draw.title')}
+        subtitle={t('segments.draw.pick')}
+        isLoading={pages.isFetching}
+      />
+      <ColumnList
+        data={rides?.filter(({ polyline, streamState }) => polyline && streamState !== 'none')}
+        renderItem={({ item }) => <RideCard ride={item} onPress={() => onPick(item.id)} />}
+        ListEmptyComponent={
+          <QueryView query={pages} skeleton={<Skeleton count={4} height={150} />}>
+            {() =>
+              !pages.hasNextPage && (
+                <EmptyBanner
+                  icon="map-marker-off-outline"
+                  title={t('segments.draw.no-rides')}
+                  hint={t('segments.draw.no-rides-hint')}
+                />
+              )
+            }
+          </QueryView>
+        }
+        ListFooterComponent={<MoreButton label={t('rides.older')} pages={pages} />}
+      />
+    </>
+  );
+};
+
+export default RidePicker;

@@ -1,0 +1,32 @@
+import type { Segment } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../api/mutations';
+import { useRefresh } from '../api/queries';
+import { useViewer } from '../api/useViewer';
+import { useColors } from '../theme/tokens';
+import IconAction from '../ui/IconAction';
+
+type Props = { segment: Pick<Segment, 'id' | 'name' | 'starred'> };
+
+const StarButton = ({ segment: { id, name, starred } }: Props): ReactElement => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { guardWrite } = useViewer();
+  const refresh = useRefresh();
+  // Pending until the lists agree, so that the star changes at once and never flickers back.
+  const { mutate, isPending, variables } = useApiMutation('starSegment', {
+    onSuccess: () => refresh(['listSegments', 'getSegment']),
+  });
+  const isStarred = isPending ? variables.body.starred : starred;
+  return (
+    <IconAction
+      icon={isStarred ? 'star' : 'star-outline'}
+      color={isStarred ? colors.secondary : undefined}
+      label={t(isStarred ? 'segments.unstar' : 'segments.star', { name })}
+      onPress={() => guardWrite(() => mutate({ params: { id }, body: { starred: !isStarred } }))}
+    />
+  );
+};
+
+export default StarButton;
