@@ -1,5 +1,5 @@
-// Finds the easiest way between neighbouring villages and writes src/world/roads.json.
-// Run it after changing the landscape: npx tsx packages/sample-rider/scripts/surveyRoads.ts
+// Finds the easiest way between neighbouring villages and writes src/world/surveyedRoads.ts.
+// After changing the landscape, run it with `npx tsx`, and then `npm run format`.
 import { writeFileSync } from 'node:fs';
 import { encodePolyline } from '@terrain/analytics';
 import TinyQueue from 'tinyqueue';
@@ -79,6 +79,6 @@ const roads = villages.flatMap((line, column) =>
   ),
 );
 writeFileSync(
-  new URL('../src/world/roads.json', import.meta.url),
-  `${JSON.stringify(roads, null, 2)}\n`,
+  new URL('../src/world/surveyedRoads.ts', import.meta.url),
+  `// Written by scripts/surveyRoads.ts.\nexport const SURVEYED_ROADS = ${JSON.stringify(roads)};\n`,
 );

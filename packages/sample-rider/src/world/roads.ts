@@ -1,6 +1,6 @@
 import { decodePolyline } from '@terrain/analytics';
 import { heightOf, pointOf, type Point } from './landscape.ts';
-import surveyed from './roads.json';
+import { SURVEYED_ROADS } from './surveyedRoads.ts';
 
 /** The distance between two points of a road. */
 export const STEP_M = 25;
@@ -47,7 +47,7 @@ function build(polyline: string): RoadPoint[] {
 let network: { from: string; to: string; points: RoadPoint[] }[] | undefined;
 
 export function roadNetwork(): NonNullable<typeof network> {
-  return (network ??= surveyed.map(({ from, to, polyline }) => ({
+  return (network ??= SURVEYED_ROADS.map(({ from, to, polyline }) => ({
     from,
     to,
     points: build(polyline),
