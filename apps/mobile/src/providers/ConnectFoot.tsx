@@ -20,7 +20,7 @@ const ConnectFoot = ({ rideCount: count, onContinue }: Props): ReactElement => {
           {count === 0 && t('providers.no-rides')}
           {!!count && t('providers.history', { count })}
         </Text>
-        <ActionButton mode={count ? 'contained' : 'outlined'} onPress={onContinue}>
+        <ActionButton mode={count ? 'contained' : 'contained-tonal'} onPress={onContinue}>
           {t('common.continue')}
         </ActionButton>
       </Column>

@@ -112,7 +112,7 @@ test('I6: a limited history states its limit and offers the archive', async () =
     }),
   );
   expect(await screen.findByText('Strava gives rides back to 4 Jun 2026.')).toBeTruthy();
-  await press('Import an archive');
+  await press('Import an archive, Strava');
   expect(screen.getByRole('button', { name: "Open Strava's export page" })).toBeTruthy();
 });
 

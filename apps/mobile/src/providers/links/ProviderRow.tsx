@@ -53,7 +53,11 @@ const ProviderRow = ({ status, attempt, onRemedy, onOpen }: Props): ReactElement
           )}
           {notes.length > 0 && <Text style={TYPE.line}>{notes.join(' ')}</Text>}
           {remedy !== null && remedy !== 'link' && (
-            <PillAction label={t(`providers.remedy.${remedy}`)} onPress={() => onRemedy(remedy)} />
+            <PillAction
+              label={t(`providers.remedy.${remedy}`)}
+              accessibilityLabel={`${t(`providers.remedy.${remedy}`)}, ${label}`}
+              onPress={() => onRemedy(remedy)}
+            />
           )}
         </View>
       )}
@@ -73,6 +77,7 @@ const styles = StyleSheet.create({
   notes: {
     alignItems: 'flex-start',
     gap: 2,
+    marginTop: -4,
     paddingLeft: TONE_ICON_SIZE + 2 * SIZES.inset,
     paddingRight: SIZES.inset,
     paddingBottom: 8,

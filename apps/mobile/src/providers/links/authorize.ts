@@ -17,6 +17,7 @@ export async function authorize(url: string): Promise<LinkReturn | null> {
   });
   try {
     const result = await request.promptAsync({ authorizationEndpoint: url }, { url });
+    if (result.type === 'locked') return { error: 'window-open' };
     return 'params' in result ? result.params : null;
   } catch (error) {
     if (!isPopupBlocked(error)) throw error;

@@ -14,6 +14,8 @@ interface Linking {
   link: (status: ProviderStatus) => void;
 }
 
+const REFUSALS = [...linkReturnError.options, 'window-open'] as const;
+
 const refusedWith = (error: unknown, label: string): Attempt => ({
   step: 'refused',
   message: hasCode(error, 'athlete-already-linked')
@@ -34,7 +36,7 @@ export function useLinking(providers: ProviderStatus[]): Linking {
   async function finish(status: ProviderStatus, { ticket, error }: LinkReturn): Promise<void> {
     const { provider: id, label } = status;
     if (!ticket) {
-      const cause = linkReturnError.safeParse(error).data ?? 'expired';
+      const cause = REFUSALS.find((known) => known === error) ?? 'expired';
       return note(id, { step: 'refused', message: t(`providers.refusal.${cause}`, { label }) });
     }
     if (ticket === spentTicket.current) return;
