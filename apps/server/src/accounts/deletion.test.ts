@@ -1,10 +1,15 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { gpxOf, steadyRide, zipOf } from '@terrain/ride-files/testing';
+import { gpxOf, gpxTrack, steadyRide, zipOf } from '@terrain/ride-files/testing';
 import { remoteControls } from '@terrain/stand-ins';
 import { expect, test } from 'vitest';
 import { copyOf, giveCopies, steadyStream } from '../testing/copies.ts';
-import { importSampleHistory, linkSampleProvider, subscribe, until } from '../testing/riderSteps.ts';
+import {
+  importSampleHistory,
+  linkSampleProvider,
+  subscribe,
+  until,
+} from '../testing/riderSteps.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
 
 const server = await serverForThisFile({ env: { SAMPLE_RIDES: '60' } });
@@ -38,7 +43,7 @@ test('Delete account in the middle of imports leaves nothing of the rider', asyn
   await friend.call('follow', { params: { id: rider.id } });
   const link = server.client(`Share ${(await rider.call('createShareLink')).token}`);
 
-  const gpx = gpxOf(steadyRide());
+  const gpx = gpxOf(gpxTrack(steadyRide('2026-05-01T09:00:00Z', 600)));
   const archive = zipOf(Object.fromEntries([...Array(200).keys()].map((i) => [`${i}.gpx`, gpx])));
   await linkSampleProvider(rider, 'strava');
   await until(async () => (await rider.call('getHistory')).pendingRides > 0, 10);
@@ -50,7 +55,9 @@ test('Delete account in the middle of imports leaves nothing of the rider', asyn
   await server.drainJobs();
 
   for (const [table, rows] of Object.entries(await rowsByTable())) {
-    const left = SHARED_TABLES.test(table) ? rows.filter(({ found }) => found.includes(rider.id)) : rows;
+    const left = SHARED_TABLES.test(table)
+      ? rows.filter(({ found }) => found.includes(rider.id))
+      : rows;
     expect(left, table).toEqual([]);
   }
   const uploads = readdirSync(config.dataDir, { recursive: true, withFileTypes: true })

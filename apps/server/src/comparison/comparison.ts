@@ -7,9 +7,10 @@ import {
   TIERS,
   type Tier,
 } from '@terrain/analytics';
-import { sourceId, type TierComparison } from '@terrain/contract';
+import type { TierComparison } from '@terrain/contract';
 import { sql } from 'kysely';
 import type { Services } from '../platform/services.ts';
+import { mayLeaveOwner } from '../rides/sight.ts';
 
 /** Ids are random, so the first active riders by id are a fair sample of a larger service. */
 const MAX_OTHER_RIDERS = 1000;
@@ -24,13 +25,12 @@ interface RiderSpeed {
 
 async function readSpeeds({ db, clock, sources }: Services, userId: string): Promise<RiderSpeed[]> {
   const today = dayOfIso(clock.now().toISOString().slice(0, 10));
-  const ownerOnlySources = sourceId.options.filter((source) => sources[source].ownerOnly);
   // These conditions repeat those of the index `rides_comparable`, so that it can serve them.
   const countedRides = sql`
     from rides
     where rides.user_id = riders.id and kind = 'outdoor' and tier is not null and moving_s > 0
       and local_date between ${isoOfDay(today - COMPARISON_DAYS + 1)} and ${isoOfDay(today + 1)}
-      and not (sources <@ ${ownerOnlySources}::text[])`;
+      and ${mayLeaveOwner(sources)}`;
   const { rows } = await sql<RiderSpeed>`
     select riders.id = ${userId} as is_own, riders.is_sample, speeds.*
     from (

@@ -6,7 +6,9 @@ import { subscribe } from '../testing/riderSteps.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
 
 const server = await serverForThisFile();
-const [owner, follower, stranger, other] = await Promise.all([1, 2, 3, 4].map(() => server.signIn()));
+const [owner, follower, stranger, other] = await Promise.all(
+  [1, 2, 3, 4].map(() => server.signIn()),
+);
 await subscribe(owner);
 await owner.call('updateMe', { body: { defaultVisibility: 'followers' } });
 await follower.call('follow', { params: { id: owner.id } });
@@ -38,7 +40,12 @@ const sharedRide = { ...ownDashboard, stranger: 404 };
 const sharedRideWithoutLinks = { ...ownAccount, stranger: 404 };
 const ownersAlone = { ...ownAccount, stranger: 404, follower: 404 };
 const subscribers = { ...ownAccount, stranger: 402, follower: 402 };
-const ridersGet = (status) => ({ ...ownAccount, stranger: status, follower: status, owner: status });
+const ridersGet = (status) => ({
+  ...ownAccount,
+  stranger: status,
+  follower: status,
+  owner: status,
+});
 
 const newBike = { body: { name: 'Steel' } };
 const newGoal = { body: { type: 'distance', target: 100, period: 'week' } };
