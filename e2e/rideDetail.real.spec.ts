@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { streamFromJson } from '@terrain/analytics';
-import { figuresOfStretch } from '../apps/mobile/src/rides/detail/samples.ts';
+import { figuresOfStretch, streamFromJson } from '@terrain/analytics';
 import { expect, importFile, test } from './support/fixtures.ts';
 
 const folder = process.env.REAL_RIDES_DIR;

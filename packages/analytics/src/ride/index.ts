@@ -4,6 +4,7 @@ export * from './geo.ts';
 export * from './load.ts';
 export { MAX_SAMPLE_GAP_S, movingSecondsOf } from './moving.ts';
 export * from './polyline.ts';
+export * from './selection.ts';
 export * from './stream.ts';
 export * from './tiers.ts';
 export * from './types.ts';

@@ -1,4 +1,5 @@
 // Joins the parts of a ride: they share one cursor, one selection and one lit zone.
+import { figuresOfStretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useScrub } from '../../plots/trace/useScrub';
@@ -12,7 +13,6 @@ import RideHeading from './RideHeading';
 import RideLayout from './RideLayout';
 import RoutePreview from './RoutePreview';
 import RouteSection, { useMapHeight } from './RouteSection';
-import { figuresOfStretch } from './samples';
 import SelectionPanel from './SelectionPanel';
 import { hasLoad, hasZones } from './sensors';
 import { usePeers, useSamples } from './useRideDetail';

@@ -1,6 +1,6 @@
 // The figures of the selected part, docked at the foot of the page so that any chart can be dragged.
 import { useNavigation } from '@react-navigation/native';
-import type { Stretch } from '@terrain/analytics';
+import type { Stretch, StretchFigures } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,6 @@ import { TYPE, useColors } from '../../theme/tokens';
 import Column from '../../ui/Column';
 import IconAction from '../../ui/IconAction';
 import FigureRow from './FigureRow';
-import type { StretchFigures } from './samples';
 import ZoneStrip from './zones/ZoneStrip';
 
 type Props = {

@@ -1,11 +1,10 @@
 // The zones as one stacked bar.
-import { wholePercents } from '@terrain/analytics';
+import { wholePercents, type ZoneTimes } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { ZONE_LOOKS } from '../../../theme/zoneLooks';
-import type { ZoneTimes } from '../samples';
 
 type Props = { times: ZoneTimes };
 

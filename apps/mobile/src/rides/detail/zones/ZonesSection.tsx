@@ -1,5 +1,5 @@
 // Time in the power or heart-rate zones, for the ride or for the selected part of it.
-import type { HistoryRide } from '@terrain/analytics';
+import type { HistoryRide, StretchFigures } from '@terrain/analytics';
 import type { RideDetail, ThresholdKind } from '@terrain/contract';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import Absence from '../Absence';
 import Note from '../Note';
 import Part from '../Part';
 import { peerGroupOf, usualSharesOf } from '../peers';
-import type { Samples, StretchFigures } from '../samples';
+import type { Samples } from '../samples';
 import SensorAbsence from '../SensorAbsence';
 import { lacksSensor } from '../sensors';
 import ZoneHistogram from './ZoneHistogram';

@@ -3,6 +3,8 @@ import { lengthOf, type Ruler } from '../../../plots/trace/ruler';
 
 /** About one slot to a pixel of a phone's chart. */
 const SLOTS = 300;
+/** A gap of up to this share of a slot is too fine to see. */
+const BRIDGED_SHARE = 0.25;
 
 /**
  * Where a ride was spent from `floor` up to `ceiling`. Power leaves and enters a zone every few
@@ -41,7 +43,7 @@ export function zoneStretches(
   for (const { seconds, startIdx, endIdx } of used) {
     if (seconds < leastLitS) continue;
     const last = stretches[stretches.length - 1];
-    if (last && time[startIdx] - time[last.endIdx] < slotS) last.endIdx = endIdx;
+    if (last && time[startIdx] - time[last.endIdx] <= slotS * BRIDGED_SHARE) last.endIdx = endIdx;
     else stretches.push({ startIdx, endIdx });
   }
   return stretches;
