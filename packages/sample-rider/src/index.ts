@@ -8,3 +8,4 @@ export { sampleSegments, type SampleSegment } from './world/segments.ts';
 export { sampleZones } from './zones.ts';
 export * from './tiles/index.ts';
 export { SAMPLE_NEIGHBOURS } from './neighbours.ts';
+export { isInLandscape, isSampleStream, sampleAir } from './weather.ts';

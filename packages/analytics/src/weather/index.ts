@@ -1,1 +1,3 @@
-export {};
+export { windAt, type Air, type Timed, type Wind } from './air.ts';
+export * from './conditions.ts';
+export * from './cost.ts';

@@ -1,0 +1,68 @@
+// The wind, with an arrow that points the way it blew, and the temperature.
+import type { RideWeather } from '@terrain/contract';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from 'react-native-paper';
+import { useUnits } from '../format/useUnits';
+import { SIZES, TYPE, useColors } from '../theme/tokens';
+
+const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+const CALM_MS = 0.3;
+const ICON_SIZE = 24;
+
+type ReadingProps = { value: string; label: string; children: ReactNode };
+
+const Reading = ({ value, label, children }: ReadingProps): ReactElement => {
+  const colors = useColors();
+  return (
+    <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.reading}>
+      <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>{children}</View>
+      <View style={styles.texts}>
+        <Text style={styles.value}>{value}</Text>
+        <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>{label}</Text>
+      </View>
+    </View>
+  );
+};
+
+const Conditions = ({ weather }: { weather: RideWeather }): ReactElement => {
+  const { t } = useTranslation();
+  const units = useUnits();
+  const color = useColors().onPrimaryContainer;
+  const { windMs, windDirDeg, tempC, source } = weather;
+  return (
+    <View style={styles.row}>
+      {windMs !== null && windDirDeg !== null && (
+        <Reading
+          value={units.speed.text(windMs)}
+          label={t(
+            `weather.wind.${windMs < CALM_MS ? 'calm' : COMPASS[Math.round(windDirDeg / 45) % 8]}`,
+          )}>
+          <View style={{ transform: [{ rotate: `${windDirDeg + 180}deg` }] }}>
+            <Icon
+              source={windMs < CALM_MS ? 'circle-outline' : 'arrow-up'}
+              size={ICON_SIZE}
+              color={color}
+            />
+          </View>
+        </Reading>
+      )}
+      <Reading
+        value={units.temperature.text(tempC)}
+        label={t(source === 'device' ? 'weather.device-temperature' : 'weather.temperature')}>
+        <Icon source="thermometer" size={ICON_SIZE} color={color} />
+      </Reading>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.inset },
+  reading: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  disc: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
+  texts: { flexShrink: 1 },
+  value: { fontSize: 16, fontWeight: 'bold' },
+});
+
+export default Conditions;

@@ -1,0 +1,57 @@
+// The day's wind and temperature on Ride detail, and what they cost.
+import type { Credit, RideWeather } from '@terrain/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import Absence from '../rides/detail/Absence';
+import CreditsLine from '../ui/CreditsLine';
+import QueryView from '../ui/QueryView';
+import SectionCard from '../ui/SectionCard';
+import Skeleton from '../ui/Skeleton';
+import Conditions from './Conditions';
+import WeatherCost from './WeatherCost';
+import { useWeatherQuery } from './useRideWeather';
+
+type Props = { rideId: string };
+
+const Contents = ({ weather }: { weather: RideWeather }): ReactElement => {
+  const { t } = useTranslation();
+  const { state, source } = weather;
+  const credits: Credit[] = [
+    { text: t('weather.credit.service'), url: 'https://open-meteo.com/' },
+    { text: t('weather.credit.licence'), url: 'https://creativecommons.org/licenses/by/4.0/' },
+    { text: t('weather.credit.processed'), url: null },
+  ];
+  return (
+    <>
+      {source !== null && <Conditions weather={weather} />}
+      {state === 'ready' && <WeatherCost weather={weather} />}
+      {state !== 'ready' && state !== 'indoors' && (
+        <Absence
+          icon={state === 'pending' ? 'clock-outline' : 'weather-windy'}
+          title={t(`weather.absent.${state}.title`)}
+          hint={t(`weather.absent.${state}.hint`)}
+        />
+      )}
+      {source === 'open-meteo' && <CreditsLine credits={credits} />}
+    </>
+  );
+};
+
+const WeatherCard = ({ rideId }: Props): ReactElement | null => {
+  const { t } = useTranslation();
+  const query = useWeatherQuery(rideId);
+  if (query.data?.state === 'indoors') return null;
+  return (
+    <SectionCard
+      role="region"
+      aria-label={t('weather.title')}
+      title={t('weather.title')}
+      subtitle={query.data?.source === 'sample' ? t('weather.sample') : undefined}>
+      <QueryView query={query} skeleton={<Skeleton count={1} height={80} />}>
+        {(weather) => <Contents weather={weather} />}
+      </QueryView>
+    </SectionCard>
+  );
+};
+
+export default WeatherCard;
