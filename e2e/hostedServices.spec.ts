@@ -30,7 +30,7 @@ test('a rider signs in with Apple, and a crash on Ride detail tells Sentry nothi
   const opening = page.waitForEvent('popup');
   await page.getByRole('button', { name: /Apple/ }).click();
   await (await opening).getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByRole('button', { name: /^Strava/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Connect with Strava/ })).toBeVisible();
 
   const { token } = JSON.parse(await page.evaluate('localStorage.session'));
   const rider = clientOf(url, `Bearer ${token}`);

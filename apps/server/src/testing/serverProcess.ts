@@ -33,7 +33,7 @@ export async function spawnServer(
   const child = spawn(command, args, {
     // Away from the checkout, whose .env may hold real credentials.
     cwd: tmpdir(),
-    env: { PATH: process.env.PATH, PORT: '0', ...env },
+    env: { PATH: process.env.PATH, PORT: '0', SAMPLE_RIDERS: '0', ...env },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const killOnExit = () => child.kill('SIGKILL');
