@@ -65,7 +65,7 @@ const BarMarks = ({ area, bars, looks }: Props): ReactElement => {
       )}
       {looks.map((look, i) =>
         partial[i] ? (
-          <TexturedPath key={look.key} look={look} d={partial[i]} stroke="none" opacity={0.55} />
+          <TexturedPath key={look.key} look={look} d={partial[i]} stroke="none" opacity={0.7} />
         ) : null,
       )}
       <Path

@@ -1,11 +1,13 @@
 // Bars over time, with an optional reference line and one bar picked out.
 import { useMemo, type ReactElement } from 'react';
-import { Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { useColors } from '../theme/tokens';
-import { numberAxis, type Axis } from './axes';
+import { snugAxis, type Axis } from './axes';
 import BarMarks, { type Bar } from './BarMarks';
+import { middleOf } from './dayAxis';
+import { markerPath } from './paths';
 import PlotFrame from './PlotFrame';
-import ReferenceLine from './ReferenceLine';
+import ReferenceLine, { tagWidthOf } from './ReferenceLine';
 import { extentOf, type SeriesLook } from './series';
 
 type Props = {
@@ -20,14 +22,14 @@ type Props = {
 };
 
 const HEIGHT = 180;
-const MIN_BAND_WIDTH = 3;
+const POINTER = 3;
 
 const BarPlot = ({ label, x, bars, looks, reference, picked, onPick }: Props): ReactElement => {
   const colors = useColors();
   const level = reference?.value ?? 0;
   const y = useMemo(() => {
     const [, tallest] = extentOf([bars.map((bar) => bar.values.reduce((a, b) => a + b, 0))]);
-    return numberAxis(0, Math.max(tallest, level));
+    return snugAxis(0, Math.max(tallest, level));
   }, [bars, level]);
   const { from, to } = bars[picked].period;
 
@@ -35,6 +37,7 @@ const BarPlot = ({ label, x, bars, looks, reference, picked, onPick }: Props): R
     <PlotFrame
       label={label}
       height={HEIGHT}
+      endGutter={reference && tagWidthOf(reference.tag)}
       x={x}
       y={y}
       onTouch={(at, _, area) => onPick(area.x.invert(at))}>
@@ -43,13 +46,17 @@ const BarPlot = ({ label, x, bars, looks, reference, picked, onPick }: Props): R
           <Rect
             x={area.x(from)}
             y={area.top}
-            width={Math.max(MIN_BAND_WIDTH, area.x(to + 1) - area.x(from))}
+            width={area.x(to + 1) - area.x(from)}
             height={area.height}
-            rx={3}
-            fill={colors.hairline}
+            fill={colors.primary}
+            opacity={0.08}
+          />
+          <Path
+            d={markerPath('wedge', area.x(middleOf({ from, to })), POINTER, POINTER)}
+            fill={colors.inverseSurface}
           />
           <BarMarks area={area} bars={bars} looks={looks} />
-          {reference && <ReferenceLine area={area} side="start" {...reference} />}
+          {reference && <ReferenceLine area={area} isTagOutside {...reference} />}
         </>
       )}
     </PlotFrame>

@@ -1,8 +1,8 @@
 // Lines, each with its markers if they have room, and its name at its end if it asks for that.
 import { Fragment, memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { LABEL_HEIGHT, spreadLabels } from './labels';
-import type { PlotArea } from './layout';
+import { LABEL_HEIGHT } from './labels';
+import { LABEL_GAP, type PlotArea } from './layout';
 import { linePath, markerStamp } from './paths';
 import PlotLabel from './PlotLabel';
 import type { PointSeries } from './series';
@@ -27,41 +27,37 @@ function markersOf({ look, xs, ys }: Line, area: PlotArea): string {
   return path;
 }
 
-const LineMarks = ({ area, lines }: Props): ReactElement => {
-  // Where the names outnumber the room, the lines drawn last keep theirs.
-  const named = lines
-    .filter((line) => line.isNamedAtEnd)
-    .slice(-Math.floor(area.height / LABEL_HEIGHT));
-  const ends = named.map(({ ys }) => area.y(ys[ys.length - 1]));
-  const heights = spreadLabels(ends, area.top, area.bottom - LABEL_HEIGHT / 2);
-  return (
-    <>
-      {lines.map((line) => (
-        <Fragment key={line.look.key}>
-          <Path
-            d={linePath(line.xs, line.ys, area)}
-            fill="none"
-            stroke={line.look.color}
-            strokeWidth={line.look.lineWidth ?? 2}
-            strokeDasharray={line.look.dash}
-            strokeLinecap={line.look.dash ? 'butt' : 'round'}
-            strokeLinejoin="round"
-          />
-          {line.look.marker && <Path d={markersOf(line, area)} fill={line.look.color} />}
-        </Fragment>
-      ))}
-      {named.map(({ look }, i) => (
-        <Fragment key={look.key}>
-          <Path
-            d={`M${area.right + 1} ${ends[i]}L${area.right + 7} ${heights[i]}`}
-            stroke={look.color}
-            strokeWidth={0.75}
-          />
-          <PlotLabel x={area.right + 8} y={heights[i]} text={look.name} anchor="start" />
-        </Fragment>
-      ))}
-    </>
-  );
-};
+/** Where two names would collide, the line drawn later keeps its own. */
+function endNamesOf(lines: readonly Line[], area: PlotArea): { name: string; y: number }[] {
+  const names: { name: string; y: number }[] = [];
+  for (const { look, ys } of lines.filter((line) => line.isNamedAtEnd).reverse()) {
+    const y = area.y(ys[ys.length - 1]);
+    const isFree = names.every((other) => Math.abs(other.y - y) >= LABEL_HEIGHT);
+    if (isFree) names.push({ name: look.name, y });
+  }
+  return names;
+}
+
+const LineMarks = ({ area, lines }: Props): ReactElement => (
+  <>
+    {lines.map((line) => (
+      <Fragment key={line.look.key}>
+        <Path
+          d={linePath(line.xs, line.ys, area)}
+          fill="none"
+          stroke={line.look.color}
+          strokeWidth={line.look.lineWidth ?? 2}
+          strokeDasharray={line.look.dash}
+          strokeLinecap={line.look.dash ? 'butt' : 'round'}
+          strokeLinejoin="round"
+        />
+        {line.look.marker && <Path d={markersOf(line, area)} fill={line.look.color} />}
+      </Fragment>
+    ))}
+    {endNamesOf(lines, area).map(({ name, y }) => (
+      <PlotLabel key={name} x={area.right + LABEL_GAP} y={y} text={name} anchor="start" />
+    ))}
+  </>
+);
 
 export default memo(LineMarks);

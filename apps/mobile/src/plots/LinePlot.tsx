@@ -2,8 +2,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 import { useColors } from '../theme/tokens';
-import { numberAxis, type Axis } from './axes';
+import { snugAxis, type Axis } from './axes';
 import { labelWidth } from './labels';
+import { LABEL_GAP } from './layout';
 import LineMarks, { type Line } from './LineMarks';
 import PlotFrame from './PlotFrame';
 import { extentOf } from './series';
@@ -20,14 +21,12 @@ type Props = {
   onPick: (x: number, y: number) => void;
 };
 
-const NAME_GAP = 8;
-
 const LinePlot = (props: Props): ReactElement => {
   const { label, height = 200, gutter, x, lines, includesZero, cursor, onPick } = props;
   const colors = useColors();
   const y = useMemo(() => {
     const [low, high] = extentOf([...lines.map((line) => line.ys), includesZero ? [0] : []]);
-    return numberAxis(low, high);
+    return snugAxis(low, high);
   }, [lines, includesZero]);
   const names = lines.filter((line) => line.isNamedAtEnd).map(({ look }) => labelWidth(look.name));
 
@@ -36,7 +35,7 @@ const LinePlot = (props: Props): ReactElement => {
       label={label}
       height={height}
       gutter={gutter}
-      endGutter={names.length ? Math.max(...names) + NAME_GAP : undefined}
+      endGutter={names.length ? Math.max(...names) + LABEL_GAP : undefined}
       x={x}
       y={y}
       onTouch={(atX, atY, area) => onPick(area.x.invert(atX), area.y.invert(atY))}>

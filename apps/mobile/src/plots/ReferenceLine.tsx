@@ -11,17 +11,19 @@ type Props = {
   value: number;
   tag: string;
   color?: string;
-  /** Where the tag sits; at the end unless set. */
-  side?: 'start' | 'end';
+  /** Puts the tag in the frame's end gutter, which must be `tagWidthOf(tag)` wide. */
+  isTagOutside?: boolean;
 };
 
 const TAG_HEIGHT = LABEL_HEIGHT + 3;
 
-const ReferenceLine = ({ area, value, tag, color, side = 'end' }: Props): ReactElement => {
+export const tagWidthOf = (tag: string): number => labelWidth(tag) + 4;
+
+const ReferenceLine = ({ area, value, tag, color, isTagOutside }: Props): ReactElement => {
   const { colors } = useTheme();
   const y = area.y(value);
-  const tagWidth = labelWidth(tag) + 4;
-  const tagX = side === 'start' ? area.left + 2 : area.right - tagWidth;
+  const tagWidth = tagWidthOf(tag);
+  const tagX = isTagOutside ? area.right : area.right - tagWidth;
   const tagY = clamp(y - TAG_HEIGHT / 2, 0, area.bottom - TAG_HEIGHT);
   return (
     <>

@@ -17,7 +17,7 @@ const Swatch = ({ look, kind }: Props): ReactElement => (
       <Path
         d={`M0 ${SIZE / 2}h${SIZE}`}
         stroke={look.color}
-        strokeWidth={look.lineWidth ?? 2}
+        strokeWidth={Math.max(1.25, look.lineWidth ?? 2)}
         strokeDasharray={look.dash}
       />
     )}

@@ -1,4 +1,5 @@
 import { scaleLinear } from 'd3-scale';
+import { t } from '../i18n';
 
 export interface Tick {
   value: number;
@@ -18,13 +19,18 @@ interface NumberAxisOptions {
 }
 
 const NICE_TICKS = 4;
-const digits = new Intl.NumberFormat(undefined, { maximumFractionDigits: 2 });
+const HEADROOM = 0.06;
+const MIN_IN_THOUSANDS = 10_000;
+const digits = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
+const plain = (value: number): string => digits.format(value).replace('-', '−');
+const inThousands = (value: number): string =>
+  value === 0 ? '0' : t('progress.plot.thousands', { figure: plain(value / 1000) });
 
 /** Give it values in the units that the rider reads, so that the ticks are round in those. */
 export function numberAxis(
   low: number,
   high: number,
-  { format = (value) => digits.format(value), nice = true }: NumberAxisOptions = {},
+  { format = plain, nice = true }: NumberAxisOptions = {},
 ): Axis {
   const scale = scaleLinear().domain(high > low ? [low, high] : [low && low - 1, low + 1]);
   if (nice) scale.nice(NICE_TICKS);
@@ -33,4 +39,11 @@ export function numberAxis(
     domain: [start, end],
     ticks: (maxCount) => scale.ticks(maxCount).map((value) => ({ value, label: format(value) })),
   };
+}
+
+/** Hugs the values with a little room, and keeps an end that is 0 where it is. */
+export function snugAxis(low: number, high: number): Axis {
+  const room = (high - low) * HEADROOM;
+  const format = low === 0 && high >= MIN_IN_THOUSANDS ? inThousands : plain;
+  return numberAxis(low && low - room, high + room, { format, nice: false });
 }

@@ -6,14 +6,3 @@ export const labelWidth = (text: string): number => Math.ceil(text.length * LABE
 
 export const clamp = (value: number, low: number, high: number): number =>
   Math.max(low, Math.min(high, value));
-
-/** Moves labels at these heights just far enough apart, within the limits. Order is kept. */
-export function spreadLabels(heights: readonly number[], top: number, bottom: number): number[] {
-  const order = heights.map((_, i) => i).sort((a, b) => heights[a] - heights[b]);
-  const spread = [...heights];
-  let limit = top;
-  for (const i of order) limit = (spread[i] = Math.max(spread[i], limit)) + LABEL_HEIGHT;
-  limit = bottom;
-  for (const i of order.reverse()) limit = (spread[i] = Math.min(spread[i], limit)) - LABEL_HEIGHT;
-  return spread;
-}

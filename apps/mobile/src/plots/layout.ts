@@ -38,7 +38,7 @@ export const LABEL_GAP = 6;
 const EDGE = 8;
 const X_LABEL_ROOM = 22;
 const PX_PER_X_TICK = 36;
-const PX_PER_Y_TICK = 40;
+const PX_PER_Y_TICK = 34;
 const MAX_X_TICKS = 14;
 
 /** The most ticks whose labels all differ and keep apart. */

@@ -24,7 +24,7 @@ export const FIRST_CHOICES: Choices = {
   range: 'all',
   grouping: 'auto',
   filter: NO_FILTER,
-  splitsByTier: true,
+  splitsByTier: false,
 };
 
 /** A preset starts with a whole period, so that its first bar is a fair one. */

@@ -43,7 +43,7 @@ export interface ProgressView {
   periods: Periods;
 }
 
-const PX_PER_BAR = 6;
+const PX_PER_BAR = 5;
 
 export function periodsOf(
   rides: HistoryRide[],

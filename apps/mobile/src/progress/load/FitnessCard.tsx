@@ -36,7 +36,7 @@ const FitnessCard = ({ view, emptyText, emptyAction, note }: Props): ReactElemen
   const { x, xs, upper, lower } = useMemo(() => {
     const curves = fitnessCurves(filtered, range);
     const days = numbers(range.from + 0.5, range.to + 1);
-    const fine = days.length > MAX_BOLD_DAYS ? 0.5 : 1.25;
+    const [fine, bold] = days.length > MAX_BOLD_DAYS ? [0.4, 1.75] : [1.25, 2.5];
     const lineOf = (key: keyof typeof curves, color: string, lineWidth: number) => ({
       look: { key, name: t(`progress.load.${key}`), color, lineWidth },
       xs: days,
@@ -45,7 +45,7 @@ const FitnessCard = ({ view, emptyText, emptyAction, note }: Props): ReactElemen
     return {
       x: dayAxis(range),
       xs: days,
-      upper: [lineOf('fatigue', colors.secondary, fine), lineOf('fitness', colors.primary, 2.5)],
+      upper: [lineOf('fatigue', colors.secondary, fine), lineOf('fitness', colors.primary, bold)],
       lower: [lineOf('form', colors.onSurfaceVariant, fine)],
     };
   }, [filtered, range, colors, t]);

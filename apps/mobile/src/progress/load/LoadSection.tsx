@@ -23,7 +23,10 @@ const LoadSection = ({ view }: Props): ReactElement => {
   const emptyText = t(
     `progress.empty.${inRange.length === 0 ? 'no-rides' : lacksFtp ? 'ftp' : 'load'}`,
   );
-  const note = t('progress.load.coverage', { share: formatPercent(timeShareWith(inRange, 'tss')) });
+  const share = timeShareWith(inRange, 'tss');
+  const note = t(share < 1 ? 'progress.load.coverage' : 'progress.load.full-coverage', {
+    share: formatPercent(share),
+  });
   const setFtp = lacksFtp && isRider && (
     <ActionButton
       mode="contained"

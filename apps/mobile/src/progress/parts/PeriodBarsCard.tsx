@@ -21,10 +21,7 @@ export interface Stacks {
   amounts: number[][];
 }
 
-type Props = Pick<
-  ComponentProps<typeof PlotCard>,
-  'title' | 'controls' | 'emptyAction' | 'note'
-> & {
+type Props = Pick<ComponentProps<typeof PlotCard>, 'title' | 'controls' | 'note'> & {
   view: ProgressView;
   stacks: Stacks;
   measure: Measure;

@@ -9,7 +9,7 @@ import {
   type Quantity,
 } from '@terrain/analytics';
 import type { Goal } from '@terrain/contract';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../theme/tokens';
@@ -23,11 +23,10 @@ type Props = {
   quantity: Quantity;
   goals?: readonly Goal[];
   emptyText?: string;
-  emptyAction?: ReactNode;
   note?: string;
 };
 
-const QuantityCard = ({ view, quantity, goals = [], emptyText, ...card }: Props): ReactElement => {
+const QuantityCard = ({ view, quantity, goals = [], emptyText, note }: Props): ReactElement => {
   const { t } = useTranslation();
   const { primary, primaryContainer } = useColors();
   const measure = useQuantityMeasure(quantity);
@@ -48,8 +47,7 @@ const QuantityCard = ({ view, quantity, goals = [], emptyText, ...card }: Props)
       for (const ride of rides) byTier[tiers.indexOf(tierGroupOf(ride))] += ride[quantity] ?? 0;
       return byTier;
     });
-    const isRidden = (_: unknown, tier: number) => amounts.some((row) => row[tier] > 0);
-    const ridden = tiers.map(isRidden);
+    const ridden = tiers.map((_, tier) => amounts.some((row) => row[tier] > 0));
     return {
       looks: groups.tiers.filter((_, i) => ridden[i]).map((group) => group.look),
       amounts: amounts.map((row) => row.filter((_, i) => ridden[i])),
@@ -64,13 +62,15 @@ const QuantityCard = ({ view, quantity, goals = [], emptyText, ...card }: Props)
   const level = goal
     ? (targetOf(goal) * MEAN_PERIOD_DAYS[periods.unit]) / MEAN_PERIOD_DAYS[goal.period]
     : 0;
-  const tag = t(goal?.period === periods.unit ? 'progress.goal' : 'progress.goal-pace', {
-    target: measure.text(level),
-  });
+  const goalNote =
+    goal &&
+    t(goal.period === periods.unit ? 'progress.goal-line' : 'progress.goal-pace-line', {
+      target: t(`progress.mean.${goal.period}`, { mean: measure.text(targetOf(goal)) }),
+      pace: t(`progress.mean.${periods.unit}`, { mean: measure.text(level) }),
+    });
 
   return (
     <PeriodBarsCard
-      {...card}
       title={title}
       view={view}
       stacks={stacks}
@@ -78,7 +78,8 @@ const QuantityCard = ({ view, quantity, goals = [], emptyText, ...card }: Props)
       emptyText={
         emptyText ?? t(view.inRange.length ? 'progress.empty.no-figure' : 'progress.empty.no-rides')
       }
-      reference={goal && { value: level, tag }}
+      reference={goal && { value: level, tag: t('progress.goal') }}
+      note={note ?? goalNote}
       footer={
         <View style={styles.footer}>
           <ChoiceRow

@@ -34,7 +34,11 @@ const ComparisonCard = (): ReactElement => {
               {tiers.map((tier) => (
                 <ComparisonRow key={tier.tier} {...tier} />
               ))}
-              <Text style={[TYPE.caption, { color }]}>{t('progress.comparison.note', limits)}</Text>
+              <Text style={[TYPE.caption, { color }]}>
+                {t('progress.comparison.note', limits)}
+                {tiers.some((tier) => tier.sampleRiderCount > 0) &&
+                  ` ${t('progress.comparison.samples', { count: Math.max(...tiers.map((tier) => tier.sampleRiderCount)) })}`}
+              </Text>
             </>
           )}
         </QueryView>

@@ -10,13 +10,11 @@ import FigureRow from '../parts/FigureRow';
 import ShareBar from '../parts/ShareBar';
 
 const ComparisonRow = (props: TierComparison): ReactElement => {
-  const { tier, speedMs, riderCount, sampleRiderCount, medianSpeedMs, percentile } = props;
+  const { tier, speedMs, riderCount, medianSpeedMs, percentile } = props;
   const { t } = useTranslation();
   const { speed } = useUnits();
   const look = tierSeriesLook(tier);
-  const riders =
-    t('progress.comparison.riders', { count: riderCount }) +
-    (sampleRiderCount > 0 ? t('progress.comparison.samples', { count: sampleRiderCount }) : '');
+  const riders = t('progress.comparison.riders', { count: riderCount });
 
   if (percentile === null) {
     const lacking = medianSpeedMs === null ? 'few-riders' : 'few-rides';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatFigure } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
-import { numberAxis } from '../../plots/axes';
+import { snugAxis } from '../../plots/axes';
 import { dayAxis } from '../../plots/dayAxis';
 import Legend from '../../plots/Legend';
 import PlotCard from '../../plots/PlotCard';
@@ -49,8 +49,8 @@ const ScatterCard = ({ view, rides: comparable }: Props): ReactElement => {
       x:
         against === 'date'
           ? dayAxis(range)
-          : numberAxis(0, fencedExtentOf(all.flatMap(({ xs }) => xs))[1]),
-      y: numberAxis(...fencedExtentOf(all.flatMap(({ ys }) => ys))),
+          : snugAxis(0, fencedExtentOf(all.flatMap(({ xs }) => xs))[1]),
+      y: snugAxis(...fencedExtentOf(all.flatMap(({ ys }) => ys))),
     };
   }, [rides, groups, field, against, units, range]);
 

@@ -4,6 +4,7 @@ import {
   finestUnitFor,
   groupRides,
   measureOf,
+  MIN_TREND_RIDES,
   TIERS,
   type HistoryRide,
   type Measure,
@@ -43,22 +44,29 @@ const TierLinesCard = ({ view, rides }: Props): ReactElement => {
     const periods = periodsOf(measured, range, unit, today);
     const byTier = periods.buckets.map((bucket) => groupRides(bucket.rides, (ride) => ride.tier));
     const tierLines = TIERS.map((tier) => {
-      const means = byTier.map((groups) => averageOf(groups.get(tier) ?? [], measure).value);
-      const known = means.filter((mean) => mean !== null);
+      const averages = byTier.map((groups) => averageOf(groups.get(tier) ?? [], measure));
+      const points = averages.flatMap(({ value, rideCount }, i) =>
+        value === null ? [] : [{ ...periods.buckets[i], value, rideCount }],
+      );
+      // A ride or two into a new year would put a false kink at the end of the line.
+      const drawn = points.filter(
+        ({ isPartial, rideCount }, i) =>
+          i === 0 || !isPartial || unit === 'week' || rideCount >= MIN_TREND_RIDES,
+      );
       return {
         look: tierSeriesLook(tier),
-        means,
-        known,
-        xs: periods.buckets
-          .filter((_, i) => means[i] !== null)
-          .map(({ period }) => middleOf(period)),
-        ys: known.map(shown.convert),
+        means: averages.map(({ value }) => value),
+        known: drawn.map(({ value }) => value),
+        xs: drawn.map(({ period }) => middleOf(period)),
+        ys: drawn.map(({ value }) => shown.convert(value)),
       };
     });
     return { ...periods, lines: tierLines.filter(({ known }) => known.length > 0) };
   }, [rides, range, unit, today, measure, shown]);
 
-  const { index, pick, steps } = usePickedBucket(buckets, (i) => buckets[i].rides.length > 0);
+  const { index, pick, steps } = usePickedBucket(buckets, (i) =>
+    lines.some(({ xs }) => xs.includes(middleOf(buckets[i].period))),
+  );
   const picked = buckets[index];
   const pickedName = bucketText(picked, unit, today);
   const spoken = lines.map(({ look, known }) =>

@@ -15,7 +15,6 @@ import { useTranslation } from 'react-i18next';
 import { dayAxis } from '../../plots/dayAxis';
 import { clamp } from '../../plots/labels';
 import Legend from '../../plots/Legend';
-import type { Line } from '../../plots/LineMarks';
 import LinePlot from '../../plots/LinePlot';
 import PlotCard from '../../plots/PlotCard';
 import Readout from '../../plots/Readout';
@@ -26,13 +25,13 @@ import Headline from '../parts/Headline';
 import { dayText } from '../parts/periodText';
 import { useQuantityMeasure } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
+import { YEAR_XS, yearLegend, yearPlotLines } from './yearPlotLines';
 
 export const VOLUMES = ['distanceM', 'movingS', 'climbM'] as const;
 
 type Props = { view: ProgressView };
 
 const AXIS = dayAxis(MODEL_YEAR, { hidesYears: true });
-const XS = numbers(MODEL_YEAR.from + 1, MODEL_YEAR.to + 2);
 const MONTHS = periodsIn(MODEL_YEAR, 'month');
 const STEP_DAYS = 7;
 
@@ -56,28 +55,17 @@ const YearsCard = ({ view }: Props): ReactElement => {
       numbers(firstYear, lastYear + 1).map((year) => yearLineOf(filtered, year, quantity, today)),
     [filtered, firstYear, lastYear, quantity, today],
   );
-  const lines = useMemo(() => {
-    const newest = [
-      { color: colors.primary, lineWidth: 3.5 },
-      { color: colors.secondary, lineWidth: 2.5, dash: '5 2' },
-    ];
-    return years.map(({ year, totals }): Line => ({
-      look: {
-        key: `${year}`,
-        name: `${year}`,
-        ...(newest[lastYear - year] ?? { color: colors.outline, lineWidth: 0.75 }),
-      },
-      xs: XS,
-      ys: totals.map(measure.convert),
-      isNamedAtEnd: totals.length === XS.length,
-    }));
-  }, [years, lastYear, measure, colors]);
+  const pickedYear = touched?.year;
+  const lines = useMemo(
+    () => yearPlotLines(years, pickedYear, measure, colors),
+    [years, pickedYear, measure, colors],
+  );
 
   const latest = years[years.length - 1];
   const picked = years.find(({ year }) => year === touched?.year) ?? latest;
   const slot = Math.min(touched?.slot ?? Infinity, lastSlotOf(picked));
   const pickNearest = (x: number, y: number): void => {
-    const at = clamp(Math.round(x) - XS[0], 0, XS.length - 1);
+    const at = clamp(Math.round(x) - YEAR_XS[0], 0, YEAR_XS.length - 1);
     const miss = ({ totals }: YearLine) => Math.abs(measure.convert(totals[at] ?? Infinity) - y);
     setTouched({ slot: at, year: years.reduce((a, b) => (miss(a) < miss(b) ? a : b)).year });
   };
@@ -101,15 +89,13 @@ const YearsCard = ({ view }: Props): ReactElement => {
   });
   const end = lastSlotOf(latest);
   const headline = leadText(latest, end) ?? measure.text(latest.totals[end]);
-  const caption = t('progress.years.total-by', totalText(latest, end));
+  const caption = t(
+    years.length > 1 ? 'progress.years.total-by' : 'progress.years.year-to',
+    totalText(latest, end),
+  );
   const pickedName = t('progress.years.year-to', totalText(picked, slot));
   const [from, to] = [dayOfDate(picked.year, 0, 1), dayOfDate(picked.year, 11, 31)];
   const rides = filtered.filter(({ day }) => day >= from && day <= to && yearSlotOf(day) <= slot);
-  const legend = lines
-    .slice(-3)
-    .map(({ look }, i, shown) =>
-      shown.length === 3 && i === 0 ? { ...look, name: t('progress.years.earlier') } : look,
-    );
 
   return (
     <PlotCard
@@ -146,10 +132,10 @@ const YearsCard = ({ view }: Props): ReactElement => {
         includesZero
         x={AXIS}
         lines={lines}
-        cursor={{ x: XS[slot], y: measure.convert(picked.totals[slot]) }}
+        cursor={{ x: YEAR_XS[slot], y: measure.convert(picked.totals[slot]) }}
         onPick={pickNearest}
       />
-      <Legend kind="line" entries={legend.reverse().map((look) => ({ look }))} />
+      <Legend kind="line" entries={yearLegend(lines)} />
       <Readout
         title={pickedName}
         figures={measure.text(picked.totals[slot])}

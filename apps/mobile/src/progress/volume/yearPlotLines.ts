@@ -1,0 +1,47 @@
+import { MODEL_YEAR, type YearLine } from '@terrain/analytics';
+import { range as numbers } from 'd3-array';
+import type { Measure } from '../../format/measures';
+import { t } from '../../i18n';
+import type { LegendEntry } from '../../plots/Legend';
+import type { Line } from '../../plots/LineMarks';
+import type { Colors } from '../../theme/tokens';
+
+/** A total stands at the end of its day. */
+export const YEAR_XS = numbers(MODEL_YEAR.from + 1, MODEL_YEAR.to + 2);
+
+/** In order of drawing: earlier years fine and the biggest last, then the ones that stand out. */
+export function yearPlotLines(
+  years: readonly YearLine[],
+  pickedYear: number | undefined,
+  measure: Measure,
+  colors: Colors,
+): Line[] {
+  const latest = years[years.length - 1].year;
+  const strokeOf = (year: number) => {
+    if (year === latest) return { color: colors.primary, lineWidth: 3.5 };
+    if (year === latest - 1) return { color: colors.secondary, lineWidth: 2.5, dash: '5 2' };
+    return year === pickedYear
+      ? { color: colors.inverseSurface, lineWidth: 2 }
+      : { color: colors.outline, lineWidth: 0.6 };
+  };
+  return years
+    .map(({ year, totals }) => ({
+      look: { key: `${year}`, name: `${year}`, ...strokeOf(year) },
+      xs: YEAR_XS,
+      ys: totals.map(measure.convert),
+      isNamedAtEnd: totals.length === YEAR_XS.length,
+    }))
+    .sort(
+      (a, b) =>
+        a.look.lineWidth - b.look.lineWidth || a.ys[a.ys.length - 1] - b.ys[b.ys.length - 1],
+    );
+}
+
+/** Newest first. The fine lines share one entry, unless there is only one of them. */
+export function yearLegend(lines: readonly Line[]): LegendEntry[] {
+  const looks = lines.map(({ look }) => look).reverse();
+  const finest = looks[looks.length - 1];
+  const others = looks.filter((look) => look.lineWidth !== finest.lineWidth);
+  const name = looks.length - others.length > 1 ? t('progress.years.earlier') : finest.name;
+  return [...others, { ...finest, name }].map((look) => ({ look }));
+}
