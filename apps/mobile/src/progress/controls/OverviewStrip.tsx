@@ -3,17 +3,15 @@ import { bucketRides, daysIn, finestUnitFor, totalOf, type DayRange } from '@ter
 import { startTransition, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Path, Rect } from 'react-native-svg';
 import type { Axis } from '../../plots/axes';
 import { dayAxis } from '../../plots/dayAxis';
 import { clamp } from '../../plots/labels';
-import type { PlotArea } from '../../plots/layout';
 import { barPath } from '../../plots/paths';
 import PlotFrame from '../../plots/PlotFrame';
 import { extentOf } from '../../plots/series';
 import { SIZES, useColors } from '../../theme/tokens';
-import { rangeAfter } from './brush';
+import BrushLayer from './BrushLayer';
 import type { ProgressView } from './useProgressView';
 
 type Props = { view: ProgressView };
@@ -28,8 +26,8 @@ const OverviewStrip = ({ view }: Props): ReactElement => {
   const colors = useColors();
   const { filtered, span, today, choose } = view;
   // The window follows the finger from here, while the charts catch up as they can.
-  const [drag, setDrag] = useState<{ before: DayRange; range: DayRange } | null>(null);
-  const range = drag?.range ?? view.range;
+  const [dragged, setDragged] = useState<DayRange | null>(null);
+  const range = dragged ?? view.range;
   const x = useMemo(() => dayAxis(span), [span]);
   const bars = useMemo(() => {
     const buckets = bucketRides(filtered, span, finestUnitFor(span, MAX_BARS), today);
@@ -38,23 +36,10 @@ const OverviewStrip = ({ view }: Props): ReactElement => {
     return buckets.map(({ shown }, i) => ({ ...shown, share: totals[i] / tallest }));
   }, [filtered, span, today]);
 
-  const gestureOn = (area: PlotArea) =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-4, 4])
-      .onUpdate(({ x: at, translationX }) => {
-        const before = drag?.before ?? view.range;
-        const next = rangeAfter({
-          span,
-          before,
-          start: area.x.invert(at - translationX),
-          now: area.x.invert(at),
-          reach: ((SIZES.touch / 2) * daysIn(span)) / area.width,
-        });
-        setDrag({ before, range: next });
-        startTransition(() => choose({ range: daysIn(next) === daysIn(span) ? 'all' : next }));
-      })
-      .onFinalize(() => startTransition(() => setDrag(null)));
+  const follow = (next: DayRange): void => {
+    setDragged(next);
+    startTransition(() => choose({ range: daysIn(next) === daysIn(span) ? 'all' : next }));
+  };
 
   return (
     <View style={[styles.band, { borderColor: colors.hairline }]}>
@@ -67,9 +52,13 @@ const OverviewStrip = ({ view }: Props): ReactElement => {
           x={x}
           y={SHARE}
           overlay={(area) => (
-            <GestureDetector gesture={gestureOn(area)}>
-              <View style={StyleSheet.absoluteFill} collapsable={false} />
-            </GestureDetector>
+            <BrushLayer
+              area={area}
+              span={span}
+              range={view.range}
+              onDrag={follow}
+              onEnd={() => startTransition(() => setDragged(null))}
+            />
           )}>
           {(area) => {
             const [left, right] = [range.from, range.to + 1].map((day) =>
