@@ -1,4 +1,4 @@
-import { RefusedCall } from '../adapter/fault.ts';
+import { isFault, RefusedCall } from '../adapter/fault.ts';
 import type { Page, ProviderApi } from '../adapter/types.ts';
 
 const WINDOW_S = 30 * 86_400;
@@ -30,7 +30,11 @@ export async function requestWindow(
   const endS = cursor ?? Math.floor(now.getTime() / 1000);
   const startS = endS - WINDOW_S;
   try {
-    await askFor(api, startS, endS);
+    // A 401 can mean a window too old or a passing fault, so only a repeated one ends the walk.
+    await askFor(api, startS, endS).catch((error: unknown) => {
+      if (!isFault(error, 'unauthorized')) throw error;
+      return askFor(api, startS, endS);
+    });
     return { entries: [], next: startS > FIRST_S ? startS : null };
   } catch (error) {
     const isRefusal = error instanceof RefusedCall && NO_MORE_HISTORY.includes(error.status ?? 0);

@@ -77,6 +77,7 @@ export function bearerOf(engine: Engine, link: Link & { tokensEnc: string }): Be
   const renew = async (refused: string): Promise<void> => {
     if (current().accessToken !== refused) return;
     tokensEnc = await (refreshing ??= refresh(engine, link, tokensEnc));
+    refreshing = undefined;
   };
   return {
     athleteId: link.athleteId,

@@ -43,3 +43,7 @@ export async function changeLink(db: Db, link: Link, changes: LinkChanges): Prom
 /** Whether the grant is alive, and lets the link read rides. */
 export const canReadRides = ({ problem }: Link): boolean =>
   problem !== 'access-revoked' && problem !== 'permission-missing';
+
+/** Without full permission, a ride that became private looks the same as a deleted one. */
+export const seesAllRides = ({ missingPermissions }: Link): boolean =>
+  !missingPermissions.includes('private-rides');

@@ -28,9 +28,8 @@ function faultOf(status: number, body: string): FaultKind | undefined {
   if (status === 403 && /connected athletes/i.test(body)) return 'provider-full';
   if (status !== 400 && status !== 401 && status !== 403) return undefined;
   if (body.includes('read_permission')) return 'permission';
-  if (body.includes('"RefreshToken"')) return 'revoked';
-  const isAboutUs = body.includes('"Application"') && !/"field":\s*"code"/.test(body);
-  return isAboutUs ? 'service-refused' : undefined;
+  if (/"field":\s*"(refresh_token|code)"/.test(body)) return 'revoked';
+  return body.includes('"Application"') ? 'service-refused' : undefined;
 }
 
 export const strava = (setting: ReadSetting): Adapter => ({

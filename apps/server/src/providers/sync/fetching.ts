@@ -5,6 +5,7 @@ import { isFault, ProviderFault, unless } from '../adapter/fault.ts';
 import type { ProviderApi } from '../adapter/types.ts';
 import { DAY_MS, fromNow, SECOND_MS } from '../engine.ts';
 import type { Purpose } from '../http/ledger.ts';
+import { seesAllRides } from '../links/queries.ts';
 import type { ProviderRecord } from '../tables.ts';
 import { decodeEntry, decodeSamples, type Ready } from './decoding.ts';
 import { deleteRecords, NO_RETRY, readRecords, writeRecords } from './records.ts';
@@ -65,8 +66,6 @@ async function saveResults(step: Step, trx: Db, results: Result[]): Promise<void
   const { engine, link } = step;
   const externalIds = results.map(({ task }) => task.record.externalId);
   const latest = await readRecords(trx, link, externalIds);
-  // Without full permission a ride that became private looks the same as a deleted one.
-  const seesAllRides = !link.missingPermissions.includes('private-rides');
   const entries: Ready[] = [];
   const copies: IncomingCopy[] = [];
   const records: ProviderRecord[] = [];
@@ -90,7 +89,7 @@ async function saveResults(step: Step, trx: Db, results: Result[]): Promise<void
       const retried: ProviderRecord = afterFault(step, result.task, record, result.fault);
       records.push(retried);
       if (retried.failure && waiting) copies.push({ ...copy, summary: waiting, stream: 'failed' });
-    } else if (seesAllRides || record.status !== 'ride') {
+    } else if (seesAllRides(link) || record.status !== 'ride') {
       goneIds.push(externalId);
     } else {
       records.push({ ...record, ...NO_RETRY, needsFetch: false, needsEfforts: false });

@@ -2,10 +2,10 @@ import type { Db } from '../../platform/schema.ts';
 import { nameBikes } from '../../rides/bikes/bikeNames.ts';
 import { isFault, ProviderFault, unless } from '../adapter/fault.ts';
 import type { Page } from '../adapter/types.ts';
-import { changeLink, type LinkChanges } from '../links/queries.ts';
+import { changeLink, seesAllRides, type LinkChanges } from '../links/queries.ts';
 import type { Link, Listing } from '../tables.ts';
 import { decodeEntry } from './decoding.ts';
-import { doubtUnlisted, readRecords } from './records.ts';
+import { doubtUnlisted, forgetUnlistedSkips, readRecords } from './records.ts';
 import { saveEntries } from './saving.ts';
 import { commit, type Step } from './step.ts';
 
@@ -27,7 +27,7 @@ async function importBikes(step: Step): Promise<void> {
 async function fetchPage(step: Step, { cursor }: Listing): Promise<Page> {
   const { engine, link, provider } = step;
   // Going over a known history again must not hold up a newcomer's first listing.
-  const purpose = link.lastFullListingAt && cursor !== null ? 'recent' : 'listing';
+  const purpose = link.lastFullListingAt ? 'recent' : 'listing';
   try {
     const page = await provider.listPage?.(step.api(purpose), cursor, engine.clock.now());
     return page ?? { entries: [], next: null };
@@ -48,13 +48,17 @@ async function finish(step: Step, trx: Db, listing: Listing, page: Page): Promis
   if (listing.hasShifted && !listing.isRepeat)
     return beginListing(link, { isFull: true, isRepeat: true });
   const now = engine.clock.now();
+  const { reachedBackTo } = page;
   const isWhole = page.next === null;
-  if (provider.fetchRide) await doubtUnlisted(trx, link, isWhole ? null : oldestStartOn(page));
+  if (provider.fetchRide && seesAllRides(link)) {
+    await doubtUnlisted(trx, link, isWhole ? null : oldestStartOn(page));
+    if (isWhole) await forgetUnlistedSkips(trx, link);
+  }
   return {
     listing: null,
     lastSyncAt: now,
     ...(isWhole && { lastFullListingAt: now }),
-    ...(page.reachedBackTo && { reachedBackTo: page.reachedBackTo }),
+    ...(reachedBackTo && reachedBackTo <= (link.reachedBackTo ?? now) && { reachedBackTo }),
   };
 }
 

@@ -11,7 +11,9 @@ export interface Verdict {
   copy?: ReadyRide | 'gone';
 }
 
-const askById = (known: ProviderRecord): Verdict => ({ record: { ...known, needsFetch: true } });
+const askById = (known: ProviderRecord): Verdict => ({
+  record: { ...known, needsFetch: true, ...(known.status === 'ride' && NO_RETRY) },
+});
 
 function reconcileRide(known: ProviderRecord, ride: ReadyRide, origin: Origin): Verdict {
   const bringsNothing =

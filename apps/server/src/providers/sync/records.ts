@@ -85,12 +85,22 @@ export async function noteEvents(trx: Db, link: Link, externalIds: string[]): Pr
 export async function doubtUnlisted(trx: Db, link: Link, startedAfter: Date | null): Promise<void> {
   let query = trx
     .updateTable('providerRecords')
-    .set({ needsFetch: true })
+    .set({ needsFetch: true, ...NO_RETRY })
     .where('linkId', '=', link.id)
     .where('status', '!=', 'skipped')
     .where('listedIn', 'is distinct from', link.listingCount);
   if (startedAfter) query = query.where('startAt', '>', startedAfter);
   await query.execute();
+}
+
+export async function forgetUnlistedSkips(trx: Db, link: Link): Promise<void> {
+  await trx
+    .deleteFrom('providerRecords')
+    .where('linkId', '=', link.id)
+    .where('status', '=', 'skipped')
+    .where('needsFetch', '=', false)
+    .where('listedIn', 'is distinct from', link.listingCount)
+    .execute();
 }
 
 export async function retryFailures(

@@ -34,7 +34,9 @@ const withCopies = (db: Db, link: Link) =>
     .where('record.failure', 'is', null);
 
 function has(link: Link, need: Need): RawBuilder<SqlBool> {
-  if (need === 'stream') return sql`copies.stream_state = any(${waitingStates(link)})`;
+  if (need === 'stream') {
+    return sql`(record.status = 'ride' and copies.stream_state = any(${waitingStates(link)}))`;
+  }
   if (link.closesAt) return sql`false`;
   return need === 'fetch' ? sql`record.needs_fetch` : sql`record.needs_efforts`;
 }
