@@ -11,8 +11,7 @@ import {
 } from '../testing/athlete.ts';
 import { testClock, until } from '../testing/index.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
-import { keepUp } from './upkeep.ts';
-import { configureProviders } from './settings.ts';
+import { upkeepJob } from './sync/jobs.ts';
 
 const HOUR_MS = 3_600_000;
 const clock = testClock();
@@ -32,11 +31,15 @@ describe.each(providerId.options)('%s', (provider) => {
   async function linkedAthlete(plans: RidePlan[] = []) {
     const ids = await newAthlete(plans);
     await athlete.link();
-    await until(async () => isPushed && plans.length > 0 ? (await rides()).length > 0 : true);
-    await finish();
+    await arrivalOf(plans.filter(({ sport }) => !sport).length);
     return ids;
   }
   const finish = () => finishImports(server, clock, athlete);
+  async function arrivalOf(count: number) {
+    const isWhole = ({ streamState }) => streamState === 'ready';
+    await until(async () => (await rides()).filter(isWhole).length >= count, 50);
+    await finish();
+  }
   const rides = () => allRides(athlete.rider);
   const names = async () => (await rides()).map(({ name }) => name);
   const authorizeUrl = async (rider = athlete.rider) =>
@@ -58,6 +61,7 @@ describe.each(providerId.options)('%s', (provider) => {
       powerW: 200,
       hr: 140,
       timezone: 'America/Denver',
+      start: { lat: 39.7, lon: -105 },
       quirks: ['listedTwice'],
     });
     await linkedAthlete([
@@ -91,8 +95,8 @@ describe.each(providerId.options)('%s', (provider) => {
     expect(stream.t).toHaveLength(3601);
     expect([stream.powerW?.[9], stream.hr?.[9]]).toEqual([200, 140]);
     expect(stream.speedMs?.[9]).toBeCloseTo(11.11, 1);
-    expect(stream.lat?.[0]).toBeCloseTo(45.1, 4);
-    expect(stream.lon?.[0]).toBeCloseTo(5.7, 4);
+    expect(stream.lat?.[0]).toBeCloseTo(39.7, 4);
+    expect(stream.lon?.[0]).toBeCloseTo(-105, 4);
     expect(await athlete.status()).toMatchObject({
       state: 'linked',
       sampleData: true,
@@ -118,39 +122,38 @@ describe.each(providerId.options)('%s', (provider) => {
     expect(statuses.at(-1)).toBe(200);
   });
 
-  test.runIf(!isPushed)('the periodic check finds lost events, edits and deletions', async () => {
-    const [edited, deleted] = await linkedAthlete([plan(2), plan(3), plan(4, { name: 'Same' })]);
-    const { controls, key } = athlete;
-    await controls.addRide(key, plan(1, { name: 'Lost' }), 'drop');
-    await controls.editRide(key, edited, { name: 'Renamed' }, 'drop');
-    await controls.deleteRide(key, deleted, 'drop');
+  if (!isPushed)
+    test('the periodic check finds lost events, edits and deletions', async () => {
+      const [edited, deleted] = await linkedAthlete([plan(2), plan(3), plan(4, { name: 'Same' })]);
+      const { controls, key } = athlete;
+      await controls.addRide(key, plan(1, { name: 'Lost' }), 'drop');
+      await controls.editRide(key, edited, { name: 'Renamed' }, 'drop');
+      await controls.deleteRide(key, deleted, 'drop');
 
-    clock.advance(7 * HOUR_MS);
-    await keepUp({ ...server.services, providers: configureProviders(server.services.config) });
-    await finish();
-    expect(await names()).toEqual(['Lost', 'Renamed', 'Same']);
-  });
+      clock.advance(7 * HOUR_MS);
+      await server.services.jobs.send(upkeepJob, {});
+      await finish();
+      expect(await names()).toEqual(['Lost', 'Renamed', 'Same']);
+    });
 
-  test.runIf(!isPushed)('a listing that leaves a ride out deletes nothing', async () => {
-    await linkedAthlete([plan(2), plan(200)]);
-    await athlete.controls.configure({ reachDays: 30 });
-    await athlete.sync();
-    await finish();
-    expect(await rides()).toHaveLength(2);
-  });
+  if (!isPushed)
+    test('a listing that leaves a ride out deletes nothing', async () => {
+      await linkedAthlete([plan(2), plan(200)]);
+      await athlete.controls.configure({ reachDays: 30 });
+      await athlete.sync();
+      await finish();
+      expect(await rides()).toHaveLength(2);
+    });
 
   test('an idle link outlives its tokens', async () => {
     await linkedAthlete();
-    const engine = { ...server.services, providers: configureProviders(server.services.config) };
-    for (let month = 0; month < 4; month++) {
-      clock.advance(30 * 24 * HOUR_MS);
-      await keepUp(engine);
+    for (let turn = 0; turn < 2; turn++) {
+      clock.advance(50 * 24 * HOUR_MS);
+      await server.services.jobs.send(upkeepJob, {});
       await server.drainJobs();
     }
     await athlete.controls.addRide(athlete.key, plan(1));
     await server.drainJobs();
-    // The rider's own session has expired too.
-    athlete = await athleteAt(server.url, await server.signIn(athlete.rider.name), provider);
     expect(await athlete.status()).toMatchObject({ state: 'linked', rideCount: 1 });
   });
 
@@ -164,8 +167,7 @@ describe.each(providerId.options)('%s', (provider) => {
 
     await athlete.controls.addRide(athlete.key, plan(1));
     await athlete.link();
-    await until(async () => (await rides()).length > 1);
-    await finish();
+    await arrivalOf(2);
     expect(await athlete.status()).toMatchObject({ state: 'linked', problem: null });
     expect(await rides()).toMatchObject([{ streamState: 'ready' }, before]);
   });
@@ -192,24 +194,24 @@ describe.each(providerId.options)('%s', (provider) => {
   });
 
   // Ride with GPS has one scope, which cannot be unticked.
-  test.runIf(provider !== 'ridewithgps')('I5: unticked access to rides is named', async () => {
-    await newAthlete([plan(1)]);
-    const others = { strava: 'read', wahoo: 'user_read', intervals: 'SETTINGS:READ' };
-    const granted = others[provider as keyof typeof others] ?? 'none';
-    const back = await consentAt(await authorizeUrl(), `approve=1&grant=${granted}`);
-    const body = { ticket: back.searchParams.get('ticket')! };
-    await athlete.rider.call('confirmProvider', { params, body });
-    await server.drainJobs();
+  if (provider !== 'ridewithgps')
+    test('I5: unticked access to rides is named', async () => {
+      await newAthlete([plan(1)]);
+      const others = { strava: 'read', wahoo: 'user_read', intervals: 'SETTINGS:READ' };
+      const granted = others[provider as keyof typeof others] ?? 'none';
+      const back = await consentAt(await authorizeUrl(), `approve=1&grant=${granted}`);
+      const body = { ticket: back.searchParams.get('ticket')! };
+      await athlete.rider.call('confirmProvider', { params, body });
+      await server.drainJobs();
 
-    const status = await athlete.status();
-    expect(status).toMatchObject({ state: 'error', problem: 'permission-missing' });
-    expect(status.missingPermissions).toContain('rides');
+      const status = await athlete.status();
+      expect(status).toMatchObject({ state: 'error', problem: 'permission-missing' });
+      expect(status.missingPermissions).toContain('rides');
 
-    await athlete.link();
-    await until(async () => (await rides()).length > 0);
-    await finish();
-    expect(await athlete.status()).toMatchObject({ state: 'linked', missingPermissions: [] });
-  });
+      await athlete.link();
+      await arrivalOf(1);
+      expect(await athlete.status()).toMatchObject({ state: 'linked', missingPermissions: [] });
+    });
 
   test("an athlete cannot be linked to a second rider, and the first one's link lives on", async () => {
     await linkedAthlete();

@@ -15,7 +15,10 @@ interface Finding {
 }
 
 const FINDING_BY_FAULT: Partial<Record<FaultKind, Finding>> = {
-  'service-refused': { text: 'Credentials: REFUSED. Check the client id and secret.', isFault: true },
+  'service-refused': {
+    text: 'Credentials: REFUSED. Check the client id and secret.',
+    isFault: true,
+  },
   revoked: { text: 'Credentials: accepted.' },
 };
 
@@ -41,7 +44,10 @@ async function callSubscriptions(
 ): Promise<unknown> {
   const address = [provider.addresses.subscriptions, id].filter(Boolean).join('/');
   const body = form && new URLSearchParams(form);
-  const reply = accepted(provider, await send(provider, withQuery(address, query), { method, body }));
+  const reply = accepted(
+    provider,
+    await send(provider, withQuery(address, query), { method, body }),
+  );
   return reply.length > 0 ? jsonOf(reply) : null;
 }
 

@@ -27,6 +27,13 @@ const shared = z.object({
   STAND_INS_URL: z.url().optional(),
   STAND_INS_FILES_URL: z.url().optional(),
   SAMPLE_QUOTAS: z.string().optional(),
+  /** Calls/seconds, such as 100/3: one short window, so that a load test meets many. */
+  SAMPLE_QUOTA_WINDOW: z
+    .string()
+    .regex(/^[1-9]\d*\/[1-9]\d*$/)
+    .transform((window) => window.split('/').map(Number))
+    .transform(([limit, seconds]) => [{ limit, seconds }])
+    .optional(),
 });
 
 function credentialsOf(id: ProviderId, adapter: Adapter, setting: ReadSetting): Credentials | null {
@@ -84,7 +91,8 @@ function configure(id: ProviderId, config: Config): Provider {
       subscriptions: addresses.subscriptions && rebased(addresses.subscriptions, base),
       files: addresses.files && given.STAND_INS_FILES_URL,
     },
-    quotaWindows: given.SAMPLE_QUOTAS === 'real' ? quota.windows : [],
+    quotaWindows:
+      given.SAMPLE_QUOTA_WINDOW ?? (given.SAMPLE_QUOTAS === 'real' ? quota.windows : []),
     pushSilenceMs: 2500,
   };
 }

@@ -90,11 +90,9 @@ export async function finishImports(
       ({ progress, state }) => progress && progress.phase !== 'done' && state !== 'revoked',
     );
     if (waits.length === 0) return;
-    const [{ provider, progress }] = waits;
-    // A stand-in pushes in real time, so the silence that ends Garmin's import must be real too.
-    if (progress?.resumesAt) clock.set(progress.resumesAt);
-    else if (provider !== 'garmin') clock.advance(2000);
-    else await new Promise((resolve) => setTimeout(resolve, 200));
+    const resumesAt = waits[0].progress?.resumesAt;
+    if (resumesAt) clock.set(resumesAt);
+    else clock.advance(5000);
     await server.runDeferredJobs();
   }
 }

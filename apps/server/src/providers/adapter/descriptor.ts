@@ -13,7 +13,7 @@ export interface WindowReading extends QuotaWindow {
 export interface Quota {
   /** The limits of a new app. Replies' headers replace them once the provider raises them. */
   windows: QuotaWindow[];
-  /** Windows turn over on the UTC clock; otherwise each is taken to start with its first call. */
+  /** Windows turn over on the UTC clock; otherwise they may start at any time. */
   onTheClock: boolean;
   read?: (headers: Headers) => WindowReading[];
   /** The header of a 429 that gives the seconds to wait, if it is not Retry-After. */

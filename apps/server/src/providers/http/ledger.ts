@@ -9,73 +9,100 @@ export type Purpose = keyof typeof SHARE;
 
 /** A reply this early in a window may still be counting the one before. */
 const CLOCK_SKEW_MS = 2000;
+const SLICES_PER_WINDOW = 12;
+const USUAL_WAIT_S = 60;
+const LONGEST_WAIT_S = 86_400;
 
-interface OpenWindow extends WindowReading {
-  endsAtMs: number;
+interface Window extends QuotaWindow {
+  /** Calls that still count, the soonest to lapse first. */
+  spent: { calls: number; untilMs: number }[];
 }
 
 /** What all riders and processes have spent of one provider's quota. */
 export interface Ledger {
-  windows: OpenWindow[];
+  onTheClock: boolean;
+  windows: Window[];
   /** Set by a 429. */
   blockedUntilMs: number;
 }
 
-export interface QuotaRules {
-  windows: QuotaWindow[];
-  onTheClock: boolean;
+export const EMPTY_LEDGER: Ledger = { onTheClock: false, windows: [], blockedUntilMs: 0 };
+
+export const usedOf = ({ spent }: Window): number =>
+  spent.reduce((sum, { calls }) => sum + calls, 0);
+
+/** Where the provider's windows may start at any time, a call counts for a whole window's length. */
+function lapsesAtMs({ onTheClock }: Ledger, { seconds }: Window, nowMs: number): number {
+  const lengthMs = seconds * 1000;
+  const stepMs = onTheClock ? lengthMs : lengthMs / SLICES_PER_WINDOW;
+  return (Math.floor(nowMs / stepMs) + 1) * stepMs + (onTheClock ? 0 : lengthMs);
 }
 
-export const EMPTY_LEDGER: Ledger = { windows: [], blockedUntilMs: 0 };
+function spend(ledger: Ledger, window: Window, calls: number, nowMs: number): Window {
+  if (calls <= 0) return window;
+  const untilMs = lapsesAtMs(ledger, window, nowMs);
+  const last = window.spent.at(-1);
+  const spent =
+    last && last.untilMs >= untilMs
+      ? [...window.spent.slice(0, -1), { ...last, calls: last.calls + calls }]
+      : [...window.spent, { calls, untilMs }];
+  return { ...window, spent };
+}
 
-/** The ledger as of now: a window that has ended starts anew, with the limit last reported. */
-export function turnOver(ledger: Ledger, rules: QuotaRules, nowMs: number): Ledger {
-  const windows = rules.windows.map(({ seconds, limit }): OpenWindow => {
-    const last = ledger.windows.find((window) => window.seconds === seconds);
-    if (last && nowMs < last.endsAtMs) return last;
-    const lengthMs = seconds * 1000;
-    const startMs = rules.onTheClock ? nowMs - (nowMs % lengthMs) : nowMs;
-    return { seconds, limit: last?.limit ?? limit, used: 0, endsAtMs: startMs + lengthMs };
-  });
-  return { ...ledger, windows };
+/** The stored ledger as of now, under the present rules but with the limits last reported. */
+export const ledgerAt = (
+  stored: Ledger,
+  rules: { windows: QuotaWindow[]; onTheClock: boolean },
+  nowMs: number,
+): Ledger => ({
+  onTheClock: rules.onTheClock,
+  blockedUntilMs: stored.blockedUntilMs,
+  windows: rules.windows.map(({ seconds, limit }) => {
+    const known = stored.windows.find((window) => window.seconds === seconds);
+    const spent = known?.spent.filter(({ untilMs }) => untilMs > nowMs) ?? [];
+    return { seconds, limit: known?.limit ?? limit, spent };
+  }),
+});
+
+function hasRoomAtMs(window: Window, purpose: Purpose): number {
+  let excess = usedOf(window) - Math.ceil(window.limit * SHARE[purpose]);
+  if (excess < 0) return 0;
+  return window.spent.find(({ calls }) => (excess -= calls) < 0)?.untilMs ?? 0;
 }
 
 /** When a call for this purpose may next be made; in the past if it may be made now. */
 export const opensAtMs = ({ windows, blockedUntilMs }: Ledger, purpose: Purpose): number =>
-  Math.max(
-    blockedUntilMs,
-    ...windows
-      .filter(({ used, limit }) => used >= Math.ceil(limit * SHARE[purpose]))
-      .map(({ endsAtMs }) => endsAtMs),
-  );
+  Math.max(blockedUntilMs, ...windows.map((window) => hasRoomAtMs(window, purpose)));
 
-export const withCall = (ledger: Ledger): Ledger => ({
+export const withCall = (ledger: Ledger, nowMs: number): Ledger => ({
   ...ledger,
-  windows: ledger.windows.map((window) => ({ ...window, used: window.used + 1 })),
+  windows: ledger.windows.map((window) => spend(ledger, window, 1, nowMs)),
 });
 
 /** Takes the provider's word for the limits, and for the usage where it counts more than we do. */
 export function withReadings(
   ledger: Ledger,
-  rules: QuotaRules,
   readings: WindowReading[],
   calledAtMs: number,
+  nowMs: number,
 ): Ledger {
   const windows = ledger.windows.map((window) => {
     const reading = readings.find(({ seconds }) => seconds === window.seconds);
     if (!reading) return window;
-    const startMs = window.endsAtMs - window.seconds * 1000;
-    const isOfThisWindow = calledAtMs >= startMs + (rules.onTheClock ? CLOCK_SKEW_MS : 0);
-    const used = isOfThisWindow ? Math.max(window.used, reading.used) : window.used;
-    return { ...window, limit: reading.limit, used };
+    const isOfLastWindow =
+      ledger.onTheClock &&
+      lapsesAtMs(ledger, window, calledAtMs - CLOCK_SKEW_MS) < lapsesAtMs(ledger, window, nowMs);
+    const unseen = isOfLastWindow ? 0 : reading.used - usedOf(window);
+    return { ...spend(ledger, window, unseen, nowMs), limit: reading.limit };
   });
   return { ...ledger, windows };
 }
 
-/** After a 429: as long as the provider says, else until its shortest long window ends. */
+/** After a 429: as long as the provider says, else until its next window, else for a minute. */
 export function withRefusal(ledger: Ledger, waitS: number, nowMs: number): Ledger {
-  const windowEndMs = ledger.windows.find(({ seconds }) => seconds > 60)?.endsAtMs;
-  const untilMs =
-    waitS > 0 ? nowMs + Math.min(waitS, 86_400) * 1000 : (windowEndMs ?? nowMs + 60_000);
+  const window = ledger.windows.find(({ seconds }) => seconds > USUAL_WAIT_S);
+  const untoldMs =
+    window && ledger.onTheClock ? lapsesAtMs(ledger, window, nowMs) : nowMs + USUAL_WAIT_S * 1000;
+  const untilMs = waitS > 0 ? nowMs + Math.min(waitS, LONGEST_WAIT_S) * 1000 : untoldMs;
   return { ...ledger, blockedUntilMs: Math.max(ledger.blockedUntilMs, untilMs) };
 }

@@ -5,20 +5,15 @@ import type { Engine } from '../engine.ts';
 import type { Provider } from '../settings.ts';
 import {
   EMPTY_LEDGER,
+  ledgerAt,
   opensAtMs,
-  turnOver,
+  usedOf,
   withCall,
   withReadings,
   withRefusal,
   type Ledger,
   type Purpose,
-  type QuotaRules,
 } from './ledger.ts';
-
-const rulesOf = (provider: Provider): QuotaRules => ({
-  windows: provider.quotaWindows,
-  onTheClock: provider.descriptor.quota.onTheClock,
-});
 
 export async function openLedgers({ db, providers }: Engine): Promise<void> {
   const ledger = JSON.stringify(EMPTY_LEDGER);
@@ -36,7 +31,8 @@ async function readLedger(engine: Engine, provider: Provider, trx?: Db): Promise
     .where('provider', '=', provider.descriptor.id)
     .$if(trx !== undefined, (query) => query.forUpdate())
     .executeTakeFirstOrThrow();
-  return turnOver(ledger, rulesOf(provider), engine.clock.now().getTime());
+  const rules = { ...provider.descriptor.quota, windows: provider.quotaWindows };
+  return ledgerAt(ledger, rules, engine.clock.now().getTime());
 }
 
 const changeLedger = (
@@ -64,28 +60,30 @@ export async function spendCall(
   purpose: Purpose,
 ): Promise<(reply: { status: number; headers: Headers }) => Promise<void>> {
   const { id, quota } = provider.descriptor;
+  const nowMs = (): number => engine.clock.now().getTime();
   const admitted = (ledger: Ledger): Ledger => {
     const opensAt = new Date(opensAtMs(ledger, purpose));
     if (opensAt > engine.clock.now()) throw new Wait(opensAt);
-    return withCall(ledger);
+    return withCall(ledger, nowMs());
   };
   const spent =
     provider.quotaWindows.length > 0
       ? await changeLedger(engine, provider, admitted)
       : admitted(await readLedger(engine, provider));
-  const calledAtMs = engine.clock.now().getTime();
+  const calledAtMs = nowMs();
 
   return async ({ status, headers }) => {
     const readings = quota.read?.(headers) ?? [];
     const informed = (ledger: Ledger): Ledger =>
-      withReadings(ledger, rulesOf(provider), readings, calledAtMs);
+      withReadings(ledger, readings, calledAtMs, nowMs());
     if (status === 429) {
       const waitS = Number(headers.get(quota.waitHeader ?? 'retry-after'));
       const ledger = await changeLedger(engine, provider, (current) =>
-        withRefusal(informed(current), waitS, engine.clock.now().getTime()),
+        withRefusal(informed(current), waitS, nowMs()),
       );
-      engine.log.warn({ provider: id, ...ledger }, 'A provider refused a call as over its quota');
-      throw new Wait(new Date(opensAtMs(ledger, purpose)));
+      const until = new Date(opensAtMs(ledger, purpose));
+      engine.log.warn({ provider: id, until }, 'A provider refused a call as over its quota');
+      throw new Wait(until);
     }
     if (!isDeepStrictEqual(informed(spent), spent)) await changeLedger(engine, provider, informed);
   };
@@ -93,7 +91,11 @@ export async function spendCall(
 
 export async function logQuotaUse(engine: Engine): Promise<void> {
   for (const provider of Object.values(engine.providers)) {
-    const { windows } = await readLedger(engine, provider);
+    const windows = (await readLedger(engine, provider)).windows.map((window) => ({
+      seconds: window.seconds,
+      limit: window.limit,
+      used: usedOf(window),
+    }));
     if (windows.some(({ used }) => used > 0)) {
       engine.log.info({ provider: provider.descriptor.id, windows }, 'Provider quota in use');
     }
