@@ -48,7 +48,7 @@ test('I2, I3: 3,000 rides are charted from 20 calls; streams follow as the quota
   const isTierable = ({ distanceM, climbM }) => distanceM >= 5000 && climbM !== null;
   expect(rides).toHaveLength(3000);
   expect(rides.filter(isTierable).filter(({ tier }) => !tier)).toEqual([]);
-  expect(unpackHistory((await rider.call('getHistory')).columns)).toHaveLength(3000);
+  expect(unpackHistory((await rider.call('getHistory')).rides)).toHaveLength(3000);
 
   const done = rides.filter(({ streamState }) => streamState !== 'pending').length;
   expect(done).toBeGreaterThan(40);

@@ -92,7 +92,7 @@ export async function finishImports(
     if (waits.length === 0) return;
     const resumesAt = waits[0].progress?.resumesAt;
     if (resumesAt) clock.set(resumesAt);
-    else clock.advance(5000);
+    else clock.advance(60_000);
     await server.runDeferredJobs();
   }
 }

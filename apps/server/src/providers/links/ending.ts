@@ -57,7 +57,13 @@ async function close(engine: Engine, trx: Db, link: Link): Promise<void> {
     return endLink(engine, trx, link);
   }
   const epoch = link.epoch + 1;
-  await changeLink(trx, link, { closesAt, nextCheckAt: closesAt, listing: null, epoch });
+  await changeLink(trx, link, {
+    closesAt,
+    nextCheckAt: closesAt,
+    listing: null,
+    resumesAt: null,
+    epoch,
+  });
   await wake(engine, link, 'history', { trx });
   await wake(engine, link, 'live', { trx });
 }

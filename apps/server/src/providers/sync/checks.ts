@@ -36,7 +36,7 @@ export async function beginCheck(
     nextCheckAt: fromNow(engine, CHECK_EVERY_MS),
     isAccessCheckDue: link.isAccessCheckDue || !lists,
     ...(lists && !link.listing && beginListing(link, { isFull })),
-    ...(lists && cause !== 'routine' && { isImporting: true }),
+    ...(lists && cause !== 'routine' && { isImporting: true, resumesAt: null }),
   });
   if (isListable) await retryFailures(trx, link, cause !== 'routine');
   await wake(engine, link, 'history', { trx });

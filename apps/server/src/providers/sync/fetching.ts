@@ -10,7 +10,7 @@ import type { ProviderRecord } from '../tables.ts';
 import { decodeEntry, decodeSamples, type Ready } from './decoding.ts';
 import { deleteRecords, NO_RETRY, readRecords, writeRecords } from './records.ts';
 import { removeRides, saveEntries } from './saving.ts';
-import { commit, type Step } from './step.ts';
+import { commitEach, type Step } from './step.ts';
 import { BATCH_SIZE, type Task } from './tasks.ts';
 
 /** With a pause that doubles from a second, these span two minutes. */
@@ -109,7 +109,12 @@ export async function runTasks(step: Step, tasks: Task[]): Promise<void> {
     tasks.map((task) => perform(step, step.api(purposeOf(step, task, tasks.length)), task)),
   );
   const results = settled.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : []));
-  if (results.length > 0) await commit(step, (trx) => saveResults(step, trx, results));
+  await commitEach(
+    step,
+    results,
+    (trx, some) => saveResults(step, trx, some),
+    ({ task }): Result => ({ task, kind: 'fault', fault: new ProviderFault('unreadable') }),
+  );
 
   const stop = settled.find((each) => each.status === 'rejected');
   if (stop) throw stop.reason;

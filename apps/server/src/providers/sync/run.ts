@@ -45,6 +45,10 @@ export async function runStep(engine: Engine, lane: Lane, { linkId }: LinkJob): 
   if (!hasTokens(link)) return;
   const provider = engine.providers[link.provider];
   if (provider.mode === 'unavailable') return;
+  // Other work wakes this lane too, and must not cut a pause short.
+  if (lane === 'history' && link.resumesAt && link.resumesAt > engine.clock.now()) {
+    return wake(engine, link, lane, { startAfter: link.resumesAt });
+  }
 
   const bearer = bearerOf(engine, link);
   let hasCalled = false;
