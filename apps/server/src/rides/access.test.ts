@@ -74,6 +74,7 @@ const RULES = {
 
   getRide: [sharedRide, ride],
   getStream: [sharedRide, ride],
+  getWeather: [sharedRide, ride],
   listRideEfforts: [sharedRide, ride],
   listComments: [sharedRideWithoutLinks, ride],
   addComment: [sharedRideWithoutLinks, newComment],
