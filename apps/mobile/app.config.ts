@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const identifier = process.env.APP_IDENTIFIER ?? 'com.cyclingterrain.app';
+const { APP_IDENTIFIER = 'com.cyclingterrain.app', APP_BUILD = '1', SENTRY_ORG } = process.env;
+const background = '#f9fdff';
 
 const config: ExpoConfig = {
   name: 'Cycling Terrain',
@@ -9,9 +10,41 @@ const config: ExpoConfig = {
   version,
   scheme: 'cyclingterrain',
   userInterfaceStyle: 'light',
-  ios: { bundleIdentifier: identifier, supportsTablet: true },
-  android: { package: identifier },
-  web: { name: 'Cycling Terrain Analytics', output: 'single' },
+  backgroundColor: background,
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: APP_BUILD,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    versionCode: Number(APP_BUILD),
+    // A backup would carry the session token to other devices.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#e0f0ff' },
+    // Libraries declare these, but routes come from providers and files from the system's picker.
+    blockedPermissions: [
+      'ACCESS_FINE_LOCATION',
+      'ACCESS_COARSE_LOCATION',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((name) => `android.permission.${name}`),
+  },
+  web: { name: 'Cycling Terrain Analytics', output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    '@rnmapbox/maps',
+    'expo-font',
+    'expo-web-browser',
+    [
+      'expo-splash-screen',
+      { image: './assets/splash.png', imageWidth: 128, backgroundColor: background },
+    ],
+    // It uploads source maps during a build, which needs a Sentry account.
+    ...(SENTRY_ORG ? ['@sentry/react-native/expo'] : []),
+  ],
   experiments: { baseUrl: '/app' },
 };
 

@@ -14,6 +14,7 @@ const project = (platform, testMatch) => {
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(@rnmapbox|d3-|internmap|color|'),
     ),
+    setupFiles: ['<rootDir>/src/testing/hermes.ts'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   };
 };

@@ -2,6 +2,7 @@ import { routes, type RouteName } from '@terrain/contract';
 import { noteServerReach } from '../stores/connection';
 import type { Api, PickedFile } from './api';
 import { ApiError, hasCode, isRefusal } from './errors';
+import { deletesRides } from './offline/policy';
 import type { ReplyCache } from './offline/replyCache';
 import { requestPath, type AnyInput } from './requestPath';
 import { exchange, failureOf, type HttpReply, type HttpRequest } from './transport';
@@ -48,19 +49,20 @@ export function createHttpApi({ serverUrl, headers, onFailure, cache }: Options)
   }
 
   async function read(name: RouteName, path: string, signal?: AbortSignal): Promise<unknown> {
-    const etag = await cache?.etagOf(path);
+    const saved = await cache?.get(path);
     try {
       const reply = await send({
         method: 'GET',
         url: serverUrl + path,
-        headers: etag ? { 'If-None-Match': etag } : {},
+        headers: saved?.etag ? { 'If-None-Match': saved.etag } : {},
         patienceMs: PATIENCE_MS.read,
         signal,
       });
-      if (reply.status === 304) return (await cache?.get(path)) ?? (await read(name, path, signal));
-      const value = parsed(reply.text);
-      cache?.put(name, path, { ...reply, value });
-      return value;
+      const isUnchanged = saved && (reply.status === 304 || reply.text === saved.text);
+      const { etag, text } = reply;
+      const latest = isUnchanged ? saved : { etag, text, value: parsed(text) };
+      void cache?.put(name, path, latest);
+      return latest.value;
     } catch (error) {
       if (isRefusal(error)) await cache?.forget(path);
       throw error;
@@ -80,7 +82,7 @@ export function createHttpApi({ serverUrl, headers, onFailure, cache }: Options)
       patienceMs: PATIENCE_MS.write,
       signal,
     });
-    await cache?.afterWrite(name, input);
+    if (deletesRides(name, input)) await cache?.erase();
     return parsed(reply.text);
   }
 
@@ -98,7 +100,7 @@ export function createHttpApi({ serverUrl, headers, onFailure, cache }: Options)
   };
 
   const saved = async (name: RouteName, input: AnyInput): Promise<unknown> =>
-    cache?.get(requestPath(name, input));
+    (await cache?.get(requestPath(name, input)))?.value;
 
   // The server checks its replies against the contract, so they are not parsed twice.
   return { call, upload, saved } as Api;

@@ -7,7 +7,8 @@ import { useApiQuery } from './queries';
 /** `rides` are oldest first. */
 export type UnpackedHistory = Omit<History, 'rides'> & { rides: HistoryRide[] };
 
-const IMPORT_POLL_MS = 5000;
+/** New rides arrive on their own, and asking costs one 304. */
+const POLL_MS = { importing: 5000, idle: 60_000 };
 
 // However many screens ask, one reply is unpacked once.
 const unpacked = new WeakMap<History, UnpackedHistory>();
@@ -24,6 +25,6 @@ export const useHistory = (): UseQueryResult<UnpackedHistory, ApiError> =>
     {},
     {
       select: unpackOnce,
-      refetchInterval: ({ state }) => (state.data?.pendingRides ? IMPORT_POLL_MS : false),
+      refetchInterval: ({ state }) => (state.data?.pendingRides ? POLL_MS.importing : POLL_MS.idle),
     },
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { errorText } from '../api/errors';
 import { useApiMutation } from '../api/mutations';
 import { discardReceipt } from '../billing/localBilling';
+import { clearOutbox } from '../community/outbox/outbox';
 import { showNotice } from '../stores/notices';
 import { endRiderSession } from '../stores/session';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -17,6 +18,7 @@ const DeleteAccountDialog = ({ userId, onClose }: Props): ReactElement => {
   const deletion = useApiMutation('deleteAccount', {
     showsError: true,
     async onSuccess() {
+      clearOutbox();
       await Promise.all([endRiderSession(), discardReceipt(userId)]);
       showNotice(t('settings.delete-account-done'));
     },

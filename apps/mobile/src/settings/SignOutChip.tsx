@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../api/mutations';
+import { clearOutbox } from '../community/outbox/outbox';
 import { endRiderSession } from '../stores/session';
 import BarChip from '../ui/BarChip';
 import ConfirmDialog from '../ui/ConfirmDialog';
@@ -12,6 +13,7 @@ const SignOutChip = (): ReactElement => {
   // The device forgets the rider whether or not the server can be told.
   const signOut = (): void => {
     tellServer.mutate({});
+    clearOutbox();
     void endRiderSession();
   };
   return (

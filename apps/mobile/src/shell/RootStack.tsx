@@ -31,6 +31,7 @@ const Stack = createStackNavigator<RootParams>();
 const { background, primary } = baseTheme.colors;
 const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background, primary } };
 
+const ON_HOME = { routes: [{ name: 'Tabs' }] };
 const ON_CONNECT = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Connect' }] };
 const FULL_SCREEN = { gestureEnabled: false };
 
@@ -39,19 +40,21 @@ type Props = { session: Session };
 const RootStack = ({ session }: Props): ReactElement => {
   const { t } = useTranslation();
   const linking = useMemo(() => linkingFor(session), [session]);
-  const startsOnConnect = useSession((state) => state.isFresh);
+  const isFresh = useSession((state) => state.isFresh);
+  // Only a resumed session or a share link opens where the address points.
+  const initialState = session.kind === 'demo' ? ON_HOME : isFresh ? ON_CONNECT : undefined;
   return (
     <NavigationContainer
       theme={theme}
       linking={linking}
-      initialState={startsOnConnect ? ON_CONNECT : undefined}
+      initialState={initialState}
       documentTitle={{ formatter: () => t('common.app-name') }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onLeave={() => navigation.goBack()}>{children}</CrashGuard>
         )}>
-        <Stack.Screen name="Tabs" component={HomeTabs} />
+        <Stack.Screen name="Tabs" component={HomeTabs} initialParams={{ tab: 'home' }} />
         <Stack.Screen name="Rides" component={RideListScreen} />
         <Stack.Screen name="PickedRides" component={PickedRidesScreen} />
         <Stack.Screen name="RideDetail" component={RideDetailScreen} />

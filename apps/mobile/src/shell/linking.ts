@@ -1,5 +1,7 @@
 import { getPathFromState, type LinkingOptions } from '@react-navigation/native';
+import { routes, thresholdKind } from '@terrain/contract';
 import { Platform } from 'react-native';
+import type { ZodType } from 'zod';
 import type { Session } from '../stores/session';
 import type { RootParams } from './routes';
 
@@ -8,9 +10,19 @@ type Config = NonNullable<LinkingOptions<RootParams>['config']>;
 /** Servers refuse much longer addresses. */
 const MAX_IDS_IN_ADDRESS = 150;
 
+const rideQuery = routes.listRides.query.shape;
+const validOnly = (schema: ZodType) => (text: string) => schema.safeParse(text).data;
+
 const readOnlyScreens: Config['screens'] = {
   Tabs: ':tab(home|segments|progress|community)?',
-  Rides: 'rides',
+  Rides: {
+    path: 'rides',
+    parse: {
+      tier: validOnly(rideQuery.tier),
+      from: validOnly(rideQuery.from),
+      to: validOnly(rideQuery.to),
+    },
+  },
   PickedRides: {
     path: 'picked-rides',
     parse: { rideIds: (ids: string) => ids.split(',') },
@@ -33,7 +45,7 @@ const screens: Config['screens'] = {
   RiderSearch: 'riders',
   Followers: 'followers',
   Settings: 'settings',
-  Thresholds: 'settings/thresholds/:kind',
+  Thresholds: `settings/thresholds/:kind(${thresholdKind.options.join('|')})`,
   Bikes: 'settings/bikes',
   ShareLinks: 'settings/share-links',
 };

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import Svg, { Ellipse, Path, type PathProps } from 'react-native-svg';
 import { useColors } from '../theme/tokens';
 import mark from './appMark.json';
 
 type Props = { topInset: number; markSize: number };
 
-/** A blue dome, and the app's mark: five ridges in the colours of the five tiers. */
+/** A blue dome, and the app's mark: a bike before five ridges in the colours of the five tiers. */
 const SignInArtwork = ({ topInset, markSize }: Props): ReactElement => {
   const colors = useColors();
   const domeHeight = topInset + 56 + markSize * 0.62;
@@ -23,12 +23,9 @@ const SignInArtwork = ({ topInset, markSize }: Props): ReactElement => {
       </Svg>
       <View style={[styles.tile, { borderColor: colors.background }]}>
         <Svg width={markSize} height={markSize} viewBox="0 0 100 100">
-          <Rect width={100} height={100} fill={mark.sky} />
-          <Circle {...mark.sun} />
-          {mark.ridges.map((ridge) => (
-            <Path key={ridge.fill} {...ridge} />
+          {(mark as PathProps[]).map((shape) => (
+            <Path key={shape.fill as string} {...shape} />
           ))}
-          <Path d={mark.snow} fill={colors.onPrimary} />
         </Svg>
       </View>
     </View>

@@ -4,14 +4,18 @@ import { Button, type ButtonProps } from 'react-native-paper';
 import { SIZES } from '../theme/tokens';
 
 /** Paper's button at the height of a thumb. */
-const ActionButton = ({ contentStyle, ...rest }: ButtonProps): ReactElement => (
+const ActionButton = ({ style, contentStyle, ...rest }: ButtonProps): ReactElement => (
   <Button
+    style={[style, rest.disabled && styles.disabled]}
     contentStyle={[styles.content, contentStyle]}
     accessibilityLabel={typeof rest.children === 'string' ? rest.children : undefined}
     {...rest}
   />
 );
 
-const styles = StyleSheet.create({ content: { minHeight: SIZES.touch } });
+const styles = StyleSheet.create({
+  content: { minHeight: SIZES.touch },
+  disabled: { opacity: 0.5 },
+});
 
 export default ActionButton;

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
-import { formatDateRange, isoDateOf, noonOf } from '../format/dates';
-import { TYPE } from '../theme/tokens';
+import { formatDate, isoDateOf, noonOf } from '../format/dates';
+import ChoiceToggle from './ChoiceToggle';
 import DialogFrame from './DialogFrame';
 
 const LOCALE = 'en-GB';
@@ -12,6 +11,8 @@ registerTranslation(LOCALE, enGB);
 
 /** Calendar dates, both included. */
 export type DateRange = { from: string; to: string };
+
+const ENDS = ['from', 'to'] as const;
 
 type Props = {
   /** With `single`, the range begins and ends on the one date chosen. */
@@ -23,49 +24,52 @@ type Props = {
   onDismiss: () => void;
 };
 
+/** A range is chosen one end at a time, because only that calendar can jump by years. */
 const CalendarDialog = (props: Props): ReactElement => {
   const { mode, title, value, latest, onChoose, onDismiss } = props;
   const { t } = useTranslation();
-  const [{ startDate, endDate }, setDates] = useState<{ startDate?: Date; endDate?: Date }>(
-    value ? { startDate: noonOf(value.from), endDate: noonOf(value.to) } : {},
-  );
-  const range = startDate && { from: isoDateOf(startDate), to: isoDateOf(endDate ?? startDate) };
-  const shared = {
-    locale: LOCALE,
-    startWeekOnMonday: true,
-    scrollMode: 'horizontal',
-    startYear: 1990,
-    endYear: new Date().getFullYear() + 5,
-    validRange: { endDate: latest === undefined ? undefined : noonOf(latest) },
-  } as const;
-  const choose = (): void => {
+  const [dates, setDates] = useState<Partial<DateRange>>(value ?? {});
+  const [end, setEnd] = useState<keyof DateRange>('from');
+  const shown = dates[end] ?? dates.from;
+
+  const pick = (date: string): void => {
+    setDates(mode === 'single' ? { from: date, to: date } : { ...dates, [end]: date });
+    if (mode === 'range') setEnd('to');
+  };
+  const save = (): void => {
+    const [from, to = from] = Object.values(dates).sort();
     onDismiss();
-    if (range) onChoose(range);
+    onChoose({ from, to });
   };
 
   return (
     <DialogFrame
       title={title ?? t(mode === 'single' ? 'common.choose-date' : 'common.choose-dates')}
       onDismiss={onDismiss}
-      confirm={{ label: t('common.save'), onPress: choose, disabled: !range }}>
-      <Text style={TYPE.body}>{range ? formatDateRange(range.from, range.to) : ' '}</Text>
+      confirm={{ label: t('common.save'), onPress: save, disabled: !dates.from && !dates.to }}>
+      {mode === 'range' && (
+        <ChoiceToggle
+          label={t('common.choose-dates')}
+          value={end}
+          choices={ENDS.map((name) => ({
+            value: name,
+            label: t(`common.${name}`, { date: dates[name] ? formatDate(dates[name]) : '…' }),
+          }))}
+          onChange={setEnd}
+        />
+      )}
       <View style={styles.calendar}>
-        {mode === 'single' ? (
-          <Calendar
-            {...shared}
-            mode="single"
-            date={startDate}
-            onChange={({ date }) => setDates({ startDate: date })}
-          />
-        ) : (
-          <Calendar
-            {...shared}
-            mode="range"
-            startDate={startDate}
-            endDate={endDate}
-            onChange={setDates}
-          />
-        )}
+        <Calendar
+          key={end}
+          mode="single"
+          locale={LOCALE}
+          startWeekOnMonday
+          startYear={1990}
+          endYear={new Date().getFullYear() + 1}
+          validRange={{ endDate: latest === undefined ? undefined : noonOf(latest) }}
+          date={shown === undefined ? undefined : noonOf(shown)}
+          onChange={({ date }) => date && pick(isoDateOf(date))}
+        />
       </View>
     </DialogFrame>
   );

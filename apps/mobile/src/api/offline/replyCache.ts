@@ -1,6 +1,5 @@
 import type { RouteName } from '@terrain/contract';
-import type { AnyInput } from '../requestPath';
-import { deletesRides, isEssential, isKept } from './policy';
+import { isEssential, isKept } from './policy';
 
 /** Texts that outlast a restart. */
 export interface Shelf {
@@ -10,120 +9,115 @@ export interface Shelf {
   clear: () => Promise<void>;
 }
 
+export interface SavedReply {
+  etag: string | null;
+  text: string;
+  value: unknown;
+}
+
 /** One rider's latest replies by request path. A storage fault only ever makes it miss. */
 export interface ReplyCache {
-  get: (path: string) => Promise<unknown>;
-  etagOf: (path: string) => Promise<string | null>;
-  put: (
-    name: RouteName,
-    path: string,
-    reply: { text: string; etag: string | null; value: unknown },
-  ) => void;
+  get: (path: string) => Promise<SavedReply | undefined>;
+  put: (name: RouteName, path: string, reply: SavedReply) => Promise<void>;
   forget: (path: string) => Promise<void>;
-  afterWrite: (name: RouteName, input: AnyInput) => Promise<void>;
-  /** Erases everything and keeps nothing more, not even replies still on their way. */
+  erase: () => Promise<void>;
+  /** Erases, and keeps nothing more, not even replies still on their way. */
   close: () => Promise<void>;
 }
 
-type Entry = { file: string; size: number; etag: string | null; isEssential: boolean };
-type Index = { owner: string; nextFile: number; entries: [string, Entry][] };
+type Entry = { path: string; size: number; isEssential: boolean };
 
 const INDEX = 'index';
+/** In characters and replies. A two-hour ride's stream is about 400,000 characters. */
 const LIMITS = { size: 50_000_000, entries: 600 };
+const IN_MEMORY = 12;
 
 /** `owner` names the rider and the release; what was kept for any other is erased. */
 export function createReplyCache(shelf: Shelf, owner: string, limits = LIMITS): ReplyCache {
-  // Least recently used first.
-  let entries = new Map<string, Entry>();
-  let nextFile = 0;
+  // An unchanged reply stays the same object, so that nothing is worked out or drawn again.
+  const recent = new Map<string, SavedReply>();
   let isClosed = false;
-  // An unchanged history stays the same object, so nothing is worked out or drawn again.
-  const inMemory = new Map<string, unknown>();
-
   let turn: Promise<unknown> = Promise.resolve();
+
   function inTurn<Result>(step: () => Promise<Result>): Promise<Result | undefined> {
     const result = turn.then(step).catch(() => undefined);
     turn = result;
     return result;
   }
 
-  const saveIndex = (): Promise<void> =>
-    shelf.write(INDEX, JSON.stringify({ owner, nextFile, entries: [...entries] } satisfies Index));
-
-  async function drop(path: string): Promise<void> {
-    const entry = entries.get(path);
-    entries.delete(path);
-    inMemory.delete(path);
-    if (entry) await shelf.remove(entry.file);
+  function remember(path: string, reply: SavedReply): SavedReply {
+    recent.delete(path);
+    recent.set(path, reply);
+    if (recent.size > IN_MEMORY) recent.delete([...recent.keys()][0]);
+    return reply;
   }
 
-  async function erase(): Promise<void> {
-    entries.clear();
-    inMemory.clear();
-    await shelf.clear();
-  }
-
-  async function evict(): Promise<void> {
-    let size = [...entries.values()].reduce((sum, entry) => sum + entry.size, 0);
-    for (const [path, entry] of [...entries]) {
-      if (size <= limits.size && entries.size <= limits.entries) return;
-      if (entry.isEssential) continue;
-      size -= entry.size;
-      await drop(path);
-    }
-  }
-
-  function touch(path: string, entry: Entry): void {
-    entries.delete(path);
-    entries.set(path, entry);
-  }
-
-  void inTurn(async () => {
+  /** Least recently used first. Read afresh each time, as browser tabs share the shelf. */
+  async function readIndex(): Promise<Entry[]> {
     const index = await shelf
       .read(INDEX)
-      .then((text) => JSON.parse(text ?? '') as Index)
+      .then((text) => JSON.parse(text ?? '') as { owner: string; entries: Entry[] })
       .catch(() => undefined);
-    if (index?.owner !== owner) return erase();
-    entries = new Map(index.entries);
-    nextFile = index.nextFile;
-  });
+    if (index?.owner === owner) return index.entries;
+    await shelf.clear();
+    return [];
+  }
+
+  const writeIndex = (entries: Entry[]): Promise<void> =>
+    shelf.write(INDEX, JSON.stringify({ owner, entries }));
+
+  async function withinLimits(entries: Entry[]): Promise<Entry[]> {
+    const kept = new Set(entries);
+    let size = entries.reduce((sum, entry) => sum + entry.size, 0);
+    for (const entry of entries.filter((candidate) => !candidate.isEssential)) {
+      if (size <= limits.size && kept.size <= limits.entries) break;
+      kept.delete(entry);
+      size -= entry.size;
+      await shelf.remove(entry.path);
+    }
+    return [...kept];
+  }
+
+  async function load(path: string): Promise<SavedReply | undefined> {
+    if (!(await readIndex()).some((entry) => entry.path === path)) return undefined;
+    const stored = (await shelf.read(path)) ?? '';
+    const etag = stored.slice(0, stored.indexOf('\n'));
+    const text = stored.slice(etag.length + 1);
+    return remember(path, { etag: etag || null, text, value: JSON.parse(text) });
+  }
+
+  async function store(entry: Entry, { etag, text }: SavedReply): Promise<void> {
+    const others = (await readIndex()).filter(({ path }) => path !== entry.path);
+    // Room first, and the index before the text, so that no text is ever unaccounted for.
+    const entries = await withinLimits([...others, entry]);
+    await writeIndex(entries);
+    if (entries.includes(entry)) await shelf.write(entry.path, `${etag ?? ''}\n${text}`);
+  }
+
+  const erase = (): Promise<void> =>
+    inTurn(() => {
+      recent.clear();
+      return shelf.clear();
+    });
 
   return {
-    get: (path) =>
-      inTurn(async () => {
-        const entry = entries.get(path);
-        if (!entry) return undefined;
-        // Out until it has been read, so that a damaged file is not offered twice.
-        entries.delete(path);
-        const value: unknown =
-          inMemory.get(path) ?? JSON.parse((await shelf.read(entry.file)) ?? '');
-        entries.set(path, entry);
-        if (entry.isEssential) inMemory.set(path, value);
-        return value;
-      }),
-    etagOf: async (path) => (await inTurn(async () => entries.get(path)?.etag)) ?? null,
-    put: (name, path, { text, etag, value }) =>
-      void inTurn(async () => {
-        if (isClosed || !isKept(path)) return;
-        const file = entries.get(path)?.file ?? `reply-${nextFile++}`;
-        await shelf.write(file, text);
-        touch(path, { file, size: text.length, etag, isEssential: isEssential(name) });
-        if (isEssential(name)) inMemory.set(path, value);
-        await evict();
-        await saveIndex();
-      }),
-    forget: (path) =>
-      inTurn(async () => {
-        if (!entries.has(path)) return;
-        await drop(path);
-        await saveIndex();
-      }),
-    afterWrite: async (name, input) => {
-      if (deletesRides(name, input)) await inTurn(erase);
+    get: async (path) =>
+      isKept(path) && !isClosed ? (recent.get(path) ?? inTurn(() => load(path))) : undefined,
+    async put(name, path, reply) {
+      if (isClosed || !isKept(path)) return;
+      remember(path, reply);
+      const entry = { path, size: reply.text.length, isEssential: isEssential(name) };
+      await inTurn(() => store(entry, reply));
     },
-    close: () => {
+    forget: (path) =>
+      inTurn(() => {
+        recent.delete(path);
+        return shelf.remove(path);
+      }),
+    erase,
+    close() {
       isClosed = true;
-      return inTurn(erase);
+      return erase();
     },
   };
 }

@@ -1,24 +1,29 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { Shelf } from './replyCache';
 
-const folder = (): Directory => new Directory(Paths.document, 'offline');
-const fileOf = (key: string): File => new File(folder(), key.replace(/[^\w-]/g, '_'));
+// The cache folder stays out of the phone's backups.
+const folder = (): Directory => new Directory(Paths.cache, 'offline');
+
+const fileOf = async (key: string): Promise<File> =>
+  new File(folder(), await digestStringAsync(CryptoDigestAlgorithm.SHA256, key));
 
 /** One file for each reply, as streams are too large for AsyncStorage. */
 export const deviceShelf: Shelf = {
-  read: async (key) => {
-    const file = fileOf(key);
+  async read(key) {
+    const file = await fileOf(key);
     return file.exists ? file.text() : undefined;
   },
-  write: async (key, text) => {
+  async write(key, text) {
+    const file = await fileOf(key);
     folder().create({ idempotent: true });
-    fileOf(key).write(text);
+    file.write(text);
   },
-  remove: async (key) => {
-    const file = fileOf(key);
+  async remove(key) {
+    const file = await fileOf(key);
     if (file.exists) file.delete();
   },
-  clear: async () => {
+  async clear() {
     if (folder().exists) folder().delete();
   },
 };

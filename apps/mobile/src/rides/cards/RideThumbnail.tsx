@@ -11,10 +11,10 @@ type Props = { ride: Pick<Ride, 'polyline' | 'tier'>; kind: string | null };
 /** The route, under translucent pills that name the tier and any special kind. */
 const RideThumbnail = ({ ride, kind }: Props): ReactElement => {
   const backgroundColor = useColors().veil;
-  const { name, icon, color } = tierLook(ride.tier);
+  const { name, icon, color, container } = tierLook(ride.tier);
   return (
-    <View style={styles.panel}>
-      <RouteSketch polyline={ride.polyline} style={StyleSheet.absoluteFill} />
+    <View style={[styles.panel, { backgroundColor: container }]}>
+      <RouteSketch polyline={ride.polyline} style={styles.sketch} />
       <View style={[styles.pill, { backgroundColor }]}>
         <Icon source={icon} size={15} color={color} />
         <Text style={[styles.text, { color }]}>{name}</Text>
@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     justifyContent: 'space-between',
   },
+  sketch: { position: 'absolute', top: 22, right: 0, bottom: 0, left: 0 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

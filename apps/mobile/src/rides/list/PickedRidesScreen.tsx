@@ -12,11 +12,14 @@ import QueryView from '../../ui/QueryView';
 import TopBar from '../../ui/TopBar';
 import HistoryRideRow from '../cards/HistoryRideRow';
 
+// An address typed by hand may have neither.
+const NONE_PICKED = { title: '', rideIds: [] };
+
 /** The rides behind a bar, day or point of a chart, newest first. */
 const PickedRidesScreen = ({ route, navigation }: ScreenProps<'PickedRides'>): ReactElement => {
   const { t } = useTranslation();
   const { distance } = useUnits();
-  const { title, rideIds } = route.params;
+  const { title, rideIds } = { ...NONE_PICKED, ...route.params };
   const history = useHistory();
   const all = history.data?.rides;
   const picked = useMemo(() => {

@@ -4,12 +4,10 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { errorText } from '../../api/errors';
 import { useApiPages, useRefresh } from '../../api/queries';
 import { useHistory } from '../../api/useHistory';
 import type { ScreenProps } from '../../shell/routes';
 import { TYPE, useColors } from '../../theme/tokens';
-import ActionButton from '../../ui/ActionButton';
 import ColumnList from '../../ui/ColumnList';
 import CreditsLine from '../../ui/CreditsLine';
 import EmptyBanner from '../../ui/EmptyBanner';
@@ -18,6 +16,7 @@ import Skeleton from '../../ui/Skeleton';
 import TopBar from '../../ui/TopBar';
 import RideCard from '../cards/RideCard';
 import DateFilterChip from './DateFilterChip';
+import OlderRidesFooter, { loadOlderAtEnd } from './OlderRidesFooter';
 import TierFilterChip from './TierFilterChip';
 
 const UNFILTERED = { tier: undefined, from: undefined, to: undefined };
@@ -37,7 +36,6 @@ const RideListScreen = ({ route, navigation }: ScreenProps<'Rides'>): ReactEleme
   const history = useHistory().data?.rides;
   const refresh = useRefresh();
   const rides = useMemo(() => pages.data?.pages.flatMap((page) => page.rides) ?? [], [pages.data]);
-  const loadOlder = (): void => void pages.fetchNextPage({ cancelRefetch: false });
 
   const empty =
     history?.length === 0 ? (
@@ -54,18 +52,6 @@ const RideListScreen = ({ route, navigation }: ScreenProps<'Rides'>): ReactEleme
     <View style={styles.notes}>
       <Text style={[styles.note, { color: colors.onSurfaceVariant }]}>{t('rides.badge-note')}</Text>
       <CreditsLine credits={rides.flatMap((ride) => ride.credits)} />
-    </View>
-  );
-  const foot = (
-    <View style={styles.notes}>
-      {pages.isFetchNextPageError && (
-        <Text role="alert" style={[styles.note, { color: colors.error }]}>
-          {errorText(pages.error)}
-        </Text>
-      )}
-      <ActionButton mode="outlined" loading={pages.isFetchingNextPage} onPress={loadOlder}>
-        {t('rides.older')}
-      </ActionButton>
     </View>
   );
 
@@ -86,14 +72,14 @@ const RideListScreen = ({ route, navigation }: ScreenProps<'Rides'>): ReactEleme
         data={rides}
         extraData={history}
         renderItem={({ item }) => <Row ride={item} history={history} />}
-        onEndReached={pages.hasNextPage && !pages.isFetchNextPageError ? loadOlder : undefined}
+        onEndReached={() => loadOlderAtEnd(pages)}
         ListHeaderComponent={rides.length > 0 ? head : null}
         ListEmptyComponent={
           <QueryView query={pages} skeleton={<Skeleton count={4} height={150} />}>
             {() => empty}
           </QueryView>
         }
-        ListFooterComponent={pages.hasNextPage ? foot : null}
+        ListFooterComponent={<OlderRidesFooter pages={pages} />}
       />
     </>
   );
