@@ -89,7 +89,6 @@ test('a disk filled to the last byte during an import loses nothing that was ack
     for (let i = 0; i < 5000; i++) acknowledged.push(await server.signIn());
   })().catch((error) => error);
   expect(failure).toBeInstanceOf(Error);
-  console.log(acknowledged.length, failure.message, server.output.join('\n').slice(0, 3000));
 
   await server.stop('SIGKILL');
   disk.makeRoom();
