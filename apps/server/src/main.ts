@@ -5,6 +5,7 @@ import { readConfig } from './platform/config.ts';
 import { backUp, restore } from './platform/database/backup.ts';
 import { pairingCode } from './platform/http/localGuard.ts';
 import { StartupRefusal } from './platform/startupRefusal.ts';
+import { checkProviders } from './providers/operator.ts';
 import { VERSION } from './release.ts';
 import { startServer } from './server.ts';
 
@@ -14,6 +15,7 @@ const USAGE = `Usage: cycling-terrain-analytics [command]
   (no command)     Run the server
   backup FOLDER    Copy the embedded database and its key to a new folder
   restore FOLDER   Fill an empty DATA_DIR from a backup
+  check-providers  Try each provider's credentials and webhook
   --version
 
 Settings come from the environment and from ./.env; see docs/operations.md.`;
@@ -59,6 +61,11 @@ async function run([command, ...rest]: string[]): Promise<void> {
   if (command === 'restore' && rest.length === 1) {
     await restore(resolve(rest[0]), embeddedDataDir());
     return console.log(`Restored to ${embeddedDataDir()}`);
+  }
+  if (command === 'check-providers') {
+    const { report, isWell } = await checkProviders(readConfig(process.env));
+    console.log(report);
+    process.exit(isWell ? 0 : 1);
   }
   console.error(USAGE);
   process.exit(2);
