@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { remoteControls } from '@terrain/stand-ins';
+import { standInOf } from './support/connect.ts';
 import { expect, linkSampleProvider, subscribe, test, until } from './support/fixtures.ts';
 import { uploadRide } from './support/recordedRide.ts';
 
@@ -220,9 +220,7 @@ test('I3: a ride whose samples are queued says "Still importing", then fills in'
   openApp,
 }) => {
   await rider.call('updateMe', { body: { maxHr: 190 } });
-  const { strava } = remoteControls(`${server.url}/stand-ins`);
-  const { authorizeUrl } = await rider.call('linkProvider', { params: { id: 'strava' } });
-  const athlete = new URL(authorizeUrl).searchParams.get('sample_rider');
+  const { controls: strava, athlete } = await standInOf(server.url, rider, 'strava');
   const plan = { startAt: '2026-06-01T09:00:00Z', distanceM: 25_000, climbM: 100, hr: 140 };
   const [externalId] = await strava.setRides(athlete, [plan]);
   await strava.fail({ answer: 503, path: `${externalId}/streams`, times: 1000 });

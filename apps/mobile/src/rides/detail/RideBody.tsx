@@ -72,7 +72,7 @@ const RideBody = ({ ride }: Props): ReactElement => {
         route={route}
         effort={hasLoad(ride) ? effort : null}
         charts={charts}
-        cards={<RideCards ride={ride} />}
+        cards={<RideCards ride={ride} onSelect={scrub.select} />}
       />
       {selection && selected && (
         <SelectionPanel
