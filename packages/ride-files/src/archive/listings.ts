@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import { CsvError, parse } from 'csv-parse/sync';
 import { damaged } from '../errors.ts';
 import { oneLine, type Sport } from '../recording.ts';
 import { sportOfLabel } from '../sportLabels.ts';
@@ -22,37 +22,61 @@ const COLUMN = { name: 2, type: 3, displayDistance: 6 };
 const FROM_FILE_COLUMN = { gear: -1, distanceM: 5, climbM: 8 };
 const ACTIVITY_PATH = /^activities\/[^/\s]+\.(fit|gpx|tcx)(\.gz)?$/i;
 
-function rowsOf(csv: Uint8Array): string[][] {
+/** Strava writes commas; a spreadsheet that saves the file again may not. */
+const DELIMITERS = [',', ';', '\t'];
+
+function rowsOf(csv: string, delimiter: string): string[][] {
   try {
-    return parse(new TextDecoder().decode(csv), {
+    const rows = parse(csv, {
+      delimiter,
       relax_column_count: true,
       relax_quotes: true,
       skip_records_with_empty_values: true,
       record_delimiter: ['\r\n', '\n', '\r'],
+      ltrim: true,
     });
+    return rows.map((row) => row.map((cell) => cell.trim()));
   } catch (error) {
-    throw damaged('list of activities', (error as Error).message.slice(0, 100));
+    if (error instanceof CsvError) return [];
+    throw error;
   }
 }
 
-const metresOf = (cell = ''): number | null => (/^\d+(\.\d+)?$/.test(cell) ? Number(cell) : null);
+const isPath = (cell: string): boolean => ACTIVITY_PATH.test(cell);
+const isActivity = ([id]: string[]): boolean => /^\d[\d.,E+]*$/.test(id);
 
-/** Empty when the table is not Strava's. */
-export function readListings(csv: Uint8Array): Listing[] {
-  const [headings = [], ...rows] = rowsOf(csv);
-  const isPath = (cell: string): boolean => ACTIVITY_PATH.test(cell.trim());
-  const file = rows.find((row) => row.some(isPath))?.findIndex(isPath);
-  if (file === undefined) return [];
+/** A total in any other form is left for the ride's own samples to give. */
+const metresOf = (cell = ''): number | null => (cell && Number(cell) >= 0 ? Number(cell) : null);
+
+function listingsOf(table: string[][]): Listing[] | null {
+  const rows = table.filter(isActivity);
+  const file = rows.find((row) => row.some(isPath))?.findIndex(isPath) ?? 0;
+  if (file <= COLUMN.type) return null;
   // The distance comes twice: first in the rider's units, then in metres among the raw figures.
+  const headings = table[table.indexOf(rows[0]) - 1] ?? [];
   const metresHeading = headings[file + FROM_FILE_COLUMN.distanceM];
   const hasRawFigures = !!metresHeading && metresHeading === headings[COLUMN.displayDistance];
   const hasGear = file + FROM_FILE_COLUMN.gear > COLUMN.type;
   return rows.map((row) => ({
-    path: row[file]?.trim() ?? '',
+    path: row[file] ?? '',
     name: oneLine(row[COLUMN.name]),
     sport: sportOfLabel(row[COLUMN.type] ?? ''),
     bike: hasGear ? oneLine(row[file + FROM_FILE_COLUMN.gear]) : null,
     distanceM: hasRawFigures ? metresOf(row[file + FROM_FILE_COLUMN.distanceM]) : null,
     climbM: hasRawFigures ? metresOf(row[file + FROM_FILE_COLUMN.climbM]) : null,
   }));
+}
+
+/** Empty when the table is not Strava's. */
+export function readListings(bytes: Uint8Array): Listing[] {
+  const csv = new TextDecoder().decode(bytes);
+  if (!/activities\/\d/i.test(csv)) return [];
+  for (const delimiter of DELIMITERS) {
+    const listings = listingsOf(rowsOf(csv, delimiter));
+    if (listings) return listings;
+  }
+  throw damaged(
+    'list of activities',
+    'its columns are not as Strava writes them, so the rides have no names, types or bikes from it.',
+  );
 }

@@ -177,3 +177,27 @@ test('an archive that claims too many entries is refused by its count', async ()
 
   expect(failed.upload).toContain('250,000 entries');
 });
+
+describe('a list of activities that a spreadsheet has saved again', () => {
+  const row =
+    '1,8 June,"Loop, long",Ride,,60,0.48,,,false,,Canyon,activities/1.gpx,,,60,60,490.5,,,7';
+  const csv = `${STRAVA_HEADINGS}\n${row}`;
+  const withList = (list) =>
+    readUpload(zipOf({ 'activities.csv': list, 'activities/1.gpx': gpxOf(gpxTrack(rideOn(1))) }));
+
+  test.each([
+    ['with semicolons', `sep=;\n${csv.replace(/,(?! )/g, ';').replaceAll('"', '')}`],
+    ['with tabs', csv.replace(/,(?! )/g, '\t')],
+    ['under a title', `My rides\n\n${csv}`],
+  ])('is read %s', async (_, list) => {
+    const [{ summary }] = (await withList(list)).rides;
+    expect(summary).toMatchObject({ name: 'Loop, long', bike: { name: 'Canyon' }, climbM: 7 });
+  });
+
+  test('is named when its columns have moved, and the rides import without it', async () => {
+    const { rides, failed } = await withList('Filename,Activity Name\nactivities/1.gpx,Loop');
+
+    expect(rides).toMatchObject([{ summary: { name: 'Morning Ride' } }]);
+    expect(failed).toEqual({ 'activities.csv': expect.stringContaining('not as Strava writes') });
+  });
+});
