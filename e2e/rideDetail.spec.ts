@@ -136,7 +136,7 @@ test('zones, selections and the cursor work by touch, mouse and keyboard', async
     await button(page, /^Load and zones/).click();
     await expect(zone(page, 1)).toBeInViewport();
     await expect(zone(page, 1)).toHaveAccessibleName(
-      'Zone 1, Recovery, under 138 W, 5:00, 9%, including 5:00 coasting',
+      'Zone 1, Recovery, under 138 W, 5:00, 8%, including 5:00 coasting',
     );
     await zone(page, 6).click();
     await expect(page.getByTestId('lit-stretches')).toHaveCount(5);

@@ -29,12 +29,12 @@ export function hrZoneSeconds(secondsAtHr: ArrayLike<number>, maxHr: number): nu
 export function wholePercents(parts: readonly number[]): number[] {
   const total = parts.reduce((sum, part) => sum + part, 0);
   if (total === 0) return parts.map(() => 0);
-  const exact = parts.map((part) => (part * 100) / total);
-  const percents = exact.map(Math.floor);
+  const percents = parts.map((part) => Math.floor((part * 100) / total));
+  const remainders = parts.map((part) => (part * 100) % total);
   const spare = 100 - percents.reduce((sum, percent) => sum + percent, 0);
-  const byRemainder = exact
+  const byRemainder = parts
     .map((_, i) => i)
-    .sort((a, b) => (exact[b] % 1) - (exact[a] % 1) || a - b);
+    .sort((a, b) => remainders[b] - remainders[a] || parts[b] - parts[a] || a - b);
   for (const i of byRemainder.slice(0, spare)) percents[i]++;
   return percents;
 }

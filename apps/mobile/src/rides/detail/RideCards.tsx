@@ -4,6 +4,7 @@ import type { RideDetail } from '@terrain/contract';
 import { memo, type ReactElement } from 'react';
 import RideSocialBar from '../../community/RideSocialBar';
 import RideSegmentsCard from '../../segments/RideSegmentsCard';
+import WeatherCard from '../../weather/WeatherCard';
 import AboutCard from './about/AboutCard';
 
 type Props = { ride: RideDetail; onSelect: (stretch: Stretch) => void };
@@ -11,6 +12,7 @@ type Props = { ride: RideDetail; onSelect: (stretch: Stretch) => void };
 const RideCards = ({ ride, onSelect }: Props): ReactElement => (
   <>
     <RideSocialBar rideId={ride.id} />
+    <WeatherCard rideId={ride.id} />
     {ride.kind !== 'indoor' && (
       <RideSegmentsCard rideId={ride.id} isOwn={ride.isOwn} onSelect={onSelect} />
     )}
