@@ -49,7 +49,7 @@ export class Backfill {
     if (!(toS > fromS && (toS - fromS) * 1000 <= LONGEST_WINDOW_DAYS * DAY_MS)) {
       throw refused(400, 'invalid time range');
     }
-    const earliestMs = token.consentedAt - (settings.reachDays ?? USUAL_REACH_DAYS) * DAY_MS;
+    const earliestMs = token.consentedAt - this.reachDays(athleteId) * DAY_MS;
     if (fromS * 1000 <= earliestMs) {
       const earliest = new Date(earliestMs).toISOString().replace('Z', '571500Z');
       throw refused(400, `start ${utcTime(fromS)} before min start time of ${earliest}`);
@@ -74,6 +74,16 @@ export class Backfill {
   forget(athleteId: number): void {
     this.windows.value = this.windows.value.filter((window) => window.athleteId !== athleteId);
     this.windows.save();
+  }
+
+  /** Unless a test limits it, the reach takes in the athlete's oldest ride. */
+  private reachDays(athleteId: number): number {
+    const { settings, library, now } = this.standIn;
+    const oldestMs = library.ridesOf(athleteId).at(-1)?.summary.startAt.getTime() ?? now();
+    return (
+      settings.reachDays ??
+      Math.max(USUAL_REACH_DAYS, (now() - oldestMs) / DAY_MS + ALLOWED_FOR_DAYS + 1)
+    );
   }
 
   private nextWindow(): Window | undefined {
