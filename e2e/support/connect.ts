@@ -1,7 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import type { ProviderId, Ride } from '@terrain/contract';
-import type { Controls } from '@terrain/stand-ins';
-import { remoteControls } from '@terrain/stand-ins/remote';
+import { remoteControls, type Controls } from '@terrain/stand-ins';
 import type { Client } from '../../apps/server/src/testing/client.ts';
 
 export const providerRow = (page: Page, id: ProviderId): Locator =>

@@ -6,20 +6,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TYPE, useColors } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
 import Column from '../ui/Column';
+import { useBatch } from './files/batch';
+import { batchReport } from './files/report';
 
 type Props = { rideCount: number | undefined; onContinue: () => void };
 
-/** The running total and the way on, which nothing blocks. */
+/** The running total or upload, and the way on, which nothing blocks. */
 const ConnectFoot = ({ rideCount: count, onContinue }: Props): ReactElement => {
   const { t } = useTranslation();
+  const uploading = useBatch(({ batch }) => batch?.sending && batchReport(batch, []).line);
+  const total = count ? t('providers.history', { count }) : t('providers.no-rides');
   const backgroundColor = useColors().elevation.level2;
   return (
     <View style={{ backgroundColor, paddingBottom: useSafeAreaInsets().bottom }}>
       <Column style={styles.row}>
-        <Text style={styles.total}>
-          {count === 0 && t('providers.no-rides')}
-          {!!count && t('providers.history', { count })}
-        </Text>
+        <Text style={styles.total}>{uploading ?? (count === undefined ? null : total)}</Text>
         <ActionButton mode={count ? 'contained' : 'contained-tonal'} onPress={onContinue}>
           {t('common.continue')}
         </ActionButton>

@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useRefresh } from '../api/queries';
 import { useHistory } from '../api/useHistory';
+import { useViewer } from '../api/useViewer';
 import type { ScreenProps } from '../shell/routes';
+import { promptSignIn } from '../stores/prompts';
 import { TYPE } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
 import CreditsLine from '../ui/CreditsLine';
+import EmptyBanner from '../ui/EmptyBanner';
 import QueryView from '../ui/QueryView';
 import ScrollColumn from '../ui/ScrollColumn';
 import Skeleton from '../ui/Skeleton';
@@ -22,6 +25,7 @@ import { useImportWatch } from './useImportWatch';
 const ConnectScreen = ({ navigation }: ScreenProps<'Connect'>): ReactElement => {
   const { t } = useTranslation();
   const refresh = useRefresh();
+  const { isDemo } = useViewer();
   const { providers, imports } = useImportWatch();
   const [dialog, setDialog] = useState<'only-read' | 'export' | null>(null);
   const inUse = providers.data?.filter(({ rideCount }) => rideCount > 0) ?? [];
@@ -46,9 +50,18 @@ const ConnectScreen = ({ navigation }: ScreenProps<'Connect'>): ReactElement => 
             {t('providers.only-read.link')}
           </ActionButton>
         </View>
-        <QueryView query={providers} skeleton={<Skeleton count={1} height={365} />}>
-          {(all) => <ProviderSection providers={all} onArchive={() => setDialog('export')} />}
-        </QueryView>
+        {isDemo ? (
+          <EmptyBanner
+            icon="link-variant-plus"
+            title={t('providers.demo.title')}
+            hint={t('providers.demo.hint')}
+            action={{ label: t('providers.demo.action'), onPress: promptSignIn }}
+          />
+        ) : (
+          <QueryView query={providers} skeleton={<Skeleton count={1} height={365} />}>
+            {(all) => <ProviderSection providers={all} onArchive={() => setDialog('export')} />}
+          </QueryView>
+        )}
         <FilesCard imports={imports} onHelp={() => setDialog('export')} />
         <CreditsLine credits={inUse.flatMap(({ credit }) => credit ?? [])} />
       </ScrollColumn>

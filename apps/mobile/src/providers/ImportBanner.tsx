@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { PRESSED, SIZES, useColors } from '../theme/tokens';
+import { useBatch } from './files/batch';
+import { batchReport } from './files/report';
 import { newsOf } from './importNews';
 import StatusLine from './StatusLine';
 import { useImportWatch } from './useImportWatch';
@@ -12,7 +14,8 @@ const ImportBanner = (): ReactElement | null => {
   const colors = useColors();
   const navigation = useNavigation();
   const { providers, imports } = useImportWatch();
-  const news = newsOf(providers.data ?? [], imports);
+  const { batch } = useBatch();
+  const news = batch?.sending ? batchReport(batch, []) : newsOf(providers.data ?? [], imports);
   if (!news) return null;
 
   const backgroundColor = news.tone === 'bad' ? colors.cautionContainer : colors.surfaceVariant;

@@ -3,7 +3,6 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useApiMutation } from '../../api/mutations';
-import { useViewer } from '../../api/useViewer';
 import SectionCard from '../../ui/SectionCard';
 import type { Remedy } from '../standing';
 import DisconnectModal from './DisconnectModal';
@@ -15,7 +14,6 @@ type Props = { providers: ProviderStatus[]; onArchive: () => void };
 
 /** The checklist of providers, with the dialogs that its rows open. */
 const ProviderSection = ({ providers, onArchive }: Props): ReactElement => {
-  const { guardWrite } = useViewer();
   const { attempts, link } = useLinking(providers);
   const sync = useApiMutation('syncProvider', { invalidates: ['listProviders'] });
   const [open, setOpen] = useState<{ id: ProviderId; dialog: 'details' | 'disconnect' } | null>(
@@ -25,10 +23,9 @@ const ProviderSection = ({ providers, onArchive }: Props): ReactElement => {
 
   function apply(status: ProviderStatus, remedy: Remedy): void {
     setOpen(null);
-    if (remedy === 'archive') return onArchive();
-    guardWrite(() =>
-      remedy === 'retry' ? sync.mutate({ params: { id: status.provider } }) : link(status),
-    );
+    if (remedy === 'archive') onArchive();
+    else if (remedy === 'retry') sync.mutate({ params: { id: status.provider } });
+    else link(status);
   }
 
   return (
@@ -48,10 +45,7 @@ const ProviderSection = ({ providers, onArchive }: Props): ReactElement => {
         <ProviderModal
           status={opened}
           onRemedy={(remedy) => apply(opened, remedy)}
-          onDisconnect={() => {
-            setOpen(null);
-            guardWrite(() => setOpen({ id: opened.provider, dialog: 'disconnect' }));
-          }}
+          onDisconnect={() => setOpen({ id: opened.provider, dialog: 'disconnect' })}
           onDismiss={() => setOpen(null)}
         />
       )}
