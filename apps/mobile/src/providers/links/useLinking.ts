@@ -1,5 +1,6 @@
+import { useMutation } from '@tanstack/react-query';
 import { linkReturnError, type ProviderId, type ProviderStatus } from '@terrain/contract';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useApi } from '../../api/api';
 import { errorText, hasCode } from '../../api/errors';
 import { useRefresh } from '../../api/queries';
@@ -56,20 +57,19 @@ export function useLinking(providers: ProviderStatus[]): Linking {
     setAttempts((now) => (now[id]?.step === 'opening' ? { ...now, [id]: undefined } : now));
   }
 
-  const showingFailure = ({ provider, label }: ProviderStatus, work: Promise<void>): void =>
-    void work.catch((error: unknown) => note(provider, refusedWith(error, label)));
+  const { mutate: run } = useMutation({
+    mutationFn: ({ status, answer }: { status: ProviderStatus; answer?: LinkReturn }) =>
+      answer ? finish(status, answer) : begin(status),
+    onError: (error, { status }) => note(status.provider, refusedWith(error, status.label)),
+  });
 
-  const takeArrived = useEffectEvent(() => {
-    const { arrived } = useArrivedReturn.getState();
+  const { arrived } = useArrivedReturn();
+  useEffect(() => {
     if (!arrived) return;
     useArrivedReturn.setState({ arrived: null });
     const status = providers.find(({ provider }) => provider === arrived.provider);
-    if (status) showingFailure(status, finish(status, arrived));
-  });
-  useEffect(() => {
-    takeArrived();
-    return useArrivedReturn.subscribe(() => takeArrived());
-  }, []);
+    if (status) run({ status, answer: arrived });
+  }, [arrived, providers, run]);
 
-  return { attempts, link: (status) => showingFailure(status, begin(status)) };
+  return { attempts, link: (status) => run({ status }) };
 }
