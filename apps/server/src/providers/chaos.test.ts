@@ -32,9 +32,15 @@ async function sixAthletes(url: string, rider: Rider) {
   return athletes;
 }
 
-/** What the rider sees, less the ids, which are each athlete's own. */
+/**
+ * What the rider sees, less the ids and the source shown: that is whichever first brought a stream
+ * with power, as it spares the others their call.
+ */
 const ridesOf = async (rider: Rider) =>
-  (await allRides(rider)).map(({ id: _id, userId: _user, externalId: _external, ...ride }) => ride);
+  (await allRides(rider)).map((ride) => ({
+    ...ride,
+    ...{ id: null, userId: null, externalId: null, provider: null, credits: null },
+  }));
 
 const countsOf = async (rider: Rider) =>
   (await rider.call('listProviders')).providers.map(({ state, rideCount, failedCount }) => ({

@@ -1,4 +1,5 @@
 import { emptySummary, type RideKind, type RideSummary } from '@terrain/analytics';
+import { DateTime } from 'luxon';
 import { z } from 'zod';
 import { ProviderFault } from '../adapter/fault.ts';
 import * as field from '../adapter/fields.ts';
@@ -30,7 +31,7 @@ type Point = z.infer<typeof point>;
 const trip = z.object({
   id: field.id,
   name: field.text,
-  departed_at: field.optional(field.instant),
+  departed_at: field.text,
   updated_at: field.text,
   time_zone: field.text,
   activity_type: field.text,
@@ -59,6 +60,12 @@ function kindOf({ activity_type, fit_sport, is_stationary }: Trip): RideKind | n
   if (sport !== 'cycling') return null;
   if (variant === 'virtual') return 'virtual';
   return variant === 'indoor' || is_stationary ? 'indoor' : 'outdoor';
+}
+
+/** A time in UTC says nothing of where the rider was. */
+function offsetOf(iso: string | null): number | null {
+  if (!iso || iso.endsWith('Z')) return null;
+  return field.utcOffsetS.parse(DateTime.fromISO(iso, { setZone: true }).offset * 60);
 }
 
 /** The reference says km/h and its own example fits m/s, so the trip's totals pick the unit. */
@@ -95,13 +102,16 @@ export function entryOf(row: unknown): Entry {
   const kind = kindOf(ride);
   if (!kind) return { kind: 'skipped', externalId: ride.id, cause: 'other-sport' };
   const points = ride.track_points?.filter(({ t, k }) => t != null && !k);
-  const startAt = ride.departed_at ?? field.epochInstant.safeParse(points?.[0]?.t).data;
+  const startAt =
+    field.instant.safeParse(ride.departed_at).data ??
+    field.epochInstant.safeParse(points?.[0]?.t).data;
   if (!startAt) throw new ProviderFault('unreadable');
   const listed: RideSummary = {
     ...emptySummary(startAt),
     name: ride.name,
     kind,
     timezone: ride.time_zone,
+    utcOffsetS: offsetOf(ride.departed_at),
     distanceM: ride.distance,
     movingS: ride.moving_time,
     elapsedS: ride.duration,
