@@ -17,7 +17,7 @@ const FlyoverPlayer = ({ ride, stream, onClose }: Props): ReactElement => {
   return (
     <PlayerFrame
       {...{ ride, stream, playback, onClose }}
-      extraReadout={<WindReadout windMs={null} windDirDeg={null} {...{ cursorIdx, cameraAt }} />}
+      extraReadout={<WindReadout rideId={ride.id} times={stream.t} {...{ cursorIdx, cameraAt }} />}
       map={
         <RouteMap
           {...{ stream, cursorIdx, cameraAt }}

@@ -1,3 +1,4 @@
+import { interpolate, windAt } from '@terrain/analytics';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from 'react-native-paper';
@@ -6,51 +7,55 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { UNKNOWN } from '../format/figures';
 import { useUnits } from '../format/useUnits';
 import type { CameraPose } from '../map/rendererProps';
 import { useCursorListener } from '../map/useCursorListener';
 import { useColors } from '../theme/tokens';
+import { useRideWeather } from '../weather/useRideWeather';
 import ReadoutPill from './ReadoutPill';
 import { windAngle, windSide } from './wind';
 
 type Props = {
-  windMs: number | null;
-  windDirDeg: number | null;
+  rideId: string;
+  times: Float64Array;
   cursorIdx: SharedValue<number>;
   cameraAt: (idx: number) => CameraPose;
 };
 
-/** The day's wind, as an arrow that turns with the heading: up is a tailwind. */
-const WindReadout = ({ windMs, windDirDeg, cursorIdx, cameraAt }: Props): ReactElement => {
+/** The wind of the moment, as an arrow that turns with the heading: up is a tailwind. */
+const WindReadout = ({ rideId, times, cursorIdx, cameraAt }: Props): ReactElement => {
   const { t } = useTranslation();
   const color = useColors().primary;
   const { speed } = useUnits();
-  const angle = useSharedValue(0);
-  const angleAt = useCallback(
-    (idx: number) => (windDirDeg === null ? 0 : windAngle(windDirDeg, cameraAt(idx).bearing)),
-    [windDirDeg, cameraAt],
+  const hourly = useRideWeather(rideId)?.hourly;
+  const feltAt = useCallback(
+    (idx: number) => {
+      if (!hourly) return null;
+      const { windMs, windDirDeg } = windAt(hourly, interpolate(times, idx));
+      return { windMs, angle: windAngle(windDirDeg, cameraAt(idx).bearing) };
+    },
+    [hourly, times, cameraAt],
   );
-  const turn = useCallback((idx: number) => angle.set(angleAt(idx)), [angle, angleAt]);
+
+  const angle = useSharedValue(0);
+  const turn = useCallback((idx: number) => angle.set(feltAt(idx)?.angle ?? 0), [angle, feltAt]);
   useCursorListener(cursorIdx, turn);
   const turned = useAnimatedStyle(
     () => ({ transform: [{ rotate: `${angle.get()}deg` }] }),
     [angle],
   );
-
-  const isKnown = windMs !== null && windDirDeg !== null;
-  const figureAt = useCallback(
-    () => (isKnown ? speed.figure(windMs) : UNKNOWN),
-    [isKnown, speed, windMs],
-  );
+  const figureAt = useCallback((idx: number) => speed.figure(feltAt(idx)?.windMs), [speed, feltAt]);
   const captionAt = useCallback(
-    (idx: number) =>
-      t(`flyover.wind.${isKnown ? windSide(angleAt(idx)) : 'unknown'}`, { unit: speed.unit }),
-    [t, isKnown, angleAt, speed],
+    (idx: number) => {
+      const felt = feltAt(idx);
+      return t(`flyover.wind.${felt ? windSide(felt.angle) : 'unknown'}`, { unit: speed.unit });
+    },
+    [t, feltAt, speed],
   );
+
   const icon = (
-    <Animated.View testID="wind-arrow" style={turned}>
-      <Icon source={isKnown ? 'navigation' : 'weather-windy'} size={18} color={color} />
+    <Animated.View style={turned}>
+      <Icon source={hourly ? 'navigation' : 'weather-windy'} size={18} color={color} />
     </Animated.View>
   );
   return (

@@ -12,8 +12,8 @@ const STATION_M = 25;
 /** Half the distances over which the camera evens out its place and its heading. */
 const GLIDE_M = 50;
 const TURN_M = 350;
-const PITCH = 70;
-const ZOOM = 14.2;
+const PITCH = 72;
+const ZOOM = 13.9;
 
 /** Two centred means in a row, so that no change starts or stops with a jolt. */
 function eased(values: number[], reachM: number): number[] {

@@ -71,7 +71,13 @@ const RouteMap = (props: Props): ReactElement | null => {
       role="group"
       aria-label={t('map.route')}
       style={[styles.frame, isEmbedded ? { height } : styles.fill]}>
-      {basemap && <TileMap {...shared} {...{ basemap, cameraAt, isEmbedded, onReady, onFail }} />}
+      {basemap && (
+        <TileMap
+          key={`${basemap.kind} ${String(bounds)}`}
+          {...shared}
+          {...{ basemap, cameraAt, isEmbedded, onReady, onFail }}
+        />
+      )}
       {state !== 'ready' && (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.primaryContainer }]}>
           <PlainMap {...shared} />

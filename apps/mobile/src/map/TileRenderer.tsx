@@ -1,6 +1,6 @@
 import Mapbox from '@rnmapbox/maps';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { linesShape, placeAt, toPosition, type LonLat } from './geometry';
 import { CURSOR_COLOR, MAP_LOOK } from './look';
 import MapPin from './MapPin';
@@ -18,11 +18,20 @@ const CURSOR = {
   circleStrokeWidth: 3,
 };
 
-const stopOf = ({ center, bearing, pitch, zoom }: CameraPose): Mapbox.CameraStop => ({
+const stopOf = (
+  { center, bearing, pitch, zoom }: CameraPose,
+  viewHeight: number,
+): Mapbox.CameraStop => ({
   centerCoordinate: center,
   heading: bearing,
   pitch,
   zoomLevel: zoom,
+  padding: {
+    paddingTop: viewHeight * MAP_LOOK.headroom,
+    paddingRight: 0,
+    paddingBottom: 0,
+    paddingLeft: 0,
+  },
   animationMode: 'none',
   animationDuration: 0,
 });
@@ -32,6 +41,7 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
   const { basemap, stream, scene, cursorIdx, cameraAt, isEmbedded, onTap, onReady, onFail } = props;
   const map = useRef<Mapbox.MapView>(null);
   const camera = useRef<Mapbox.Camera>(null);
+  const [height, setHeight] = useState(0);
   const cursor = useRef<Mapbox.ShapeSource>(null);
   // The token must be in place before the native view is made.
   useMemo(() => basemap.kind === 'mapbox' && Mapbox.setAccessToken(basemap.token), [basemap]);
@@ -51,9 +61,9 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
       const coordinates = placeAt(stream, idx);
       const shape = JSON.stringify(coordinates ? { type: 'Point', coordinates } : NO_CURSOR);
       cursor.current?.setNativeProps({ id: 'cursor', shape });
-      if (cameraAt) camera.current?.setCamera(stopOf(cameraAt(idx)));
+      if (cameraAt) camera.current?.setCamera(stopOf(cameraAt(idx), height));
     },
-    [stream, cameraAt],
+    [stream, cameraAt, height],
   );
   useCursorListener(cursorIdx, follow);
 
@@ -64,64 +74,70 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
   }
 
   return (
-    <Mapbox.MapView
-      ref={map}
-      testID="tile-map"
+    <View
       style={StyleSheet.absoluteFill}
-      styleURL={cameraAt ? Mapbox.StyleURL.Satellite : Mapbox.StyleURL.Outdoors}
-      scaleBarEnabled={false}
-      scrollEnabled={!cameraAt && !isEmbedded}
-      zoomEnabled={!cameraAt}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      onPress={(feature) => void tap(feature)}
-      onMapLoadingError={onFail}
-      onDidFinishLoadingMap={() => {
-        follow(cursorIdx.get());
-        onReady();
-      }}>
-      <Mapbox.Camera
-        ref={camera}
-        defaultSettings={cameraAt ? stopOf(cameraAt(0)) : { bounds: { sw, ne }, padding }}
-      />
-      {cameraAt && (
-        <Mapbox.RasterDemSource
-          id="heights"
-          url="mapbox://mapbox.mapbox-terrain-dem-v1"
-          tileSize={514}
-          maxZoomLevel={14}>
-          <Mapbox.Atmosphere style={{ color: MAP_LOOK.hazeColor, highColor: MAP_LOOK.skyColor }} />
-          <Mapbox.Terrain style={{ exaggeration: MAP_LOOK.relief }} />
-        </Mapbox.RasterDemSource>
-      )}
-      <Mapbox.ShapeSource id="route" shape={route}>
-        <Mapbox.LineLayer
-          id="casing"
-          style={{ ...ROUND, lineColor: casingColor, lineWidth: casingWidth }}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Mapbox.MapView
+        ref={map}
+        testID="tile-map"
+        style={StyleSheet.absoluteFill}
+        styleURL={cameraAt ? Mapbox.StyleURL.Satellite : Mapbox.StyleURL.Outdoors}
+        scaleBarEnabled={false}
+        scrollEnabled={!cameraAt && !isEmbedded}
+        zoomEnabled={!cameraAt}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        onPress={(feature) => void tap(feature)}
+        onMapLoadingError={onFail}
+        onDidFinishLoadingMap={() => {
+          follow(cursorIdx.get());
+          onReady();
+        }}>
+        <Mapbox.Camera
+          ref={camera}
+          defaultSettings={cameraAt ? stopOf(cameraAt(0), height) : { bounds: { sw, ne }, padding }}
         />
-        <Mapbox.LineLayer
-          id="route"
-          style={{ ...ROUND, lineColor: scene.routeColor, lineWidth: routeWidth }}
-        />
-      </Mapbox.ShapeSource>
-      <Mapbox.ShapeSource id="highlights" shape={highlights}>
-        <Mapbox.LineLayer
-          id="highlights"
-          style={{ ...ROUND, lineColor: scene.highlightColor, lineWidth: highlightWidth }}
-        />
-      </Mapbox.ShapeSource>
-      <Mapbox.ShapeSource ref={cursor} id="cursor" shape={NO_CURSOR}>
-        <Mapbox.CircleLayer id="cursor" style={CURSOR} />
-      </Mapbox.ShapeSource>
-      {(['finish', 'start'] as const).map(
-        (kind) =>
-          scene[kind] && (
-            <Mapbox.MarkerView key={kind} coordinate={scene[kind]} allowOverlap>
-              <MapPin kind={kind} color={scene.routeColor} />
-            </Mapbox.MarkerView>
-          ),
-      )}
-    </Mapbox.MapView>
+        {cameraAt && (
+          <Mapbox.RasterDemSource
+            id="heights"
+            url="mapbox://mapbox.mapbox-terrain-dem-v1"
+            tileSize={514}
+            maxZoomLevel={14}>
+            <Mapbox.Atmosphere
+              style={{ color: MAP_LOOK.hazeColor, highColor: MAP_LOOK.skyColor }}
+            />
+            <Mapbox.Terrain style={{ exaggeration: MAP_LOOK.relief }} />
+          </Mapbox.RasterDemSource>
+        )}
+        <Mapbox.ShapeSource id="route" shape={route}>
+          <Mapbox.LineLayer
+            id="casing"
+            style={{ ...ROUND, lineColor: casingColor, lineWidth: casingWidth }}
+          />
+          <Mapbox.LineLayer
+            id="route"
+            style={{ ...ROUND, lineColor: scene.routeColor, lineWidth: routeWidth }}
+          />
+        </Mapbox.ShapeSource>
+        <Mapbox.ShapeSource id="highlights" shape={highlights}>
+          <Mapbox.LineLayer
+            id="highlights"
+            style={{ ...ROUND, lineColor: scene.highlightColor, lineWidth: highlightWidth }}
+          />
+        </Mapbox.ShapeSource>
+        <Mapbox.ShapeSource ref={cursor} id="cursor" shape={NO_CURSOR}>
+          <Mapbox.CircleLayer id="cursor" style={CURSOR} />
+        </Mapbox.ShapeSource>
+        {(['finish', 'start'] as const).map(
+          (kind) =>
+            scene[kind] && (
+              <Mapbox.MarkerView key={kind} coordinate={scene[kind]} allowOverlap>
+                <MapPin kind={kind} color={scene.routeColor} />
+              </Mapbox.MarkerView>
+            ),
+        )}
+      </Mapbox.MapView>
+    </View>
   );
 };
 

@@ -13,7 +13,7 @@ import WebPin from './web/WebPin';
 /** Mapbox has no terrain tiles of the open sea. */
 const NO_SUCH_TILE = 404;
 
-/** The map on the web, drawn by MapLibre. */
+/** The map on the web, drawn by MapLibre. It keeps the tiles and the view that it began with. */
 const TileRenderer = (props: TileMapProps): ReactElement => {
   const { basemap, stream, scene, cursorIdx, cameraAt, isEmbedded, onTap, onReady, onFail } = props;
   const { bounds, padding, route, routeColor, highlights, highlightColor, start, finish } = scene;
@@ -24,27 +24,30 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
     onTap?.({ lat, lon: lng }, MAP_LOOK.tapReach * metresPerPixelAt(lat, target.getZoom())),
   );
 
+  const open = useEffectEvent((element: HTMLElement) => {
+    const created = createMap(
+      element,
+      { basemap, cameraAt, isEmbedded, bounds, padding },
+      cursorIdx.get(),
+    );
+    created.once('style.load', () => setMap(created));
+    created.once('load', onReady);
+    created.on('click', (event) => tap(event));
+    created.on('render', () => element.setAttribute('aria-busy', 'true'));
+    created.on('idle', () => element.setAttribute('aria-busy', 'false'));
+    created.on('error', ({ error }: { error: { status?: number } }) => {
+      if (error.status !== NO_SUCH_TILE) onFail();
+    });
+    return created;
+  });
   useEffect(() => {
-    const element = container.current;
-    if (!element) return;
     try {
-      const created = createMap(element, { basemap, cameraAt, isEmbedded, bounds, padding });
-      created.once('style.load', () => setMap(created));
-      created.once('load', onReady);
-      created.on('click', (event) => tap(event));
-      created.on('dataloading', () => element.setAttribute('aria-busy', 'true'));
-      created.on('idle', () => element.setAttribute('aria-busy', 'false'));
-      created.on('error', ({ error }: { error: { status?: number } }) => {
-        if (error.status !== NO_SUCH_TILE) onFail();
-      });
-      return () => {
-        setMap(null);
-        created.remove();
-      };
+      const created = container.current && open(container.current);
+      return () => created?.remove();
     } catch {
       onFail();
     }
-  }, [basemap, cameraAt, isEmbedded, bounds, padding, onReady, onFail]);
+  }, [onFail]);
 
   useEffect(() => {
     if (map) showLines(map, 'route', route, routeColor);

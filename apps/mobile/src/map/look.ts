@@ -10,6 +10,8 @@ export const MAP_LOOK = {
   tapReach: 28,
   /** Hills seen from the air look flatter than they ride. */
   relief: 1.5,
+  /** The share of a flight's view set aside at the top, which brings the horizon into it. */
+  headroom: 0.44,
   skyColor: '#7db8e8',
   hazeColor: '#dcebf5',
 } as const;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiPages } from '../api/queries';
 import RideCard from '../rides/cards/RideCard';
+import OlderRidesFooter, { loadOlderAtEnd } from '../rides/list/OlderRidesFooter';
 import ColumnList from '../ui/ColumnList';
 import EmptyBanner from '../ui/EmptyBanner';
 import QueryView from '../ui/QueryView';
 import Skeleton from '../ui/Skeleton';
 import TopBar from '../ui/TopBar';
-import MoreButton from './MoreButton';
 
 type Props = { onPick: (rideId: string) => void };
 
@@ -39,7 +39,8 @@ const RidePicker = ({ onPick }: Props): ReactElement => {
             }
           </QueryView>
         }
-        ListFooterComponent={<MoreButton label={t('rides.older')} pages={pages} />}
+        ListFooterComponent={<OlderRidesFooter pages={pages} />}
+        onEndReached={() => loadOlderAtEnd(pages)}
       />
     </>
   );

@@ -12,7 +12,7 @@ import EmptyBanner from '../ui/EmptyBanner';
 import QueryView from '../ui/QueryView';
 import Skeleton from '../ui/Skeleton';
 import TopBar from '../ui/TopBar';
-import MoreButton from './MoreButton';
+
 import SegmentCard from './SegmentCard';
 
 const FILTERS = ['all', 'starred'] as const;
@@ -72,7 +72,16 @@ const SegmentsTab = (): ReactElement => {
             {() => empty}
           </QueryView>
         }
-        ListFooterComponent={<MoreButton label={t('segments.more')} pages={pages} />}
+        ListFooterComponent={
+          pages.hasNextPage ? (
+            <ActionButton
+              mode="outlined"
+              loading={pages.isFetchingNextPage}
+              onPress={() => void pages.fetchNextPage()}>
+              {t(pages.isFetchNextPageError ? 'common.retry' : 'segments.more')}
+            </ActionButton>
+          ) : null
+        }
       />
     </>
   );

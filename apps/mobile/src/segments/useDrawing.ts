@@ -18,13 +18,16 @@ export interface Drawing {
   /** Both are set once the two ends make a segment. */
   stretch: Stretch | null;
   shape: SegmentShape | null;
-  problem: 'missed' | 'no-stretch' | null;
+  problem: 'missed' | 'too-short' | null;
   tap: (place: Position, reachM: number) => void;
   nudge: (end: keyof Stretch, direction: -1 | 1) => void;
   clear: () => void;
 }
 
-/** The first tap on the track sets the start, and each later one the end. */
+/**
+ * The first tap on the track sets the start, and each later one the end. The map does not show
+ * the direction ridden, so two taps against it change places.
+ */
 export function useDrawing(stream: RideStream): Drawing {
   const track = useMemo(() => trackOf(stream), [stream]);
   const [ends, setEnds] = useState<Partial<Stretch>>({});
@@ -41,7 +44,7 @@ export function useDrawing(stream: RideStream): Drawing {
   }
   function takeIfSegment(next: Stretch | null): void {
     if (next && shapeOf(stream, next)) take(next);
-    else setProblem('no-stretch');
+    else setProblem('too-short');
   }
 
   return {
@@ -53,7 +56,8 @@ export function useDrawing(stream: RideStream): Drawing {
       const idx = nearestSample(track, place, reachM);
       if (idx === null) setProblem('missed');
       else if (startIdx === undefined) take({ startIdx: idx });
-      else takeIfSegment(stretchBetween(track, startIdx, idx));
+      else
+        takeIfSegment(stretchBetween(track, startIdx, idx) ?? stretchBetween(track, idx, startIdx));
     },
     nudge(end, direction) {
       if (stretch)

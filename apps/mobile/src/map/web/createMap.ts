@@ -3,6 +3,7 @@ import { addProtocol, Map as LibreMap, type GeoJSONSource, type MapOptions } fro
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { t } from '../../i18n';
 import { linesShape, type Scene } from '../geometry';
+import { MAP_LOOK } from '../look';
 import type { TileMapProps } from '../rendererProps';
 import { DRAWN_PROTOCOL, styleOf } from './style';
 
@@ -25,10 +26,10 @@ type Setup = Pick<TileMapProps, 'basemap' | 'cameraAt' | 'isEmbedded'> &
   Pick<Scene, 'bounds' | 'padding'>;
 
 /** Throws in a browser without WebGL. */
-export function createMap(container: HTMLElement, setup: Setup): LibreMap {
+export function createMap(container: HTMLElement, setup: Setup, startIdx: number): LibreMap {
   const { basemap, cameraAt, isEmbedded, bounds, padding } = setup;
   const view: Partial<MapOptions> = cameraAt
-    ? { ...cameraAt(0), maxPitch: MAX_PITCH, interactive: false }
+    ? { ...cameraAt(startIdx), maxPitch: MAX_PITCH, interactive: false }
     : {
         bounds,
         fitBoundsOptions: { padding, maxZoom: MAX_FIT_ZOOM },
@@ -49,6 +50,12 @@ export function createMap(container: HTMLElement, setup: Setup): LibreMap {
     },
   });
   map.touchZoomRotate.disableRotation();
+  if (cameraAt) {
+    const makeHeadroom = (): void =>
+      void map.setPadding({ top: container.clientHeight * MAP_LOOK.headroom });
+    makeHeadroom();
+    map.on('resize', makeHeadroom);
+  }
   return map;
 }
 
