@@ -48,9 +48,10 @@ const ScatterMarks = ({ area, series }: Props): ReactElement => {
             <Path d={line} stroke={colors.surface} strokeWidth={5} strokeOpacity={0.85} />
             <Path d={line} stroke={look.color} strokeWidth={2.5} />
             <Path
-              d={markerPath(look.marker ?? 'circle', end[0], end[1], 5)}
-              fill={look.color}
-              stroke={colors.surface}
+              d={markerPath(look.marker ?? 'circle', end[0], end[1], 4)}
+              fill={colors.surface}
+              stroke={look.color}
+              strokeWidth={2}
             />
           </Fragment>
         );

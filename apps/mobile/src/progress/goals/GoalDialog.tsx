@@ -88,8 +88,7 @@ const GoalDialog = ({ goal, today, onDismiss }: Props): ReactElement => {
         onChange={setType}
       />
       <NumberField
-        label={t('goals.target')}
-        unit={measure.unit}
+        label={t('goals.target', { unit: measure.unit })}
         value={text}
         error={
           hasTried && !body
