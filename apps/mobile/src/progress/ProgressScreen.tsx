@@ -1,55 +1,47 @@
 // The controls that every chart shares, above five sections of cards.
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Tabs, TabScreen, TabsProvider } from 'react-native-paper-tabs';
+import { StyleSheet, View } from 'react-native';
 import type { UnpackedHistory } from '../api/useHistory';
 import { useToday } from '../format/useToday';
-import { SIZES, useColors } from '../theme/tokens';
+import { clamp } from '../plots/labels';
+import { SIZES } from '../theme/tokens';
 import TopBar from '../ui/TopBar';
+import { useContainerWidth } from '../ui/useContainerWidth';
 import ControlChips from './controls/ControlChips';
 import { useProgressView } from './controls/useProgressView';
-import SectionPage, { SECTIONS } from './SectionPage';
+import { ViewContext } from './SectionPage';
+import { SECTIONS } from './sections';
+import SectionTabs from './SectionTabs';
 
-type Props = { history: UnpackedHistory; width: number; isLoading: boolean; onRefresh: () => void };
+type Props = { history: UnpackedHistory; isLoading: boolean; onRefresh: () => void };
 
-const ProgressScreen = ({ history, width, ...bar }: Props): ReactElement => {
+/** Stands in for the width until it is measured. */
+const SMALL_PHONE_WIDTH = 360;
+
+const ProgressScreen = ({ history, ...bar }: Props): ReactElement => {
   const { t } = useTranslation();
-  const backgroundColor = useColors().elevation.level2;
+  const [width, onLayout] = useContainerWidth();
   const [index, setIndex] = useState(0);
-  const view = useProgressView(
-    history.rides,
-    history.bikes,
-    useToday(),
-    Math.min(width, SIZES.column),
-  );
-  const hasControls = history.rides.length > 0 && SECTIONS[index].name !== 'goals';
+  const view = useProgressView(history, useToday(), clamp(width, SMALL_PHONE_WIDTH, SIZES.column));
+  const hasControls = history.rides.length > 0 && !SECTIONS[index].standsAlone;
 
   return (
-    <>
+    <View style={styles.screen} onLayout={onLayout}>
       <TopBar isTab title={hasControls ? undefined : t('shell.tabs.progress')} {...bar}>
         {hasControls && <ControlChips view={view} />}
       </TopBar>
-      <TabsProvider defaultIndex={0} onChangeIndex={setIndex}>
-        <Tabs
-          disableSwipe
-          iconPosition="top"
-          style={{ backgroundColor, paddingHorizontal: Math.max(0, (width - SIZES.column) / 2) }}
-          tabLabelStyle={styles.label}>
-          {SECTIONS.map(({ name, icon }, i) => (
-            <TabScreen key={name} label={t(`progress.sections.${name}`)} icon={icon}>
-              {i === index && <SectionPage name={name} history={history} view={view} />}
-            </TabScreen>
-          ))}
-        </Tabs>
-      </TabsProvider>
-    </>
+      <ViewContext value={view}>
+        <SectionTabs
+          index={index}
+          margin={Math.max(0, (width - SIZES.column) / 2)}
+          onChange={setIndex}
+        />
+      </ViewContext>
+    </View>
   );
 };
 
-const styles = StyleSheet.create({
-  // The library fades the labels of the other tabs below a readable contrast.
-  label: { opacity: 1, fontSize: 12, marginTop: 2 },
-});
+const styles = StyleSheet.create({ screen: { flex: 1 } });
 
 export default ProgressScreen;

@@ -26,7 +26,7 @@ const ControlChips = ({ view }: Props): ReactElement => {
         label={t('progress.filter.button')}
         detail={
           isFiltering(filter)
-            ? `${view.filtered.length}/${view.totalCount}`
+            ? `${view.filtered.length}/${view.history.rides.length}`
             : t('progress.filter.off')
         }
         icon="filter-variant"

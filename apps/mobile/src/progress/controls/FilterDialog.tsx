@@ -15,11 +15,7 @@ type Props = { view: ProgressView; onDismiss: () => void };
 
 const FilterDialog = ({ view, onDismiss }: Props): ReactElement => {
   const { t } = useTranslation();
-  const { groups, choices, choose, filtered, totalCount } = view;
-  const kinds = groups.kinds.map((value) => ({
-    value,
-    look: { key: value, name: t(`kinds.${value}`), color: 'none' },
-  }));
+  const { groups, choices, choose, filtered, history } = view;
   const parts = [
     {
       title: t('progress.filter.tiers'),
@@ -34,7 +30,7 @@ const FilterDialog = ({ view, onDismiss }: Props): ReactElement => {
     {
       title: t('progress.filter.kinds'),
       kind: undefined,
-      entries: filterEntries(view, 'kinds', kinds),
+      entries: filterEntries(view, 'kinds', groups.kinds),
     },
   ] as const;
 
@@ -45,7 +41,7 @@ const FilterDialog = ({ view, onDismiss }: Props): ReactElement => {
       dismissLabel={t('progress.done')}
       onDismiss={onDismiss}>
       <Text aria-live="polite" style={TYPE.body}>
-        {t('progress.filter.count', { shown: filtered.length, count: totalCount })}
+        {t('progress.filter.count', { shown: filtered.length, count: history.rides.length })}
       </Text>
       {parts.map(({ title, kind, entries }) => (
         <View key={title} role="group" aria-label={title}>

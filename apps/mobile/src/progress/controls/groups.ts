@@ -22,7 +22,7 @@ export interface Group<Value> {
 export interface RideGroups {
   tiers: Group<TierGroup>[];
   bikes: Group<string | null>[];
-  kinds: RideKind[];
+  kinds: Group<RideKind>[];
 }
 
 /** One fewer than the colours, so that the pairs do not repeat before the 57th bike. */
@@ -36,10 +36,13 @@ const BIKE_MARKERS: MarkerShape[] = [
   'dash',
 ];
 
-export function tierSeriesLook(group: TierGroup): SeriesLook {
-  const { name, color, container, marker } = tierLook(group === 'untiered' ? null : group);
-  return { key: group, name, color, fill: container, marker, texture: TIER_GROUPS.indexOf(group) };
-}
+const TIER_LOOKS = TIER_GROUPS.map((key, texture): SeriesLook => {
+  const { name, color, container, marker } = tierLook(key === 'untiered' ? null : key);
+  return { key, name, color, fill: container, marker, texture };
+});
+
+export const tierSeriesLook = (group: TierGroup): SeriesLook =>
+  TIER_LOOKS[TIER_GROUPS.indexOf(group)];
 
 export function groupsOf(rides: readonly HistoryRide[], bikes: readonly Bike[]): RideGroups {
   const tiers = new Set(rides.map(tierGroupOf));
@@ -61,6 +64,9 @@ export function groupsOf(rides: readonly HistoryRide[], bikes: readonly Bike[]):
       look: tierSeriesLook(value),
     })),
     bikes: [...bikeGroups, { value: null, look: noBike }].filter(({ value }) => bikeIds.has(value)),
-    kinds: RIDE_KINDS.filter((kind) => kinds.has(kind)),
+    kinds: RIDE_KINDS.filter((kind) => kinds.has(kind)).map((value) => ({
+      value,
+      look: { key: value, name: t(`kinds.${value}`), color: 'none' },
+    })),
   };
 }

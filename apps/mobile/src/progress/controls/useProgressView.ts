@@ -2,6 +2,7 @@ import {
   bucketRides,
   filterRides,
   finestUnitFor,
+  isComparable,
   ridesIn,
   spanOf,
   type Bucket,
@@ -10,8 +11,8 @@ import {
   type HistoryRide,
   type PeriodUnit,
 } from '@terrain/analytics';
-import type { Bike } from '@terrain/contract';
 import { useCallback, useMemo, useState } from 'react';
+import type { UnpackedHistory } from '../../api/useHistory';
 import type { Axis } from '../../plots/axes';
 import { dayAxis } from '../../plots/dayAxis';
 import { rangeText } from '../parts/periodText';
@@ -31,7 +32,7 @@ export interface ProgressView {
   choices: Choices;
   choose: (changes: Partial<Choices>) => void;
   groups: RideGroups;
-  totalCount: number;
+  history: UnpackedHistory;
   firstRideDay: Day;
   /** What "All time" covers. */
   span: DayRange;
@@ -40,6 +41,8 @@ export interface ProgressView {
   /** The rides of any date that pass the filter, and those of them in the range. */
   filtered: HistoryRide[];
   inRange: HistoryRide[];
+  /** Those in the range whose speed says something about the rider. */
+  comparable: HistoryRide[];
   periods: Periods;
 }
 
@@ -56,26 +59,23 @@ export function periodsOf(
   return { unit, buckets, axis: dayAxis(whole, { barUnit: unit }) };
 }
 
-export function useProgressView(
-  rides: readonly HistoryRide[],
-  bikes: readonly Bike[],
-  today: Day,
-  width: number,
-): ProgressView {
+export function useProgressView(history: UnpackedHistory, today: Day, width: number): ProgressView {
+  const { rides, bikes } = history;
   const [choices, setChoices] = useState(FIRST_CHOICES);
   const choose = useCallback(
     (changes: Partial<Choices>) => setChoices((before) => ({ ...before, ...changes })),
     [],
   );
   const groups = useMemo(() => groupsOf(rides, bikes), [rides, bikes]);
-  const history = useMemo(() => spanOf(rides, today), [rides, today]);
-  const span = useMemo(() => daysOfRange('all', history, today), [history, today]);
+  const ridden = useMemo(() => spanOf(rides, today), [rides, today]);
+  const span = useMemo(() => daysOfRange('all', ridden, today), [ridden, today]);
   const range = useMemo(
-    () => daysOfRange(choices.range, history, today),
-    [choices.range, history, today],
+    () => daysOfRange(choices.range, ridden, today),
+    [choices.range, ridden, today],
   );
   const filtered = useMemo(() => filterRides(rides, choices.filter), [rides, choices.filter]);
   const inRange = useMemo(() => ridesIn(filtered, range), [filtered, range]);
+  const comparable = useMemo(() => inRange.filter(isComparable), [inRange]);
   const unit =
     choices.grouping === 'auto' ? finestUnitFor(range, width / PX_PER_BAR) : choices.grouping;
   const periods = useMemo(
@@ -89,15 +89,29 @@ export function useProgressView(
       choices,
       choose,
       groups,
-      totalCount: rides.length,
-      firstRideDay: history.from,
+      history,
+      firstRideDay: ridden.from,
       span,
       range,
       rangeLabel: rangeText(range),
       filtered,
       inRange,
+      comparable,
       periods,
     }),
-    [today, choices, choose, groups, rides, history, span, range, filtered, inRange, periods],
+    [
+      today,
+      choices,
+      choose,
+      groups,
+      history,
+      ridden,
+      span,
+      range,
+      filtered,
+      inRange,
+      comparable,
+      periods,
+    ],
   );
 }

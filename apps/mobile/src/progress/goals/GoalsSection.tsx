@@ -1,5 +1,4 @@
 // The rider's goals. They count every ride, whatever the range and the filter.
-import type { Day, HistoryRide } from '@terrain/analytics';
 import { FREE_GOALS, MAX_GOALS, type Goal } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +7,14 @@ import { useSubscriberAction } from '../../billing/useSubscriberAction';
 import ActionButton from '../../ui/ActionButton';
 import EmptyBanner from '../../ui/EmptyBanner';
 import QueryView from '../../ui/QueryView';
+import type { ProgressView } from '../controls/useProgressView';
 import GoalCard from './GoalCard';
 import GoalDialog from './GoalDialog';
 import { useGoals } from './useGoals';
 
-type Props = { rides: readonly HistoryRide[]; today: Day };
+type Props = { view: ProgressView };
 
-const GoalsSection = ({ rides, today }: Props): ReactElement => {
+const GoalsSection = ({ view: { history, today } }: Props): ReactElement => {
   const { t } = useTranslation();
   const query = useGoals();
   const { hasActions, guardWrite } = useViewer();
@@ -38,7 +38,7 @@ const GoalsSection = ({ rides, today }: Props): ReactElement => {
               <GoalCard
                 key={goal.id}
                 goal={goal}
-                rides={rides}
+                rides={history.rides}
                 today={today}
                 onEdit={hasActions ? () => edit(goal) : undefined}
               />

@@ -1,7 +1,7 @@
 // Fitness and fatigue day by day, and form beneath them on the same dates.
 import { fitnessCurves, isWithin, totalOf, type Day } from '@terrain/analytics';
 import { range as numbers } from 'd3-array';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFigure } from '../../format/figures';
 import { dayAxis } from '../../plots/dayAxis';
@@ -18,19 +18,21 @@ import Headline from '../parts/Headline';
 import { dayText } from '../parts/periodText';
 import { TSS } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
+import { coverageText, lacksFtp, noLoadText } from './loadTexts';
+import SetFtpButton from './SetFtpButton';
 
-type Props = { view: ProgressView; emptyText: string; emptyAction: ReactNode; note: string };
+type Props = { view: ProgressView };
 
 const GUTTER = 32;
 /** Over more days than this the quick curves are a band, and are drawn fine to stay behind. */
 const MAX_BOLD_DAYS = 400;
 const MIN_SHOWN_FITNESS = 0.5;
 
-const FitnessCard = ({ view, emptyText, emptyAction, note }: Props): ReactElement => {
+const FitnessCard = ({ view }: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
   const linkTo = useRidesLink();
-  const { filtered, range, rangeLabel } = view;
+  const { filtered, inRange, range, rangeLabel } = view;
   const [touched, setTouched] = useState<Day>(NaN);
 
   const { x, xs, upper, lower } = useMemo(() => {
@@ -78,15 +80,15 @@ const FitnessCard = ({ view, emptyText, emptyAction, note }: Props): ReactElemen
     <PlotCard
       title={t('progress.load.fitness-title')}
       subtitle={rangeLabel}
-      emptyText={peak < MIN_SHOWN_FITNESS && emptyText}
-      emptyAction={emptyAction}
+      emptyText={peak < MIN_SHOWN_FITNESS && noLoadText(inRange)}
+      emptyAction={lacksFtp(inRange) && <SetFtpButton />}
       headline={
         <Headline
           figure={t('progress.load.fitness-now', wordsOn(range.to))}
           caption={t('progress.load.peak', peakWords)}
         />
       }
-      note={`${t('progress.load.fitness-note')} ${note}`}
+      note={`${t('progress.load.fitness-note')} ${coverageText(inRange)}`}
       table={() =>
         newestFirst(
           [t('progress.scatter.date'), ...curves.map(({ look }) => look.name)],

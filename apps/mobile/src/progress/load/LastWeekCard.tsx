@@ -1,5 +1,5 @@
 // How hard last week was, against the weeks before it.
-import { timeShareWith, totalOf, weekLoadOf } from '@terrain/analytics';
+import { totalOf, weekLoadOf } from '@terrain/analytics';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,6 +15,7 @@ import Headline from '../parts/Headline';
 import { rangeText } from '../parts/periodText';
 import { TSS } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
+import { coverageText } from './loadTexts';
 
 type Props = { view: ProgressView };
 
@@ -30,7 +31,6 @@ const LastWeekCard = ({ view: { filtered, today } }: Props): ReactElement => {
   );
   const title = t('progress.load.last-week');
   const time = formatDuration(totalOf(rides, 'movingS'));
-  const coverage = timeShareWith(rides, 'tss');
   const change = usualTss === null || tss === 0 ? null : tss / usualTss - 1;
   const verdict =
     change !== null &&
@@ -51,9 +51,7 @@ const LastWeekCard = ({ view: { filtered, today } }: Props): ReactElement => {
           {link && <PillAction {...link} />}
         </View>
       }
-      note={
-        tss > 0 && coverage < 1 && t('progress.load.coverage', { share: formatPercent(coverage) })
-      }>
+      note={tss > 0 && coverageText(rides)}>
       {verdict && (
         <Text style={TYPE.body}>
           {t(`progress.load.${verdict}`, {

@@ -1,5 +1,5 @@
 // Which bike is quickest, once terrain is taken out of it.
-import { rankBikes, TIERS, type BikeStanding, type HistoryRide } from '@terrain/analytics';
+import { rankBikes, TIERS, type BikeStanding } from '@terrain/analytics';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatChange } from '../../format/figures';
@@ -12,15 +12,16 @@ import Headline from '../parts/Headline';
 import { useRidesLink } from '../parts/useRidesLink';
 import SwingBar from './SwingBar';
 
-type Props = { view: ProgressView; rides: readonly HistoryRide[] };
+type Props = { view: ProgressView };
 
 /** The advantage that fills half a row, unless one is larger. */
 const MIN_FULL_SWING = 0.05;
 
-const BikesCard = ({ view, rides }: Props): ReactElement => {
+const BikesCard = ({ view }: Props): ReactElement => {
   const { t } = useTranslation();
   const { speed } = useUnits();
   const linkTo = useRidesLink();
+  const rides = view.comparable;
   const bikes = useMemo(
     () =>
       rankBikes(rides).flatMap((bike) =>

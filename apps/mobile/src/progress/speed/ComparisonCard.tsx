@@ -1,6 +1,6 @@
 // Where a subscriber stands among this service's other riders, tier by tier.
 import { MIN_COMPARED_RIDERS, MIN_COMPARED_RIDES } from '@terrain/analytics';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from 'react-native-paper';
 import { useApiQuery } from '../../api/queries';
@@ -12,14 +12,15 @@ import QueryView from '../../ui/QueryView';
 import SectionCard from '../../ui/SectionCard';
 import ComparisonRow from './ComparisonRow';
 
-const ComparisonCard = (): ReactElement => {
+const ComparisonCard = (): ReactElement | null => {
   const { t } = useTranslation();
   const color = useColors().onSurfaceVariant;
-  const { isPro } = useViewer();
+  const { isPro, hasActions } = useViewer();
   const asSubscriber = useSubscriberAction();
   const query = useApiQuery('getComparison', {}, { enabled: isPro });
   const title = t('progress.comparison.title');
   const limits = { riders: MIN_COMPARED_RIDERS, rides: MIN_COMPARED_RIDES };
+  if (!hasActions) return null;
 
   return (
     <SectionCard
@@ -57,4 +58,4 @@ const ComparisonCard = (): ReactElement => {
   );
 };
 
-export default memo(ComparisonCard);
+export default ComparisonCard;

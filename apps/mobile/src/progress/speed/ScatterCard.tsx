@@ -21,16 +21,16 @@ import { dayText } from '../parts/periodText';
 import { useRidesLink } from '../parts/useRidesLink';
 import { placeOf, scatterGroupsOf, type Against } from './scatterGroups';
 
-type Props = { view: ProgressView; rides: readonly HistoryRide[] };
+type Props = { view: ProgressView };
 
 const AXES = ['date', 'climb'] as const;
 const FIELDS = ['tier', 'bikeId'] as const;
 
-const ScatterCard = ({ view, rides: comparable }: Props): ReactElement => {
+const ScatterCard = ({ view }: Props): ReactElement => {
   const { t } = useTranslation();
   const units = useUnits();
   const linkTo = useRidesLink();
-  const { groups, range, rangeLabel } = view;
+  const { comparable, groups, range, rangeLabel } = view;
   const [against, setAgainst] = useState<Against>('date');
   const [field, setField] = useState<(typeof FIELDS)[number]>('tier');
   const [pickedId, setPickedId] = useState<string>();

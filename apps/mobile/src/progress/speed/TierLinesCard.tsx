@@ -6,7 +6,6 @@ import {
   measureOf,
   MIN_TREND_RIDES,
   TIERS,
-  type HistoryRide,
   type Measure,
 } from '@terrain/analytics';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -25,15 +24,15 @@ import { usePickedBucket } from '../parts/usePickedBucket';
 import { useRidesLink } from '../parts/useRidesLink';
 import MeasureToggle from './MeasureToggle';
 
-type Props = { view: ProgressView; rides: readonly HistoryRide[] };
+type Props = { view: ProgressView };
 
 /** Five lines tangle sooner than bars do, so left to itself this card takes longer periods. */
 const MAX_POINTS = 26;
 
-const TierLinesCard = ({ view, rides }: Props): ReactElement => {
+const TierLinesCard = ({ view }: Props): ReactElement => {
   const { t } = useTranslation();
   const linkTo = useRidesLink();
-  const { range, rangeLabel, today } = view;
+  const { comparable: rides, range, rangeLabel, today } = view;
   const [measure, setMeasure] = useState<Measure>('speed');
   const shown = useRideMeasure(measure);
   const { grouping } = view.choices;

@@ -1,5 +1,6 @@
 // Each year's running total on one calendar, and how far the latest is ahead of the one before.
 import {
+  bucketRides,
   dateOfDay,
   dayOfDate,
   leadOver,
@@ -9,7 +10,6 @@ import {
   yearSlotOf,
   type YearLine,
 } from '@terrain/analytics';
-import { range as numbers } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dayAxis } from '../../plots/dayAxis';
@@ -27,7 +27,7 @@ import { useQuantityMeasure } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
 import { YEAR_XS, yearLegend, yearPlotLines } from './yearPlotLines';
 
-export const VOLUMES = ['distanceM', 'movingS', 'climbM'] as const;
+const VOLUMES = ['distanceM', 'movingS', 'climbM'] as const;
 
 type Props = { view: ProgressView };
 
@@ -50,11 +50,13 @@ const YearsCard = ({ view }: Props): ReactElement => {
   const lastYear = dateOfDay(Math.min(range.to, today)).year;
   const wantedYear = Math.min(dateOfDay(range.from).year, lastYear - 1);
   const firstYear = clamp(dateOfDay(firstRideDay).year, wantedYear, lastYear);
-  const years = useMemo(
-    () =>
-      numbers(firstYear, lastYear + 1).map((year) => yearLineOf(filtered, year, quantity, today)),
-    [filtered, firstYear, lastYear, quantity, today],
-  );
+  const years = useMemo(() => {
+    const days = { from: dayOfDate(firstYear, 0, 1), to: dayOfDate(lastYear, 11, 31) };
+    return bucketRides(filtered, days, 'year', today).map(({ rides }, i) => ({
+      ...yearLineOf(rides, firstYear + i, quantity, today),
+      rides,
+    }));
+  }, [filtered, firstYear, lastYear, quantity, today]);
   const pickedYear = touched?.year;
   const lines = useMemo(
     () => yearPlotLines(years, pickedYear, measure, colors),
@@ -94,8 +96,7 @@ const YearsCard = ({ view }: Props): ReactElement => {
     totalText(latest, end),
   );
   const pickedName = t('progress.years.year-to', totalText(picked, slot));
-  const [from, to] = [dayOfDate(picked.year, 0, 1), dayOfDate(picked.year, 11, 31)];
-  const rides = filtered.filter(({ day }) => day >= from && day <= to && yearSlotOf(day) <= slot);
+  const rides = picked.rides.filter(({ day }) => yearSlotOf(day) <= slot);
 
   return (
     <PlotCard

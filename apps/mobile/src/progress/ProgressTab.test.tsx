@@ -1,0 +1,118 @@
+import { localDayOf } from '@terrain/analytics';
+import type { Goal } from '@terrain/contract';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ApiError } from '../api/errors';
+import { aHistory } from '../testing/fixtures';
+import { renderInApp } from '../testing/renderInApp';
+import ProgressTab from './ProgressTab';
+
+const today = localDayOf(new Date());
+const goal: Goal = {
+  id: 'goal',
+  type: 'distance',
+  target: 160.9344,
+  period: 'year',
+  startDate: '2026-01-01',
+};
+const standing = {
+  tier: 'flat',
+  rideCount: 5,
+  speedMs: 8,
+  riderCount: 12,
+  sampleRiderCount: 12,
+  medianSpeedMs: 7.5,
+  percentile: 75,
+} as const;
+
+const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }));
+
+async function open(
+  section: string,
+  { replies, ...options }: Parameters<typeof renderInApp>[1] = {},
+) {
+  const rendered = await renderInApp(<ProgressTab />, {
+    ...options,
+    replies: { getHistory: aHistory([{ day: today }]), listGoals: { goals: [goal] }, ...replies },
+  });
+  await press(section);
+  return rendered;
+}
+
+test('a second goal meets the paywall', async () => {
+  await open('Goals');
+  await press('Add a goal');
+  expect(await screen.findByText(/Restore/)).toBeOnTheScreen();
+  expect(screen.queryByText('New goal')).toBeNull();
+});
+
+test('a changed period keeps the exact target, and a failed save keeps the form', async () => {
+  const changeGoal = jest
+    .fn()
+    .mockRejectedValueOnce(new ApiError('internal'))
+    .mockResolvedValue(goal);
+  await open('Goals', { replies: { changeGoal } });
+  await press('Edit goal');
+  fireEvent.press(screen.getByRole('radio', { name: 'A month' }));
+  await press('Save');
+  expect(await screen.findByText(/Something went wrong on the server/)).toBeOnTheScreen();
+  await press('Save');
+  await waitFor(() => expect(screen.queryByText('A month')).toBeNull());
+  expect(changeGoal.mock.lastCall[0].body).toMatchObject({ period: 'month', target: goal.target });
+});
+
+test('a goal is deleted only after a question', async () => {
+  const deleteGoal = jest.fn();
+  await open('Goals', { replies: { deleteGoal } });
+  await press('Edit goal');
+  await press('Delete goal');
+  expect(deleteGoal).not.toHaveBeenCalled();
+  await press('Delete');
+  await waitFor(() => expect(screen.queryByText('Delete this goal?')).toBeNull());
+  expect(deleteGoal).toHaveBeenCalledWith({ params: { id: goal.id } });
+});
+
+test("a link's viewer reads goals, and gets neither controls nor the comparison", async () => {
+  await open('Goals', { viewer: 'link' });
+  expect(await screen.findByText('19%')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /goal$/ })).toBeNull();
+  await press('Speed');
+  expect(await screen.findByText('Each terrain over time')).toBeOnTheScreen();
+  expect(screen.queryByText('Against other riders')).toBeNull();
+});
+
+test('the comparison gives a percentile, says when riders are too few, and labels samples', async () => {
+  const few = {
+    ...standing,
+    tier: 'hilly',
+    riderCount: 4,
+    medianSpeedMs: null,
+    percentile: null,
+  } as const;
+  await open('Speed', {
+    user: { isPro: true },
+    replies: { getComparison: { tiers: [standing, few] } },
+  });
+  expect(await screen.findByText('Faster than 75%')).toBeOnTheScreen();
+  expect(screen.getByText('Not enough riders yet: 4 riders')).toBeOnTheScreen();
+  expect(screen.getByText(/12 sample riders, not real people/)).toBeOnTheScreen();
+});
+
+test('rides with power but no FTP lead to setting one', async () => {
+  const { visits } = await open('Load', {
+    replies: { getHistory: aHistory([{ day: today, npW: 200 }]) },
+  });
+  await press('Set FTP');
+  expect(visits).toMatchObject([{ name: 'Thresholds', params: { kind: 'ftpW' } }]);
+});
+
+test('last week is judged against the weeks before, with the share that had power', async () => {
+  const rides = [
+    { day: today - 21, tss: 200 },
+    { day: today - 14, tss: 200 },
+    { day: today - 7, tss: 300 },
+    { day: today - 7 },
+  ];
+  await open('Load', { replies: { getHistory: aHistory(rides) } });
+  expect(await screen.findByText(/^A hard week: 50% above the 200 TSS/)).toBeOnTheScreen();
+  expect(screen.getByText(/^50% of the riding time had power/)).toBeOnTheScreen();
+});

@@ -1,0 +1,43 @@
+import type { ComponentType } from 'react';
+import type { ProgressView } from './controls/useProgressView';
+import GoalsSection from './goals/GoalsSection';
+import FitnessCard from './load/FitnessCard';
+import LastWeekCard from './load/LastWeekCard';
+import TssCard from './load/TssCard';
+import ZoneTimeCard from './load/ZoneTimeCard';
+import CalendarCard from './records/CalendarCard';
+import LifetimeCard from './records/LifetimeCard';
+import TierRecordsCard from './records/TierRecordsCard';
+import BikesCard from './speed/BikesCard';
+import ComparisonCard from './speed/ComparisonCard';
+import LastYearCard from './speed/LastYearCard';
+import ScatterCard from './speed/ScatterCard';
+import TierLinesCard from './speed/TierLinesCard';
+import { ClimbCard, DistanceCard, HoursCard } from './volume/volumeCards';
+import YearsCard from './volume/YearsCard';
+
+export type Card = ComponentType<{ view: ProgressView }>;
+
+export interface Section {
+  name: 'volume' | 'speed' | 'load' | 'records' | 'goals';
+  icon: string;
+  cards: Card[];
+  /** It needs no rides, and no range or filter applies to it. */
+  standsAlone?: true;
+}
+
+export const SECTIONS: Section[] = [
+  { name: 'volume', icon: 'chart-bar', cards: [DistanceCard, YearsCard, HoursCard, ClimbCard] },
+  {
+    name: 'speed',
+    icon: 'speedometer',
+    cards: [LastYearCard, ScatterCard, BikesCard, TierLinesCard, ComparisonCard],
+  },
+  {
+    name: 'load',
+    icon: 'lightning-bolt',
+    cards: [LastWeekCard, FitnessCard, TssCard, ZoneTimeCard],
+  },
+  { name: 'records', icon: 'trophy-outline', cards: [LifetimeCard, CalendarCard, TierRecordsCard] },
+  { name: 'goals', icon: 'flag-checkered', cards: [GoalsSection], standsAlone: true },
+];
