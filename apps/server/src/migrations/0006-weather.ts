@@ -11,8 +11,10 @@ export default `
 
   create table weather_days (
     key text primary key,
+    stream_id uuid not null references streams on delete cascade,
     hours jsonb not null,
     expires_at timestamptz not null
   );
+  create index on weather_days (stream_id);
   create index on weather_days (expires_at);
 `;

@@ -4,9 +4,9 @@ import { isAnyOf } from '../platform/bulk.ts';
 import type { Db } from '../platform/schema.ts';
 import type { Services } from '../platform/services.ts';
 import { inRiderTransaction } from '../rides/riderLock.ts';
-import { lookUpDays } from './days.ts';
+import { cacheDays, lookUpDays } from './days.ts';
 import { FILL_WEATHER } from './jobs.ts';
-import { findingOf, planLookUp, type Finding, type StoredStream } from './lookUp.ts';
+import { findingOf, planLookUp, type Finding, type LookUp, type StoredStream } from './lookUp.ts';
 import type { WeatherService } from './settings.ts';
 import type { WeatherSource } from './tables.ts';
 
@@ -59,23 +59,15 @@ async function saveFindings(
   { userId, source, now }: { userId: string; source: WeatherSource; now: Date },
   findings: Map<string, Finding | null>,
 ): Promise<void> {
-  const kept = await trx
-    .selectFrom('streams')
-    .select('id')
-    .where(isAnyOf('id', [...findings.keys()]))
-    .execute();
-  if (kept.length === 0) return;
-  const rows = kept.map(({ id }) => {
-    const finding = findings.get(id);
-    return {
-      streamId: id,
-      userId,
-      source,
-      hours: finding?.hours ? JSON.stringify(finding.hours) : null,
-      fetchedAt: finding ? now : null,
-      dueAt: finding ? finding.dueAt : new Date(+now + OUTAGE_RETRY_MS),
-    };
-  });
+  if (findings.size === 0) return;
+  const rows = [...findings].map(([streamId, finding]) => ({
+    streamId,
+    userId,
+    source,
+    hours: finding?.hours ? JSON.stringify(finding.hours) : null,
+    fetchedAt: finding ? now : null,
+    dueAt: finding ? finding.dueAt : new Date(+now + OUTAGE_RETRY_MS),
+  }));
   await trx
     .insertInto('weather')
     .values(rows)
@@ -89,6 +81,13 @@ async function saveFindings(
       }),
     )
     .execute();
+}
+
+/** A ride may have been deleted while the service was asked. */
+async function stillStored(trx: Db, lookUps: LookUp[]): Promise<LookUp[]> {
+  const ids = lookUps.map(({ streamId }) => streamId);
+  const stored = await trx.selectFrom('streams').select('id').where(isAnyOf('id', ids)).execute();
+  return lookUps.filter(({ streamId }) => stored.some(({ id }) => id === streamId));
 }
 
 async function nextDueAt(db: Db, userId: string, after: Date): Promise<Date | undefined> {
@@ -117,12 +116,14 @@ export async function fillWeather(
   let hasMore = false;
   if (lookUps.length > 0) {
     const questions = lookUps.flatMap((lookUp) => lookUp.questions);
-    const days = await lookUpDays(services, service, questions);
-    const findings = new Map(lookUps.map((each) => [each.streamId, findingOf(each, days, now)]));
-    await inRiderTransaction(db, userId, (trx) =>
-      saveFindings(trx, { userId, source, now }, findings),
-    );
-    const isServiceDown = [...findings.values()].every((finding) => finding === null);
+    const { days, fetched } = await lookUpDays(services, service, questions);
+    await inRiderTransaction(db, userId, async (trx) => {
+      const kept = await stillStored(trx, lookUps);
+      const findings = new Map(kept.map((each) => [each.streamId, findingOf(each, days, now)]));
+      await saveFindings(trx, { userId, source, now }, findings);
+      await cacheDays(trx, kept, fetched, now);
+    });
+    const isServiceDown = questions.length > 0 && days.size === 0;
     hasMore = lookUps.length === RIDES_PER_JOB && !isServiceDown;
   }
   const startAfter = hasMore ? now : await nextDueAt(db, userId, now);

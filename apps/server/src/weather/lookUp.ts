@@ -1,7 +1,7 @@
 import { weatherHoursOf, weatherPlaceOf, type Air, type Timed } from '@terrain/analytics';
 import { unpackStream } from '@terrain/ride-files';
 import { isSampleStream } from '@terrain/sample-rider';
-import { cellOf, keyOf } from './days.ts';
+import { cellOf, keyOf, type Days } from './days.ts';
 import type { DayQuestion } from './openMeteo.ts';
 import type { WeatherSource } from './tables.ts';
 
@@ -50,7 +50,7 @@ export function planLookUp(stored: StoredStream, source: WeatherSource, now: Dat
 /** Null when the service failed to answer for one of the ride's days. */
 export function findingOf(
   { startS, hoursS, questions }: LookUp,
-  days: Map<string, Timed<Air>[]>,
+  days: Days,
   now: Date,
 ): Finding | null {
   if (questions.length === 0) return { hours: null, dueAt: null };

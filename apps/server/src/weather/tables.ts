@@ -16,5 +16,11 @@ export interface WeatherTables {
     dueAt: Date | null;
   };
   /** The service's answers by coarse place and GMT day, in Unix seconds, shared by all riders. */
-  weatherDays: { key: string; hours: JSONColumnType<Timed<Air>[]>; expiresAt: Date };
+  weatherDays: {
+    key: string;
+    /** The day tells roughly where this ride was, so it goes when the ride does. */
+    streamId: string;
+    hours: JSONColumnType<Timed<Air>[]>;
+    expiresAt: Date;
+  };
 }

@@ -43,7 +43,8 @@ function rowsOf(csv: string, delimiter: string): string[][] {
 }
 
 const isPath = (cell: string): boolean => ACTIVITY_PATH.test(cell);
-const isActivity = ([id]: string[]): boolean => /^\d[\d.,E+]*$/.test(id);
+const isActivity = (row: string[]): boolean =>
+  /^\d[\d.,E+]*$/.test(row[0]) && /\p{L}/u.test(row[COLUMN.type] ?? '');
 
 /** A total in any other form is left for the ride's own samples to give. */
 const metresOf = (cell = ''): number | null => (cell && Number(cell) >= 0 ? Number(cell) : null);
