@@ -201,3 +201,37 @@ test('Intervals.icu filters by local time, splits latlng, and lets codes lapse',
   now += 121_000;
   expect((await client.exchange(code)).status).toBe(400);
 });
+
+test.each([
+  ['strava', '/athlete', 403],
+  ['wahoo', '/v1/user', 422],
+])('a suspended app is refused by %s, though its tokens still refresh', async (id, path, code) => {
+  const { controls, client, status } = await linked(id);
+  await controls.configure({ appSuspended: true });
+  expect([(await client.refresh()).status, await status(path)]).toEqual([200, code]);
+});
+
+test.each([
+  ['garmin', 'ACTIVITY_EXPORT', 'userPermissionsChange'],
+  ['intervals', 'ACTIVITY:READ', 'APP_SCOPE_CHANGED'],
+])('%s announces a change of permissions', async (id, scope, event) => {
+  const { rider, controls } = await linked(id);
+  await controls.changeScopes(rider, [scope]);
+  expect(inbox.received[0].body).toMatch(new RegExp(`${event}.*${scope}`));
+});
+
+test('order, units and headers vary as the real services are reported to', async () => {
+  const hammerhead = await linked('hammerhead', [RIDE, LATER]);
+  await hammerhead.controls.configure({ hammerheadOrder: 'oldest' });
+  const { data } = await hammerhead.client.json('/v1/api/activities');
+  expect(data.map(({ id }) => id)).toEqual(hammerhead.ids);
+
+  const trips = await linked('ridewithgps', [RIDE]);
+  await trips.controls.configure({ rideWithGpsSpeedUnit: 'km/h' });
+  const { trip } = await trips.client.json(`/api/v1/trips/${trips.ids[0]}.json`);
+  expect(trip.track_points[0].s).toBe(25);
+
+  const strava = await linked('strava');
+  await strava.controls.configure({ stravaRateHeaders: false });
+  expect((await strava.client.send('/athlete')).headers.has('x-ratelimit-usage')).toBe(false);
+});
