@@ -1,7 +1,7 @@
 // The icon sub-tabs, joined to the top bar. Only the open section is drawn.
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Tabs, TabScreen, TabsProvider } from 'react-native-paper-tabs';
 import { useColors } from '../theme/tokens';
 import SectionPage from './SectionPage';
@@ -20,7 +20,7 @@ const SectionTabs = ({ index, margin, onChange }: Props): ReactElement => {
             key={section.name}
             label={t(`progress.sections.${section.name}`)}
             icon={section.icon}>
-            {i === index && <SectionPage key={section.name} section={section} />}
+            {i === index ? <SectionPage key={section.name} section={section} /> : <View />}
           </TabScreen>
         ))}
       </Tabs>
