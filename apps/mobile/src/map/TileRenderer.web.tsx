@@ -12,6 +12,9 @@ import WebPin from './web/WebPin';
 
 /** Mapbox has no terrain tiles of the open sea. */
 const NO_SUCH_TILE = 404;
+const PINS = ['finish', 'start', 'cursor'] as const;
+/** The ends would show through hills, and from behind the camera. */
+const FLIGHT_PINS = ['cursor'] as const;
 
 /** The map on the web, drawn by MapLibre. It keeps the tiles and the view that it began with. */
 const TileRenderer = (props: TileMapProps): ReactElement => {
@@ -71,7 +74,7 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
     <View style={StyleSheet.absoluteFill}>
       <div ref={container} data-testid="tile-map" style={{ width: '100%', height: '100%' }} />
       {map &&
-        (['finish', 'start', 'cursor'] as const).map((kind) => (
+        (cameraAt ? FLIGHT_PINS : PINS).map((kind) => (
           <WebPin
             key={kind}
             {...{ map, kind, cursorIdx }}

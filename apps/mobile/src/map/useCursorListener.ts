@@ -14,5 +14,7 @@ export function useCursorListener(
     },
     [cursor, listener],
   );
-  useEffect(() => listener(cursor.get()), [cursor, listener]);
+  useEffect(() => {
+    listener(cursor.get());
+  }, [cursor, listener]);
 }

@@ -1,7 +1,8 @@
-import { Marker, type Map as LibreMap } from 'maplibre-gl';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import type { Map as LibreMap } from 'maplibre-gl';
+import { useCallback, useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 import type { LonLat } from '../geometry';
+import { MAP_LOOK } from '../look';
 import MapPin from '../MapPin';
 import { useCursorListener } from '../useCursorListener';
 
@@ -11,37 +12,35 @@ type Props = Parameters<typeof MapPin>[0] & {
   placeAt: (idx: number) => LonLat | null;
 };
 
-/** A pin that is an element over the canvas, so that moving it repaints no tile. */
+const CENTRED: CSSProperties = {
+  position: 'absolute',
+  left: -MAP_LOOK.markerSize / 2,
+  top: -MAP_LOOK.markerSize / 2,
+  pointerEvents: 'none',
+};
+
+/**
+ * An element over the canvas, so that moving it repaints no tile. MapLibre's own marker would read
+ * the depth buffer back as the camera moves, which stalls a flight.
+ */
 const WebPin = ({ map, cursorIdx, placeAt, ...pin }: Props): ReactElement => {
   const element = useRef<HTMLDivElement>(null);
-  const marker = useRef<Marker>(null);
-  useEffect(() => {
+  const move = useCallback(() => {
+    const place = placeAt(cursorIdx.get());
+    const pixel = place && map.project(place);
     if (!element.current) return;
-    const added = new Marker({
-      element: element.current,
-      subpixelPositioning: true,
-      opacityWhenCovered: 0.6,
-    });
-    marker.current = added.setLngLat([0, 0]).addTo(map);
-    return () => void added.remove();
-  }, [map]);
-
-  const move = useCallback(
-    (idx: number) => {
-      const place = placeAt(idx);
-      if (element.current) element.current.style.display = place ? '' : 'none';
-      if (place) marker.current?.setLngLat(place);
-    },
-    [placeAt],
-  );
+    element.current.style.display = pixel ? '' : 'none';
+    if (pixel) element.current.style.transform = `translate(${pixel.x}px, ${pixel.y}px)`;
+  }, [map, cursorIdx, placeAt]);
   useCursorListener(cursorIdx, move);
+  useEffect(() => {
+    const rendering = map.on('render', move);
+    return () => rendering.unsubscribe();
+  }, [map, move]);
 
-  // The map takes the inner element away; React still finds the outer one to remove.
   return (
-    <div>
-      <div ref={element} aria-hidden style={{ pointerEvents: 'none' }}>
-        <MapPin {...pin} />
-      </div>
+    <div ref={element} aria-hidden style={CENTRED}>
+      <MapPin {...pin} />
     </div>
   );
 };

@@ -9,6 +9,9 @@ import { DRAWN_PROTOCOL, styleOf } from './style';
 
 const MAX_PITCH = 80;
 const MAX_FIT_ZOOM = 16;
+/** Far ground gets coarse tiles, or a view to the horizon would need hundreds. */
+const ZOOMS_ON_SCREEN = 11;
+const TILES_PER_FLAT_TILE = 2;
 
 let lastDrawn: Promise<unknown> = Promise.resolve();
 
@@ -55,6 +58,7 @@ export function createMap(container: HTMLElement, setup: Setup, startIdx: number
       void map.setPadding({ top: container.clientHeight * MAP_LOOK.headroom });
     makeHeadroom();
     map.on('resize', makeHeadroom);
+    map.once('style.load', () => map.setSourceTileLodParams(ZOOMS_ON_SCREEN, TILES_PER_FLAT_TILE));
   }
   return map;
 }
