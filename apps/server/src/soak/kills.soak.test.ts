@@ -39,6 +39,7 @@ test(`${KILLS} kills during imports and comments lose nothing that was acknowled
 
   for (let kill = 0; kill < KILLS; kill++) {
     if (await isSyncing()) killsWhileSyncing++;
+    const uploadsBefore = importIds.length;
     const uploading = untilCutOff(async () => {
       for (const file of files.splice(0, UPLOADS_PER_RUN)) {
         importIds.push((await uploader.call('createImport', { file })).id);
@@ -53,7 +54,8 @@ test(`${KILLS} kills during imports and comments lose nothing that was acknowled
         await sleep(40);
       }
     });
-    await sleep(300 + Math.random() * 1500);
+    await until(async () => importIds.length > uploadsBefore, 10);
+    await sleep(Math.random() * 1000);
     await server.stop('SIGKILL');
     await Promise.all([uploading, commenting]);
     server = await spawnServer(env);

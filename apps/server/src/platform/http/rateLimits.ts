@@ -31,7 +31,7 @@ type Throttle = (
 ) => Promise<void>;
 
 /** The counts are in the database, so that all processes share them. */
-export function throttleBy({ config, pool }: Services): Throttle {
+export function throttleBy({ config, pool, secrets }: Services): Throttle {
   const factor = config.mode === 'local' ? LOCAL_FACTOR : 1;
   const limiters = new Map(
     Object.entries(LIMITS).map(([name, { calls, seconds }], index) => [
@@ -53,8 +53,11 @@ export function throttleBy({ config, pool }: Services): Throttle {
 
   return async (route, viewer, request, reply) => {
     const limiter = limiters.get(viewer?.kind === 'link' ? 'readByShareLink' : route);
+    if (!limiter) return;
+    const caller = viewer?.kind === 'rider' ? viewer.userId : request.ip;
     try {
-      await limiter?.consume(viewer?.kind === 'rider' ? viewer.userId : request.ip);
+      // A count outlasts a deleted account by a while, so it names no rider and no address.
+      await limiter.consume(secrets.derive(`rate limit ${caller}`).toString('base64url', 0, 16));
     } catch (refusal) {
       if (!(refusal instanceof RateLimiterRes)) throw refusal;
       const seconds = Math.ceil(refusal.msBeforeNext / 1000);
