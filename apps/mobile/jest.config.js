@@ -9,6 +9,9 @@ const project = (platform, testMatch) => {
     preset: 'jest-expo',
     haste: preset.haste,
     testMatch: [`<rootDir>/src/**/${testMatch}`],
+    moduleNameMapper: {
+      '^react-native-vector-icons/.*': '@react-native-vector-icons/material-design-icons',
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.[jt]sx?$': forPlatform, '\\.mjs$': forPlatform },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>

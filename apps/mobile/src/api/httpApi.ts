@@ -21,6 +21,8 @@ function parsed(text: string): unknown {
   try {
     return text === '' ? undefined : JSON.parse(text);
   } catch {
+    // A network's login page has answered in the server's place.
+    noteServerReach(false);
     throw new ApiError('unreachable');
   }
 }

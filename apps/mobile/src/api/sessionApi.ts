@@ -2,8 +2,8 @@ import Constants from 'expo-constants';
 import { t } from '../i18n';
 import { showNotice } from '../stores/notices';
 import { pairingHeaders } from '../stores/pairing';
-import { endRiderSession, noteLinkEnded, useSession, type Session } from '../stores/session';
-import type { RiderSession } from '../stores/session';
+import { endRiderSession, noteLinkEnded, useSession } from '../stores/session';
+import type { RiderSession, Session } from '../stores/session';
 import type { Api } from './api';
 import { hasCode } from './errors';
 import { createHttpApi } from './httpApi';
@@ -14,8 +14,12 @@ import { SERVER_URL } from './serverUrl';
 
 function riderApi(session: RiderSession): Api {
   const cache = createReplyCache(deviceShelf, `${session.userId} ${Constants.expoConfig?.version}`);
-  const stopWatching = useSession.subscribe((state) => {
-    if (state.session === session) return;
+  const hasEnded = (): boolean => {
+    const current = useSession.getState().session;
+    return current.kind !== 'rider' || current.token !== session.token;
+  };
+  const stopWatching = useSession.subscribe(() => {
+    if (!hasEnded()) return;
     stopWatching();
     void cache.close();
   });
@@ -24,7 +28,7 @@ function riderApi(session: RiderSession): Api {
     headers: () => ({ ...pairingHeaders(), Authorization: `Bearer ${session.token}` }),
     cache,
     onFailure(error) {
-      if (!hasCode(error, 'sign-in-required') || useSession.getState().session !== session) return;
+      if (!hasCode(error, 'sign-in-required') || hasEnded()) return;
       showNotice(t('errors.sign-in-required'));
       void endRiderSession();
     },

@@ -2,9 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { resumeSession, useSession, viewShareLink } from '../stores/session';
+import ThemeRoot from '../theme/ThemeRoot';
 import { baseTheme } from '../theme/tokens';
 import CrashGuard from './CrashGuard';
 import SessionRoot from './SessionRoot';
@@ -22,14 +22,14 @@ const App = (): ReactElement => {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
-        <PaperProvider theme={baseTheme}>
+        <ThemeRoot>
           <StatusBar style="dark" />
           <CrashGuard>
             {session.kind !== 'starting' && (
               <SessionRoot key={JSON.stringify(session)} session={session} />
             )}
           </CrashGuard>
-        </PaperProvider>
+        </ThemeRoot>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -48,13 +48,14 @@ const RootStack = ({ session }: Props): ReactElement => {
       theme={theme}
       linking={linking}
       initialState={initialState}
+      onReady={() => useSession.setState({ isFresh: false })}
       documentTitle={{ formatter: () => t('common.app-name') }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children, navigation }) => (
           <CrashGuard onLeave={() => navigation.goBack()}>{children}</CrashGuard>
         )}>
-        <Stack.Screen name="Tabs" component={HomeTabs} initialParams={{ tab: 'home' }} />
+        <Stack.Screen name="Tabs" component={HomeTabs} />
         <Stack.Screen name="Rides" component={RideListScreen} />
         <Stack.Screen name="PickedRides" component={PickedRidesScreen} />
         <Stack.Screen name="RideDetail" component={RideDetailScreen} />

@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { keepAppFiles } from '../api/offline/keepAppFiles';
 import { createQueryClient } from '../api/queryClient';
 import { apiFor } from '../api/sessionApi';
 import OutboxSender from '../community/outbox/OutboxSender';
@@ -25,6 +26,7 @@ const SessionRoot = ({ session }: Props): ReactElement => {
     },
     [queryClient],
   );
+  useEffect(() => (session.kind === 'rider' ? keepAppFiles() : undefined), [session.kind]);
 
   if (session.kind === 'linkEnded') return <LinkEndedScreen />;
   return (

@@ -53,9 +53,15 @@ const screens: Config['screens'] = {
 /** Web addresses under `/app`, and the same paths after `cyclingterrain://` on phones. */
 export function linkingFor(session: Session): LinkingOptions<RootParams> {
   const prefixes = ['cyclingterrain://'];
+  if (Platform.OS !== 'web') return { prefixes, config: { initialRouteName: 'Tabs', screens } };
   if (session.kind !== 'link') {
-    const path = Platform.OS === 'web' ? 'app' : undefined;
-    return { prefixes, config: { path, initialRouteName: 'Tabs', screens } };
+    return {
+      prefixes,
+      config: { path: 'app', initialRouteName: 'Tabs', screens },
+      // Without its slash, Home lies outside the offline worker's scope.
+      getPathFromState: (state, config) =>
+        getPathFromState(state, config).replace(/^\/app$/, '/app/'),
+    };
   }
   return {
     prefixes,

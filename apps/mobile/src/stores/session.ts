@@ -14,7 +14,7 @@ export type Session =
 
 interface SessionState {
   session: Session;
-  /** The rider signed in during this run of the app, and did not resume a stored session. */
+  /** The rider has just signed in, and has not been led to Connect yet. */
   isFresh: boolean;
 }
 

@@ -3,7 +3,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { RouteInput, RouteName, RouteReply, User } from '@terrain/contract';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { PaperProvider } from 'react-native-paper';
 import type { Api } from '../api/api';
 import { ApiError } from '../api/errors';
 import { createQueryClient } from '../api/queryClient';
@@ -13,7 +12,7 @@ import ViewerScope from '../shell/ViewerScope';
 import { useNotices } from '../stores/notices';
 import { closePrompt } from '../stores/prompts';
 import { useSession } from '../stores/session';
-import { baseTheme } from '../theme/tokens';
+import ThemeRoot from '../theme/ThemeRoot';
 import { aUser } from './fixtures';
 
 /** What the server answers, by route. A handler may throw an `ApiError`. */
@@ -59,7 +58,7 @@ export async function renderInApp(content: ReactElement, options: Options = {}):
   closePrompt();
 
   render(
-    <PaperProvider theme={baseTheme}>
+    <ThemeRoot>
       <ViewerScope api={viewer === 'demo' ? readOnly(api) : api} queryClient={queryClient}>
         <NavigationContainer
           onUnhandledAction={({ payload }) => {
@@ -71,7 +70,7 @@ export async function renderInApp(content: ReactElement, options: Options = {}):
           <NoticeHost />
         </NavigationContainer>
       </ViewerScope>
-    </PaperProvider>,
+    </ThemeRoot>,
   );
   await act(() => Promise.resolve());
   return rendered;

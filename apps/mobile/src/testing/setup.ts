@@ -15,6 +15,8 @@ jest.mock(
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+// React Navigation's stack draws a deprecation notice in every test file.
+jest.mock('react-native/Libraries/Utilities/warnOnce');
 
 configure({ asyncUtilTimeout: 5000 });
 

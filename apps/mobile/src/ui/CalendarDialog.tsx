@@ -1,13 +1,22 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import { formatDate, isoDateOf, noonOf } from '../format/dates';
+import { baseTheme } from '../theme/tokens';
 import ChoiceToggle from './ChoiceToggle';
 import DialogFrame from './DialogFrame';
 
 const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
+
+// The calendar paints its header in the colour that it expects a dialog to have.
+const { colors } = baseTheme;
+const calendarTheme = {
+  ...baseTheme,
+  colors: { ...colors, elevation: { ...colors.elevation, level3: colors.surface } },
+};
 
 /** Calendar dates, both included. */
 export type DateRange = { from: string; to: string };
@@ -59,17 +68,19 @@ const CalendarDialog = (props: Props): ReactElement => {
         />
       )}
       <View style={styles.calendar}>
-        <Calendar
-          key={end}
-          mode="single"
-          locale={LOCALE}
-          startWeekOnMonday
-          startYear={1990}
-          endYear={new Date().getFullYear() + 1}
-          validRange={{ endDate: latest === undefined ? undefined : noonOf(latest) }}
-          date={shown === undefined ? undefined : noonOf(shown)}
-          onChange={({ date }) => date && pick(isoDateOf(date))}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            key={end}
+            mode="single"
+            locale={LOCALE}
+            startWeekOnMonday
+            startYear={1990}
+            endYear={new Date().getFullYear() + 1}
+            validRange={{ endDate: latest === undefined ? undefined : noonOf(latest) }}
+            date={shown === undefined ? undefined : noonOf(shown)}
+            onChange={({ date }) => date && pick(isoDateOf(date))}
+          />
+        </ThemeProvider>
       </View>
     </DialogFrame>
   );

@@ -1,0 +1,4 @@
+/** An installed app already has its files. */
+export function keepAppFiles(): () => void {
+  return () => {};
+}

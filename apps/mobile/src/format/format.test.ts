@@ -1,0 +1,61 @@
+import fc from 'fast-check';
+import { formatDate, formatDateRange, formatRideClock, isoDateOf, noonOf } from './dates';
+import { formatDuration, formatStopwatch } from './durations';
+import { formatChange, formatFigure, parseFigure } from './figures';
+import { MEASURES } from './measures';
+
+test('decimals shrink as a figure grows, also where rounding carries', () => {
+  const figures = [0, 7.266, 9.996, 77.24, 99.96, 2296.6, -3.5, -0.001, null, NaN];
+  expect(figures.map((figure) => formatFigure(figure)).join(' ')).toBe(
+    '0 7.27 10.0 77.2 100 2,297 −3.50 0.00 – –',
+  );
+  expect([0.042, -0.042, 0.0001].map(formatChange)).toEqual(['+4.2%', '−4.2%', '0.0%']);
+});
+
+test('G4: 40 km with 700 m of climb in imperial units', () => {
+  const { distance, climb, climbRate, temperature } = MEASURES.imperial;
+  expect(distance.text(40_000)).toBe('24.9 mi');
+  expect(climb.text(700)).toBe('2,297 ft');
+  expect(climbRate.text(17.5)).toBe('92 ft/mi');
+  expect(temperature.text(15)).toBe('59 °F');
+  expect(distance.text(null)).toBe('–');
+});
+
+test('a figure converts back to the value that is stored', () => {
+  const measures = Object.values(MEASURES.imperial);
+  fc.assert(
+    fc.property(fc.constantFrom(...measures), fc.nat(1e6), (measure, stored) => {
+      expect(measure.toStored(measure.convert(stored))).toBeCloseTo(stored, 5);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a typed number may have a decimal comma, but is never guessed at', () => {
+  expect(['72,5', ' 72.5 ', ',5', '72', '0,125'].map(parseFigure)).toEqual([
+    72.5, 72.5, 0.5, 72, 0.125,
+  ]);
+  for (const text of ['', '1,000', '1.000,5', '7e2', '-4', '12 kg']) {
+    expect(parseFigure(text)).toBeNull();
+  }
+});
+
+test('durations never show 60 minutes or seconds', () => {
+  expect([45, 59.6, 3590, 7500, 1204 * 3600].map(formatDuration).join(', ')).toBe(
+    '45 s, 1 min, 1 h, 2 h 05 min, 1,204 h',
+  );
+  expect([247, 3599.6].map(formatStopwatch)).toEqual(['4:07', '1:00:00']);
+});
+
+test("T1: a ride's date and clock are those of the place where it was ridden", () => {
+  const ride = { startAt: '2026-06-08T01:30:00Z', utcOffsetS: -6 * 3600 };
+  expect(formatRideClock(ride)).toBe('19:30');
+  expect(formatRideClock(ride, 5 * 3600)).toBe('00:30');
+  expect(formatDate('2026-06-07', 'weekday')).toBe('Sun 7 Jun 2026');
+  expect(isoDateOf(noonOf('2026-03-29'))).toBe('2026-03-29');
+});
+
+test('a range names the year once when it can', () => {
+  expect(formatDateRange('2026-06-01', '2026-06-07')).toBe('1 Jun – 7 Jun 2026');
+  expect(formatDateRange('2026-12-28', '2027-01-03')).toBe('28 Dec 2026 – 3 Jan 2027');
+});

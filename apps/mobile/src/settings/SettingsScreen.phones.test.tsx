@@ -1,0 +1,41 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView, Modal } from 'react-native';
+import { ApiError } from '../api/errors';
+import { renderInApp } from '../testing/renderInApp';
+import SettingsScreen from './SettingsScreen';
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const field = () => screen.getByLabelText('Resting heart rate (bpm)');
+
+test('a field has its keypad, stays above the keyboard, and keeps its text when saving fails', async () => {
+  const updateMe = jest.fn().mockRejectedValue(new ApiError('unreachable'));
+  await renderInApp(<SettingsScreen />, { replies: { updateMe } });
+  press(/^Resting heart rate/);
+  expect(field().props.inputMode).toBe('numeric');
+  const avoider = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  expect(avoider.findAll((node) => node === field())).toHaveLength(1);
+
+  fireEvent.changeText(field(), '400');
+  press('Save');
+  expect(screen.getByText('Enter a whole number from 25 to 120')).toBeOnTheScreen();
+  expect(updateMe).not.toHaveBeenCalled();
+
+  fireEvent.changeText(field(), '48');
+  press('Save');
+  expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  expect(field()).toHaveDisplayValue('48');
+});
+
+test("Android's back button closes a dialog", async () => {
+  await renderInApp(<SettingsScreen />);
+  press(/^Delete account/);
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(screen.queryByText('Delete your account?')).toBeNull();
+});
+
+test('in the demo a change prompts sign-in', async () => {
+  await renderInApp(<SettingsScreen />, { viewer: 'demo' });
+  press(/^Delete ride data/);
+  expect(screen.getByText('Sign in to do that')).toBeOnTheScreen();
+  expect(screen.queryByText('Delete all ride data?')).toBeNull();
+});

@@ -1,0 +1,24 @@
+import type { Locator, Page } from '@playwright/test';
+
+/** A string names the button exactly. */
+export const button = (within: Page | Locator, name: string | RegExp): Locator =>
+  within.getByRole('button', { name, exact: true });
+
+/** Presses the sign-in button as the stand-in's rider of this name, not as its fixed one. */
+export async function signInAs(page: Page, name: string): Promise<void> {
+  await page.route('**/auth/apple', (route) =>
+    route.continue({ postData: { identityToken: `rider:${name}` } }),
+  );
+  await button(page, 'Sign in with Apple').click();
+}
+
+/** The request paths whose replies the browser keeps for offline use. */
+export const keptReplies = (page: Page): Promise<string[]> =>
+  page.evaluate(`new Promise((resolve) => {
+    indexedDB.open('cycling-terrain').onsuccess = ({ target: { result: db } }) => {
+      db.transaction('offline').objectStore('offline').getAllKeys().onsuccess = ({ target }) => {
+        db.close();
+        resolve(target.result.filter((key) => key !== 'index'));
+      };
+    };
+  })`);
