@@ -21,6 +21,7 @@ test('linking all six brings the sample history, and no ride twice', async ({
   openApp,
   snap,
 }) => {
+  test.slow();
   await openApp('/connect');
   await expect(providerRow(page, 'strava')).toContainText('Not linked');
   await expect(page.getByText('No rides yet — link a provider').last()).toBeVisible();

@@ -160,3 +160,12 @@ test('a file that cannot be sent is named with its cause, and the next is still 
   expect(screen.getByText('huge.zip')).toBeTruthy();
   expect(screen.getByText('That is too large to upload.')).toBeTruthy();
 });
+
+test('the demo has no checklist, and asks for a sign-in instead', async () => {
+  await renderInApp(<ConnectScreen navigation={{} as never} route={{} as never} />, {
+    viewer: 'demo',
+    replies: { listProviders: { providers: [] }, listImports: { imports: [] } },
+  });
+  await press('Link a provider');
+  expect(await screen.findByText('Sign in to do that')).toBeTruthy();
+});

@@ -8,10 +8,12 @@ import { useArrivedReturn } from './links/linkReturn';
 /** A popup is closed by the window that opened it. One that is still open after this goes on. */
 const OPENER_GRACE_MS = 3000;
 
+// Asked at load: by the first render the opener may have taken the answer and ended the session.
+const isPopup = maybeCompleteAuthSession().type === 'success';
+
 /** Where a provider's consent page ends. It passes the answer to Connect and leaves. */
 const LinkedScreen = ({ navigation, route }: ScreenProps<'Linked'>): ReactElement => {
   useEffect(() => {
-    const isPopup = maybeCompleteAuthSession().type === 'success';
     const timer = setTimeout(
       () => {
         useArrivedReturn.setState({ arrived: route.params ?? null });
