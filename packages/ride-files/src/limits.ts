@@ -10,11 +10,13 @@ export const LIMITS = {
   samples: 500_000,
   activities: 1000,
   xmlDepth: 32,
+  xmlValueBytes: MB,
   archiveEntries: 250_000,
   archiveBytes: 100 * GB,
   archiveExpansion: 200,
   archiveNesting: 3,
   listingBytes: 50 * MB,
+  listingRows: 100_000,
 };
 export type Limit = keyof typeof LIMITS;
 
@@ -26,11 +28,13 @@ const WORDING: Record<Limit, string> = {
   samples: `A ride file may hold ${count('samples')} samples at most.`,
   activities: `A ride file may hold ${count('activities')} activities or tracks at most.`,
   xmlDepth: `XML may be nested ${LIMITS.xmlDepth} levels deep at most.`,
+  xmlValueBytes: 'One XML tag or value may be 1 MB at most.',
   archiveEntries: `An archive may hold ${count('archiveEntries')} entries at most.`,
   archiveBytes: `An archive may unpack to ${LIMITS.archiveBytes / GB} GB at most.`,
   archiveExpansion: `An archive may unpack to ${LIMITS.archiveExpansion} times its size at most.`,
   archiveNesting: `Archives may be nested ${LIMITS.archiveNesting} deep at most.`,
   listingBytes: `activities.csv may be ${LIMITS.listingBytes / MB} MB at most.`,
+  listingRows: `activities.csv may have ${count('listingRows')} rows at most.`,
 };
 
 export const overLimit = (limit: Limit): RideFileError =>

@@ -186,6 +186,7 @@ test.each([
 describe('past a limit, the refusal names it', () => {
   test.each([
     ['100 MB', () => gzipSync(Buffer.alloc(LIMITS.fileBytes + 1), { level: 1 })],
+    ['1 MB', () => gpxOf(`<name>${'&'.repeat(2e6)}</name>`)],
     ['32 levels', () => gpxOf('<a>'.repeat(100_000))],
     ['1,000 activities', () => gpxOf('<trk/>'.repeat(LIMITS.activities + 1))],
     [
@@ -203,4 +204,9 @@ describe('past a limit, the refusal names it', () => {
 test('entities that a file declares are never expanded', () => {
   const declared = gpx.replace('<gpx', '<!DOCTYPE gpx [<!ENTITY big "huge">]><gpx');
   expect(read(declared.replace('Morning Ride', '&big;'))[0].summary.name).toBe('&big;');
+});
+
+test('a file of several megabytes is read whole, across the pieces it is parsed in', () => {
+  const [{ stream }] = read(gpxOf(gpxTrack(steadyRide('2026-06-08T07:00:00Z', 9000))));
+  expect(stream.powerW).toEqual(new Float64Array(9001).fill(200));
 });

@@ -1,5 +1,8 @@
-import { CsvError, parse } from 'csv-parse/sync';
+import { Readable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+import { CsvError, parse } from 'csv-parse';
 import { damaged } from '../errors.ts';
+import { enforce } from '../limits.ts';
 import { oneLine, type Sport } from '../recording.ts';
 import { sportOfLabel } from '../sportLabels.ts';
 
@@ -24,18 +27,32 @@ const ACTIVITY_PATH = /^activities\/[^/\s]+\.(fit|gpx|tcx)(\.gz)?$/i;
 
 /** Strava writes commas; a spreadsheet that saves the file again may not. */
 const DELIMITERS = [',', ';', '\t'];
+const COLUMNS_KEPT = 32;
+const SLICE_BYTES = 64 * 1024;
 
-function rowsOf(csv: string, delimiter: string): string[][] {
+/** Ten years' list takes a second to parse, so other work gets its turn between slices. */
+async function* slicesOf(csv: Buffer): AsyncGenerator<Buffer> {
+  for (let at = 0; at < csv.length; at += SLICE_BYTES) {
+    yield await setImmediate(csv.subarray(at, at + SLICE_BYTES));
+  }
+}
+
+async function rowsOf(csv: Buffer, delimiter: string): Promise<string[][]> {
+  const parser = parse({
+    delimiter,
+    bom: true,
+    ltrim: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_records_with_empty_values: true,
+    record_delimiter: ['\r\n', '\n', '\r'],
+  });
+  const rows: string[][] = [];
   try {
-    const rows = parse(csv, {
-      delimiter,
-      relax_column_count: true,
-      relax_quotes: true,
-      skip_records_with_empty_values: true,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      ltrim: true,
-    });
-    return rows.map((row) => row.map((cell) => cell.trim()));
+    for await (const row of Readable.from(slicesOf(csv)).pipe(parser) as AsyncIterable<string[]>) {
+      enforce('listingRows', rows.push(row.slice(0, COLUMNS_KEPT).map((cell) => cell.trim())));
+    }
+    return rows;
   } catch (error) {
     if (error instanceof CsvError) return [];
     throw error;
@@ -69,11 +86,10 @@ function listingsOf(table: string[][]): Listing[] | null {
 }
 
 /** Empty when the table is not Strava's. */
-export function readListings(bytes: Uint8Array): Listing[] {
-  const csv = new TextDecoder().decode(bytes);
-  if (!/activities\/\d/i.test(csv)) return [];
+export async function readListings(csv: Buffer): Promise<Listing[]> {
+  if (!csv.includes('activities/')) return [];
   for (const delimiter of DELIMITERS) {
-    const listings = listingsOf(rowsOf(csv, delimiter));
+    const listings = listingsOf(await rowsOf(csv, delimiter));
     if (listings) return listings;
   }
   throw damaged(

@@ -38,7 +38,7 @@ const enteredByHand = new RideFileError(
 
 async function addListings(survey: Survey, entry: ZipEntry): Promise<void> {
   const folder = entry.path.replace(LISTING_NAME, '$1').toLowerCase();
-  const listings = readListings(await buffer(entry.content()));
+  const listings = await readListings(await buffer(entry.content()));
   if (listings.length > 0) survey.routeFolders.push(`${folder}routes/`);
   for (const listing of listings) {
     if (listing.path) survey.listings.set(folder + listing.path.toLowerCase(), listing);

@@ -32,30 +32,46 @@ const SLOTS: Record<string, number> = {
   enhancedAltM: SLOT.altM,
 };
 
-const NAMES = new Map(
-  Object.entries(MESSAGE).map(([name, number]) => [number as number, name as MessageName]),
+type Wanted = Pick<Cell, 'key' | 'scale' | 'offset' | 'slot'> & { isText: boolean };
+
+/** Each message's wanted fields by their numbers. */
+function wantedOf(fields: Record<string, Field>): Map<number, Wanted> {
+  const entries = Object.entries({ ...fields, timestamp: TIMESTAMP });
+  return new Map(
+    entries.map(([key, { number, type, scale, offset }]) => [
+      number,
+      { key, scale, offset, slot: SLOTS[key] ?? 0, isText: type === 'string' },
+    ]),
+  );
+}
+
+const KNOWN = new Map(
+  (Object.keys(MESSAGE) as MessageName[]).map((name) => [
+    MESSAGE[name] as number,
+    { name, wanted: wantedOf(FIELDS[name]) },
+  ]),
 );
+const UNKNOWN = { name: undefined, wanted: wantedOf({}) };
 
 /** `fields` holds three bytes for each field: its number, size and base type. */
 export function layoutOf(number: number, fields: Uint8Array, isLittleEndian: boolean): Layout {
-  const name = NAMES.get(number);
-  const wanted = Object.entries<Field>({ ...(name && FIELDS[name]), timestamp: TIMESTAMP });
-  const cells = new Map<string, Cell>();
-  let at = 0;
+  const { name, wanted } = KNOWN.get(number) ?? UNKNOWN;
+  const layout: Layout = { name, size: 0, isLittleEndian, timestamp: undefined, cells: [] };
   for (let i = 0; i < fields.length; i += 3) {
+    const field = wanted.get(fields[i]);
     const size = fields[i + 1];
     const type = fields[i + 2] & TYPE_BITS;
-    const [key, field] = wanted.find(([, { number }]) => number === fields[i]) ?? [];
-    if (key && field && size >= WIDTHS[type] && (type === STRING) === (field.type === 'string')) {
-      const { scale, offset } = field;
-      cells.set(key, { key, at, size, type, scale, offset, slot: SLOTS[key] ?? 0 });
+    if (field && size >= WIDTHS[type] && (type === STRING) === field.isText) {
+      const { key, scale, offset, slot } = field;
+      const cell = { key, at: layout.size, size, type, scale, offset, slot };
+      if (key === 'timestamp') layout.timestamp = cell;
+      // Cells are read in order, and an enhanced field wins by coming last.
+      else if (key.startsWith('enhanced')) layout.cells.push(cell);
+      else layout.cells.unshift(cell);
     }
-    at += size;
+    layout.size += size;
   }
-  const timestamp = cells.get('timestamp');
-  // The profile's order puts the enhanced fields last, so that they win.
-  const others = wanted.flatMap(([key]) => (key !== 'timestamp' && cells.get(key)) || []);
-  return { name, size: at, isLittleEndian, timestamp, cells: others };
+  return layout;
 }
 
 const unless = (invalid: number, value: number): number => (value === invalid ? NaN : value);

@@ -1,6 +1,6 @@
 import { SaxesParser } from 'saxes';
 import { cutShort, damaged, unrecognised } from '../errors.ts';
-import { enforce } from '../limits.ts';
+import { enforce, LIMITS, overLimit } from '../limits.ts';
 import type { Activity } from '../recording.ts';
 import type { Dialect } from './dialect.ts';
 import { GpxReader } from './gpx.ts';
@@ -11,11 +11,24 @@ const CDATA_OR_BARE_AMPERSAND =
 /** Real files use a few dozen names. */
 const MAX_REMEMBERED_NAMES = 500;
 
-/** Exports put spaces before the declaration, and apps write names such as "Out & back" as typed. */
-function wellFormed(bytes: Uint8Array): string {
-  const text = new TextDecoder().decode(bytes).trim();
-  if (!text.includes('&')) return text;
-  return text.replace(CDATA_OR_BARE_AMPERSAND, (found) => (found === '&' ? '&amp;' : found));
+const OPENING_BRACKET = 0x3c;
+
+/** Apps write names such as "Out & back" as they were typed. */
+const wellFormed = (text: string): string =>
+  text.includes('&')
+    ? text.replace(CDATA_OR_BARE_AMPERSAND, (found) => (found === '&' ? '&amp;' : found))
+    : text;
+
+/** The text from the first tag on, in pieces that each end before a tag, so never all at once. */
+function* piecesOf(bytes: Uint8Array): Generator<string> {
+  const decoder = new TextDecoder();
+  for (let start = bytes.indexOf(OPENING_BRACKET); start < bytes.length;) {
+    const reach = start + LIMITS.xmlValueBytes;
+    const end = reach < bytes.length ? bytes.lastIndexOf(OPENING_BRACKET, reach) : bytes.length;
+    if (end === start) throw overLimit('xmlValueBytes');
+    yield wellFormed(decoder.decode(bytes.subarray(start, end)));
+    start = end;
+  }
 }
 
 function dialectOf(root: string): Dialect {
@@ -42,8 +55,9 @@ export function readXml(bytes: Uint8Array): Activity[] {
     text = '';
     (dialect ??= dialectOf(name)).open(name, tag.attributes);
   });
-  parser.on('text', (more) => (text += more));
-  parser.on('cdata', (more) => (text += more));
+  const addText = (more: string): void => enforce('xmlValueBytes', (text += more).length);
+  parser.on('text', addText);
+  parser.on('cdata', addText);
   parser.on('closetag', () => {
     dialect?.close(path.pop() ?? '', text, path.at(-1));
     text = '';
@@ -54,7 +68,7 @@ export function readXml(bytes: Uint8Array): Activity[] {
     throw damaged('file', `line ${parser.line}: ${message.replace(/^[\d:]+ /, '').slice(0, 100)}`);
   });
 
-  parser.write(wellFormed(bytes));
+  for (const piece of piecesOf(bytes)) parser.write(piece);
   isAtEnd = true;
   parser.close();
   if (!dialect) throw unrecognised();
