@@ -1,6 +1,6 @@
 // The cursor, and the veils on both sides of a selection. They move by transforms alone.
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useColors } from '../../theme/tokens';
 import type { PlotArea } from '../layout';
@@ -39,11 +39,14 @@ const CursorLayer = ({ area, ruler, scrub }: Props): ReactElement => {
   );
 };
 
+/** Lets a browser move it without painting the plot beneath again. */
+const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } });
+
 const styles = StyleSheet.create({
   frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
-  veil: { position: 'absolute', top: 0, bottom: 0 },
+  veil: { position: 'absolute', top: 0, bottom: 0, ...OWN_LAYER },
   fill: { flex: 1, opacity: 0.65 },
-  cursor: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 2 },
+  cursor: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 2, ...OWN_LAYER },
 });
 
 export default CursorLayer;

@@ -1,28 +1,32 @@
 // Text that follows the cursor, written straight into its element.
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useRef, type CSSProperties, type ReactElement } from 'react';
 import { Text } from 'react-native';
 import { useCursorListener } from '../../map/useCursorListener';
 import { useColors } from '../../theme/tokens';
 import type { CursorTextProps } from './CursorText';
 
+/** Walled off, so that a new text neither lays out nor paints the page around it. */
+const WALLED: CSSProperties = {
+  display: 'block',
+  height: '1lh',
+  contain: 'strict',
+  willChange: 'transform',
+};
+
 const CursorText = ({ cursorIdx, textAt, style }: CursorTextProps): ReactElement => {
   const color = useColors().onSurface;
-  const element = useRef<Text>(null);
+  const element = useRef<HTMLSpanElement>(null);
   const show = useCallback(
     (index: number) => {
-      if (element.current) Object.assign(element.current, { textContent: textAt(index) });
+      if (element.current) element.current.textContent = textAt(index);
     },
     [textAt],
   );
   useCursorListener(cursorIdx, show);
   return (
-    <Text
-      ref={element}
-      aria-hidden
-      testID="cursor-text"
-      numberOfLines={1}
-      style={[{ color }, style]}
-    />
+    <Text aria-hidden numberOfLines={1} style={[{ color }, style]}>
+      <span ref={element} data-testid="cursor-text" style={WALLED} />
+    </Text>
   );
 };
 

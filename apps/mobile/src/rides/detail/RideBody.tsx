@@ -1,7 +1,7 @@
 // Joins the parts of a ride: they share one cursor, one selection and one lit zone.
-import { figuresOfStretch } from '@terrain/analytics';
+import { factsOf, figuresOfStretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useScrub } from '../../plots/trace/useScrub';
 import QueryView from '../../ui/QueryView';
 import Skeleton from '../../ui/Skeleton';
@@ -27,6 +27,10 @@ const RideBody = ({ ride }: Props): ReactElement => {
   const samplesQuery = useSamples(ride);
   const isRecorded = ride.streamState === 'ready';
   const samples = (isRecorded && samplesQuery.data) || null;
+  // What starts below the fold is drawn after the map and the profile.
+  const isSettled = useDeferredValue(true, false);
+  const later = useDeferredValue(samples, null);
+  const measured = useMemo(() => later && { ...later, facts: factsOf(later.stream) }, [later]);
   const peers = usePeers(ride);
   const mapHeight = useMapHeight();
   const { editSetting, editor } = useSettingEditor(ride);
@@ -46,15 +50,16 @@ const RideBody = ({ ride }: Props): ReactElement => {
   ) : (
     <RoutePreview ride={ride} height={mapHeight} />
   );
-  const charts = samples && samples.facts.movingS > 0 && (
-    <ChartsSection {...{ ride, samples, scrub, lighting, selection }} />
+  const charts = measured && measured.facts.movingS > 0 && (
+    <ChartsSection samples={measured} {...{ ride, scrub, lighting, selection }} />
   );
   const effort = (isFirst: boolean): ReactElement => (
     <>
       <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />
-      {hasZones(ride) && (
+      {isSettled && hasZones(ride) && (
         <ZonesSection
-          {...{ ride, samples, selected, peers, litZone }}
+          samples={measured}
+          {...{ ride, selected, peers, litZone }}
           onLight={setLitZone}
           onEditSetting={editSetting}
         />
@@ -72,7 +77,7 @@ const RideBody = ({ ride }: Props): ReactElement => {
         route={route}
         effort={hasLoad(ride) ? effort : null}
         charts={charts}
-        cards={<RideCards ride={ride} onSelect={scrub.select} />}
+        cards={isSettled && <RideCards ride={ride} onSelect={scrub.select} />}
       />
       {selection && selected && (
         <SelectionPanel

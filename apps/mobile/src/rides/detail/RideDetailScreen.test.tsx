@@ -58,7 +58,6 @@ async function open(changes = {}, { replies, ...options } = {}) {
     ...options,
   });
   await screen.findByText('Sun 7 Jun 2026');
-  layOut();
   return rendered;
 }
 

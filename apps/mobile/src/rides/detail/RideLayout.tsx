@@ -1,9 +1,8 @@
 // One scrolling surface on a phone. A wide screen has two, so that zones stand beside the charts.
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, useColors } from '../../theme/tokens';
-import { useContainerWidth } from '../../ui/useContainerWidth';
 
 type Props = {
   heading: ReactNode;
@@ -22,7 +21,7 @@ const MARGIN = 10;
 const RideLayout = ({ heading, glance, route, effort, charts, cards }: Props): ReactElement => {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const [width, onLayout] = useContainerWidth();
+  const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const loadPart = useRef<View>(null);
@@ -33,12 +32,8 @@ const RideLayout = ({ heading, glance, route, effort, charts, cards }: Props): R
   const surface = [styles.surface, { backgroundColor: colors.elevation.level1 }];
 
   return (
-    <ScrollView
-      ref={scroller}
-      tabIndex={0}
-      onLayout={onLayout}
-      contentContainerStyle={{ paddingBottom: bottom }}>
-      {width >= TWO_COLUMNS_FROM && (
+    <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={{ paddingBottom: bottom }}>
+      {isWide ? (
         <View style={[styles.page, styles.widePage]}>
           <View style={[surface, styles.main]}>
             {heading}
@@ -50,8 +45,7 @@ const RideLayout = ({ heading, glance, route, effort, charts, cards }: Props): R
             {cards}
           </View>
         </View>
-      )}
-      {width > 0 && width < TWO_COLUMNS_FROM && (
+      ) : (
         <View ref={page} collapsable={false} style={styles.page}>
           <View style={surface}>
             {heading}

@@ -1,18 +1,18 @@
-import { factsOf, type RideFacts, type RideStream } from '@terrain/analytics';
+import { type RideFacts, type RideStream } from '@terrain/analytics';
 import { movingTimeRuler, type Ruler } from '../../plots/trace/ruler';
 
-/** A ride's stream with what the page measures from it once. */
+/** A ride's stream with its time axis. */
 export interface Samples {
   stream: RideStream;
   time: Ruler;
-  facts: RideFacts;
   /** A privacy circle may hide every position of a short ride. */
   hasRoute: boolean;
 }
 
+export type MeasuredSamples = Samples & { facts: RideFacts };
+
 export const samplesOf = (stream: RideStream): Samples => ({
   stream,
   time: movingTimeRuler(stream),
-  facts: factsOf(stream),
   hasRoute: stream.lat?.some(Number.isFinite) ?? false,
 });

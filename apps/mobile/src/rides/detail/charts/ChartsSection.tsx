@@ -7,14 +7,14 @@ import type { Lighting } from '../../../plots/trace/LitStretches';
 import TracePlot from '../../../plots/trace/TracePlot';
 import type { Scrub } from '../../../plots/trace/useScrub';
 import Part from '../Part';
-import type { Samples } from '../samples';
+import type { MeasuredSamples } from '../samples';
 import SensorAbsence from '../SensorAbsence';
 import BestPowers from './BestPowers';
 import { useTimeCharts } from './useTraces';
 
 type Props = {
   ride: RideDetail;
-  samples: Samples;
+  samples: MeasuredSamples;
   scrub: Scrub;
   lighting: Lighting | null;
   selection: Stretch | null;

@@ -10,7 +10,7 @@ import Absence from '../Absence';
 import Note from '../Note';
 import Part from '../Part';
 import { peerGroupOf, usualSharesOf } from '../peers';
-import type { Samples } from '../samples';
+import type { MeasuredSamples } from '../samples';
 import SensorAbsence from '../SensorAbsence';
 import { lacksSensor } from '../sensors';
 import ZoneHistogram from './ZoneHistogram';
@@ -19,7 +19,7 @@ import { floorsOf, ZONE_SCALES, type ZoneKind, type ZoneRef } from './zoneScales
 
 type Props = {
   ride: RideDetail;
-  samples: Samples | null;
+  samples: MeasuredSamples | null;
   selected: StretchFigures | null;
   peers: HistoryRide[];
   litZone: ZoneRef | null;
