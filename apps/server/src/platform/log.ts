@@ -29,7 +29,7 @@ function secretRemover(env: Env): (line: string) => string {
 
 /** An error's other fields can hold a whole connection, or the row that a rider sent. */
 function describeError(error: Error): object {
-  if (!(error instanceof Error)) return { message: String(error) };
+  if (typeof error?.message !== 'string') return { message: String(error) };
   const { type, message, stack, code } = stdSerializers.err(error) as Record<string, unknown>;
   return { type, code, message, stack };
 }

@@ -9,8 +9,6 @@ export interface Cluster {
   standIns: StandIns;
   /** In the order of the roles given. A process that is replaced keeps its place and port. */
   processes: ServerProcess[];
-  /** Every line that any process has printed. */
-  output(): string[];
   killAndReplace(index: number): Promise<void>;
   stop(): Promise<void>;
 }
@@ -25,22 +23,17 @@ interface ClusterOptions {
 export async function startCluster({ roles, sampleRides, env }: ClusterOptions): Promise<Cluster> {
   const [postgres, standIns] = await Promise.all([startPostgres(), startStandIns({ sampleRides })]);
   const storage = await createProcessStorage(postgres.url);
-  const spawned: ServerProcess[] = [];
-  const start = async (index: number, port = '0') => {
-    const server = await spawnServer({
+  const start = (index: number, port = '0') =>
+    spawnServer({
       ...env,
       DATABASE_URL: storage.env.DATABASE_URL,
       DATA_DIR: `${storage.env.DATA_DIR}/${index}`,
       SECRET_KEY: 'one key for every process of the cluster',
       STAND_INS_URL: standIns.url,
       STAND_INS_FILES_URL: standIns.filesUrl,
-      SAMPLE_RIDERS: '0',
       ROLE: roles[index],
       PORT: port,
     });
-    spawned.push(server);
-    return server;
-  };
   // All at once on an empty database, so that they race to migrate it.
   const processes = await Promise.all(roles.map((_, index) => start(index)));
 
@@ -48,7 +41,6 @@ export async function startCluster({ roles, sampleRides, env }: ClusterOptions):
     postgres,
     standIns,
     processes,
-    output: () => spawned.flatMap(({ output }) => output),
     async killAndReplace(index) {
       await processes[index].stop('SIGKILL');
       await sleep(200);

@@ -4,8 +4,8 @@ import { Refusal, storageFull } from '../refusal.ts';
 
 /** The system's and PostgreSQL's codes for a full disk. */
 const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', '53100']);
-const DATABASE_AWAY =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|57P0[123]|08\w{3}) |Connection terminated|timeout exceeded when trying to connect/;
+const DATABASE_AWAY_CODE = /^(E(CONN\w+|PIPE)|57P0[123]|08\w{3})$/;
+const DATABASE_AWAY_MESSAGE = /^connect E|Connection terminated|connection error|trying to connect/;
 
 function refusalFor(error: FastifyError, bodyLimit: number): Refusal {
   if (error instanceof Refusal) return error;
@@ -19,7 +19,7 @@ function refusalFor(error: FastifyError, bodyLimit: number): Refusal {
     return new Refusal('invalid-request', error.message);
   }
   if (DISK_FULL.has(error.code)) return storageFull();
-  if (DATABASE_AWAY.test(`${error.code} ${error.message}`)) {
+  if (DATABASE_AWAY_CODE.test(error.code) || DATABASE_AWAY_MESSAGE.test(error.message)) {
     return new Refusal('unavailable', 'The database cannot be reached; try again shortly');
   }
   return new Refusal('internal', 'Something went wrong on the server');
