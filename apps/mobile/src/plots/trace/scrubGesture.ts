@@ -52,7 +52,9 @@ export function scrubGesture(scrub: Scrub, track: Track): ComposedGesture {
     })
     .onStart(({ x }) => dragTo(x))
     .onUpdate(({ x }) => dragTo(x))
-    .onEnd(() => {
+    .onEnd(({ x }, isLifted) => {
+      // A quick drag off the plot's edge gives no last update.
+      if (isLifted) dragTo(x);
       if (isSelecting.get()) scheduleOnRN(select, band.get());
     });
   const tap = Gesture.Tap()
