@@ -66,7 +66,7 @@ function messages<Name extends MessageName>(name: Name, columns: Columns<Name>, 
   return Buffer.concat([Buffer.from(definition), rows]);
 }
 
-function framed(parts: Buffer[]): Buffer {
+function framed(parts: Buffer[]): Buffer<ArrayBuffer> {
   const file = Buffer.concat([Buffer.alloc(HEADER_BYTES), ...parts, Buffer.alloc(2)]);
   file.set([HEADER_BYTES, 0x20]);
   file.writeUInt16LE(2100, 2);
@@ -80,7 +80,7 @@ function framed(parts: Buffer[]): Buffer {
 export function writeFit(
   { summary, stream }: Recording,
   sport: 'cycling' | 'running' = 'cycling',
-): Buffer {
+): Buffer<ArrayBuffer> {
   const startS = Math.floor(summary.startAt.getTime() / 1000);
   const elapsedS = summary.elapsedS ?? stream.t.at(-1) ?? 0;
   const endS = startS + elapsedS;

@@ -121,7 +121,7 @@ export const stravaRow = ({
 }: Row): string =>
   `1,"Jun 8, 2026, 7:00:00 AM","${name}",${type},"Two\nlines",60,"0,48",,,false,,${bike},${path},,,60,60,${distanceM},,,${climbM}`;
 
-export function zipOf(files: Record<string, Uint8Array | string>): Buffer {
+export function zipOf(files: Record<string, Uint8Array | string>): Buffer<ArrayBuffer> {
   const entries = Object.entries(files).map(([path, content]) => [path, Buffer.from(content)]);
   return Buffer.from(zipSync(Object.fromEntries(entries) as Record<string, Buffer>));
 }
