@@ -177,3 +177,23 @@ test('One set of controls moves every chart, also offline', async ({
   await press(page, 'Show all rides');
   await expect(page.getByText('900 of 900 rides')).toBeVisible();
 });
+
+test('Touching a point, a day or a line shows what is behind it', async ({ page, openApp }) => {
+  await serveProgress(page, sampleProgress(900));
+  await openApp('/progress');
+  const charts = [
+    ['Volume', 'Year against year', /\d{4}, up to \d+ (Jun|Jul)/],
+    ['Speed', "Every ride's speed", /km\/h · .* km.*See the ride/],
+    ['Speed', 'Each terrain over time', /on all terrain/],
+    ['Load', 'Fitness and form', /Fitness \d+ · Fatigue \d+/],
+    ['Records', 'Riding days', /No ride|See /],
+  ] as const;
+  for (const [section, title, figures] of charts) {
+    await openSection(page, section);
+    const readout = card(page, title).getByRole('button', { name: /\d/ });
+    const before = await readout.textContent();
+    await page.touchscreen.tap(...(await placeOn(plotOf(card(page, title)), 0.52)));
+    await expect(readout).not.toHaveText(before!);
+    await expect(readout).toHaveText(figures);
+  }
+});

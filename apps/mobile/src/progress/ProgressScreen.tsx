@@ -1,5 +1,5 @@
 // The controls that every chart shares, above five sections of cards.
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UnpackedHistory } from '../api/useHistory';
@@ -10,7 +10,7 @@ import TopBar from '../ui/TopBar';
 import { useContainerWidth } from '../ui/useContainerWidth';
 import ControlChips from './controls/ControlChips';
 import { useProgressView } from './controls/useProgressView';
-import { ViewContext } from './SectionPage';
+import { ViewContext } from './controls/viewContext';
 import { SECTIONS } from './sections';
 import SectionTabs from './SectionTabs';
 
@@ -19,19 +19,29 @@ type Props = { history: UnpackedHistory; isLoading: boolean; onRefresh: () => vo
 /** Stands in for the width until it is measured. */
 const SMALL_PHONE_WIDTH = 360;
 
-const ProgressScreen = ({ history, ...bar }: Props): ReactElement => {
+const ProgressScreen = ({ history, isLoading, onRefresh }: Props): ReactElement => {
   const { t } = useTranslation();
   const [width, onLayout] = useContainerWidth();
   const [index, setIndex] = useState(0);
   const view = useProgressView(history, useToday(), clamp(width, SMALL_PHONE_WIDTH, SIZES.column));
   const hasControls = history.rides.length > 0 && !SECTIONS[index].standsAlone;
+  const bar = useMemo(
+    () => (
+      <TopBar
+        isTab
+        title={hasControls ? undefined : t('shell.tabs.progress')}
+        isLoading={isLoading}
+        onRefresh={onRefresh}>
+        {hasControls && <ControlChips />}
+      </TopBar>
+    ),
+    [hasControls, isLoading, onRefresh, t],
+  );
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
-      <TopBar isTab title={hasControls ? undefined : t('shell.tabs.progress')} {...bar}>
-        {hasControls && <ControlChips view={view} />}
-      </TopBar>
       <ViewContext value={view}>
+        {bar}
         <SectionTabs
           index={index}
           margin={Math.max(0, (width - SIZES.column) / 2)}

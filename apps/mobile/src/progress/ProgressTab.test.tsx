@@ -7,7 +7,11 @@ import { renderInApp } from '../testing/renderInApp';
 import ProgressTab from './ProgressTab';
 
 // The sub-tabs ask for their icons by a name that only Metro maps, and log that Jest lays out nothing.
-jest.mock('react-native-vector-icons/MaterialCommunityIcons', () => jest.requireActual('@react-native-vector-icons/material-design-icons'), { virtual: true });
+jest.mock(
+  'react-native-vector-icons/MaterialCommunityIcons',
+  () => jest.requireActual('@react-native-vector-icons/material-design-icons'),
+  { virtual: true },
+);
 beforeEach(() => void jest.spyOn(console, 'log').mockImplementation());
 
 const today = localDayOf(new Date());

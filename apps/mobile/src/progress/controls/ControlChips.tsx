@@ -1,19 +1,19 @@
 // The top bar's two buttons: range with grouping, and filter.
-import { isFiltering } from '@terrain/analytics';
+import { dayOfIso, isFiltering, isoOfDay } from '@terrain/analytics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import BarChip from '../../ui/BarChip';
-import FilterDialog from './FilterDialog';
-import RangeDialog from './RangeDialog';
-import type { ProgressView } from './useProgressView';
+import CalendarDialog from '../../ui/CalendarDialog';
+import ControlSheet, { type Sheet } from './ControlSheet';
+import FilterChoices from './FilterChoices';
+import RangeChoices from './RangeChoices';
+import { useView } from './viewContext';
 
-type Props = { view: ProgressView };
-
-const ControlChips = ({ view }: Props): ReactElement => {
+const ControlChips = (): ReactElement => {
   const { t } = useTranslation();
-  const [open, setOpen] = useState<'range' | 'filter' | null>(null);
+  const view = useView();
+  const [open, setOpen] = useState<Sheet>(null);
   const { range, filter } = view.choices;
-  const close = (): void => setOpen(null);
   return (
     <>
       <BarChip
@@ -33,8 +33,27 @@ const ControlChips = ({ view }: Props): ReactElement => {
         isActive={isFiltering(filter)}
         onPress={() => setOpen('filter')}
       />
-      {open === 'range' && <RangeDialog view={view} onDismiss={close} />}
-      {open === 'filter' && <FilterDialog view={view} onDismiss={close} />}
+      {open === 'range' && (
+        <ControlSheet title={t('progress.range.title')} Choices={RangeChoices} onOpen={setOpen} />
+      )}
+      {open === 'filter' && (
+        <ControlSheet title={t('progress.filter.title')} Choices={FilterChoices} onOpen={setOpen} />
+      )}
+      {open === 'dates' && (
+        <CalendarDialog
+          mode="range"
+          value={
+            typeof range === 'string'
+              ? undefined
+              : { from: isoOfDay(range.from), to: isoOfDay(range.to) }
+          }
+          latest={isoOfDay(view.span.to)}
+          onChoose={({ from, to }) =>
+            view.choose({ range: { from: dayOfIso(from), to: dayOfIso(to) } })
+          }
+          onDismiss={() => setOpen(null)}
+        />
+      )}
     </>
   );
 };

@@ -11,7 +11,8 @@ import FigureRow from '../parts/FigureRow';
 import { rangeText } from '../parts/periodText';
 import { useRideMeasure } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
-import MeasureToggle from './MeasureToggle';
+import { MEASURE_CHOICES } from '../parts/measureChoices';
+import StillToggle from '../parts/StillToggle';
 
 type Props = { view: ProgressView };
 
@@ -28,7 +29,14 @@ const LastYearCard = ({ view: { filtered, range } }: Props): ReactElement => {
     <PlotCard
       title={t('progress.last-year.title')}
       subtitle={rangeText(current)}
-      controls={<MeasureToggle value={measure} onChange={setMeasure} />}
+      controls={
+        <StillToggle
+          label={t('progress.measure.title')}
+          choices={MEASURE_CHOICES}
+          value={measure}
+          onChange={setMeasure}
+        />
+      }
       emptyText={ridden.length === 0 && t(`progress.empty.${measure}`)}>
       <View>
         {ridden.map(({ tier, [measure]: { current: now, prior, trend } }) => {

@@ -1,10 +1,10 @@
 // Every ride's speed against its date or its climbing, by tier or by bike.
 import { climbPerKmOf, speedOf, type HistoryRide } from '@terrain/analytics';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatFigure } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import { snugAxis } from '../../plots/axes';
 import { dayAxis } from '../../plots/dayAxis';
 import Legend from '../../plots/Legend';
@@ -14,25 +14,30 @@ import Readout from '../../plots/Readout';
 import { fencedExtentOf } from '../../plots/scatter';
 import ScatterPlot from '../../plots/ScatterPlot';
 import { tierLook } from '../../theme/tierLooks';
-import ChoiceToggle from '../../ui/ChoiceToggle';
 import { filterEntries } from '../controls/filterEntries';
 import type { ProgressView } from '../controls/useProgressView';
+import StillToggle from '../parts/StillToggle';
 import { dayText } from '../parts/periodText';
 import { useRidesLink } from '../parts/useRidesLink';
 import { placeOf, scatterGroupsOf, type Against } from './scatterGroups';
 
 type Props = { view: ProgressView };
 
-const AXES = ['date', 'climb'] as const;
-const FIELDS = ['tier', 'bikeId'] as const;
+const AXES = (['date', 'climb'] as const).map((value) => ({
+  value,
+  label: t(`progress.scatter.${value}`),
+}));
+const FIELDS = (['tier', 'bikeId'] as const).map((value) => ({
+  value,
+  label: t(`progress.scatter.${value}`),
+}));
 
 const ScatterCard = ({ view }: Props): ReactElement => {
-  const { t } = useTranslation();
   const units = useUnits();
   const linkTo = useRidesLink();
   const { comparable, groups, range, rangeLabel } = view;
   const [against, setAgainst] = useState<Against>('date');
-  const [field, setField] = useState<(typeof FIELDS)[number]>('tier');
+  const [field, setField] = useState<'tier' | 'bikeId'>('tier');
   const [pickedId, setPickedId] = useState<string>();
 
   const rides = useMemo(() => comparable.filter(speedOf), [comparable]);
@@ -91,16 +96,16 @@ const ScatterCard = ({ view }: Props): ReactElement => {
       controls={
         <>
           <View style={styles.toggles}>
-            <ChoiceToggle
+            <StillToggle
               label={t('progress.scatter.against')}
               value={against}
-              choices={AXES.map((value) => ({ value, label: t(`progress.scatter.${value}`) }))}
+              choices={AXES}
               onChange={setAgainst}
             />
-            <ChoiceToggle
+            <StillToggle
               label={t('progress.scatter.colour')}
               value={field}
-              choices={FIELDS.map((value) => ({ value, label: t(`progress.scatter.${value}`) }))}
+              choices={FIELDS}
               onChange={setField}
             />
           </View>

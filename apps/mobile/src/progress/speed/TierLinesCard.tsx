@@ -22,7 +22,8 @@ import { bucketText } from '../parts/periodText';
 import { useRideMeasure } from '../parts/useMeasures';
 import { usePickedBucket } from '../parts/usePickedBucket';
 import { useRidesLink } from '../parts/useRidesLink';
-import MeasureToggle from './MeasureToggle';
+import { MEASURE_CHOICES } from '../parts/measureChoices';
+import StillToggle from '../parts/StillToggle';
 
 type Props = { view: ProgressView };
 
@@ -80,7 +81,14 @@ const TierLinesCard = ({ view }: Props): ReactElement => {
     <PlotCard
       title={t('progress.tier-lines.title')}
       subtitle={`${t(`progress.by.${unit}`)}, ${shown.unit}`}
-      controls={<MeasureToggle value={measure} onChange={setMeasure} />}
+      controls={
+        <StillToggle
+          label={t('progress.measure.title')}
+          choices={MEASURE_CHOICES}
+          value={measure}
+          onChange={setMeasure}
+        />
+      }
       emptyText={lines.length === 0 && t(`progress.empty.${measure}`)}
       table={() =>
         newestFirst(

@@ -8,10 +8,11 @@ import {
   periodsIn,
   yearLineOf,
   yearSlotOf,
+  type Quantity,
   type YearLine,
 } from '@terrain/analytics';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { dayAxis } from '../../plots/dayAxis';
 import { clamp } from '../../plots/labels';
 import Legend from '../../plots/Legend';
@@ -19,15 +20,18 @@ import LinePlot from '../../plots/LinePlot';
 import PlotCard from '../../plots/PlotCard';
 import Readout from '../../plots/Readout';
 import { useColors } from '../../theme/tokens';
-import ChoiceToggle from '../../ui/ChoiceToggle';
 import type { ProgressView } from '../controls/useProgressView';
+import StillToggle from '../parts/StillToggle';
 import Headline from '../parts/Headline';
 import { dayText } from '../parts/periodText';
 import { useQuantityMeasure } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
 import { YEAR_XS, yearLegend, yearPlotLines } from './yearPlotLines';
 
-const VOLUMES = ['distanceM', 'movingS', 'climbM'] as const;
+const VOLUMES = (['distanceM', 'movingS', 'climbM'] as const).map((value) => ({
+  value,
+  label: t(`progress.quantity.${value}`),
+}));
 
 type Props = { view: ProgressView };
 
@@ -39,11 +43,10 @@ const lastSlotOf = (line: YearLine): number => line.totals.length - 1;
 const dateText = (slot: number): string => dayText(MODEL_YEAR.from + slot, 'dayMonth');
 
 const YearsCard = ({ view }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const linkTo = useRidesLink();
   const { filtered, range, today, firstRideDay } = view;
-  const [quantity, setQuantity] = useState<(typeof VOLUMES)[number]>('distanceM');
+  const [quantity, setQuantity] = useState<Quantity>('distanceM');
   const [touched, setTouched] = useState<{ year: number; slot: number } | null>(null);
   const measure = useQuantityMeasure(quantity);
 
@@ -103,10 +106,10 @@ const YearsCard = ({ view }: Props): ReactElement => {
       title={t('progress.years.title')}
       subtitle={t('progress.years.subtitle', { unit: measure.unit })}
       controls={
-        <ChoiceToggle
+        <StillToggle
           label={t('progress.years.title')}
           value={quantity}
-          choices={VOLUMES.map((value) => ({ value, label: t(`progress.quantity.${value}`) }))}
+          choices={VOLUMES}
           onChange={setQuantity}
         />
       }

@@ -1,4 +1,4 @@
-// Narrows every chart to some tiers, bikes or kinds of ride. Each choice applies at once.
+// Narrows every chart to some tiers, bikes or kinds of ride.
 import { isFiltering, NO_FILTER } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,15 +6,13 @@ import { View } from 'react-native';
 import { Text } from 'react-native-paper';
 import Legend from '../../plots/Legend';
 import { TYPE } from '../../theme/tokens';
-import ActionButton from '../../ui/ActionButton';
-import DialogFrame from '../../ui/DialogFrame';
+import PillAction from '../../ui/PillAction';
 import { filterEntries } from './filterEntries';
-import type { ProgressView } from './useProgressView';
+import { useView } from './viewContext';
 
-type Props = { view: ProgressView; onDismiss: () => void };
-
-const FilterDialog = ({ view, onDismiss }: Props): ReactElement => {
+const FilterChoices = (): ReactElement => {
   const { t } = useTranslation();
+  const view = useView();
   const { groups, choices, choose, filtered, history } = view;
   const parts = [
     {
@@ -35,11 +33,7 @@ const FilterDialog = ({ view, onDismiss }: Props): ReactElement => {
   ] as const;
 
   return (
-    <DialogFrame
-      isSheet
-      title={t('progress.filter.title')}
-      dismissLabel={t('progress.done')}
-      onDismiss={onDismiss}>
+    <>
       <Text aria-live="polite" style={TYPE.body}>
         {t('progress.filter.count', { shown: filtered.length, count: history.rides.length })}
       </Text>
@@ -49,14 +43,13 @@ const FilterDialog = ({ view, onDismiss }: Props): ReactElement => {
           <Legend kind={kind} entries={entries} align="flex-start" />
         </View>
       ))}
-      <ActionButton
-        mode="outlined"
+      <PillAction
+        label={t('progress.filter.clear')}
         disabled={!isFiltering(choices.filter)}
-        onPress={() => choose({ filter: NO_FILTER })}>
-        {t('progress.filter.clear')}
-      </ActionButton>
-    </DialogFrame>
+        onPress={() => choose({ filter: NO_FILTER })}
+      />
+    </>
   );
 };
 
-export default FilterDialog;
+export default FilterChoices;

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+import type { ProgressView } from './useProgressView';
+
+/** Carries the view past the bar, the sub-tabs and dialog frames, which a new range leaves as they are. */
+export const ViewContext = createContext<ProgressView | null>(null);
+
+export function useView(): ProgressView {
+  const view = useContext(ViewContext);
+  if (!view) throw new Error('useView needs a ViewContext above it');
+  return view;
+}
