@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
 import IconAction from '../ui/IconAction';
+import { useContainerWidth } from '../ui/useContainerWidth';
 
 export interface TableData {
   headings: string[];
@@ -32,6 +33,7 @@ const COLUMN_WIDTH = 66;
 const PlotTable = ({ label, headings, rowCount, rowAt }: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
+  const [width, onLayout] = useContainerWidth();
   const [wantedPage, setPage] = useState(0);
   const lastPage = Math.max(0, Math.ceil(rowCount / PAGE_ROWS) - 1);
   const page = Math.min(wantedPage, lastPage);
@@ -42,7 +44,7 @@ const PlotTable = ({ label, headings, rowCount, rowAt }: Props): ReactElement =>
   const minWidth = FIRST_COLUMN_WIDTH + COLUMN_WIDTH * (headings.length - 1);
 
   return (
-    <View>
+    <View onLayout={onLayout}>
       <ScrollView
         horizontal
         tabIndex={0}
@@ -64,6 +66,9 @@ const PlotTable = ({ label, headings, rowCount, rowAt }: Props): ReactElement =>
           ))}
         </View>
       </ScrollView>
+      {width > 0 && minWidth > width && (
+        <Text style={styles.hint}>{t('progress.plot.more-columns')}</Text>
+      )}
       {lastPage > 0 && (
         <View style={styles.pager}>
           <Text style={TYPE.caption}>
@@ -99,6 +104,7 @@ const styles = StyleSheet.create({
   cell: { flexGrow: 1, flexBasis: COLUMN_WIDTH, paddingLeft: 4 },
   heading: { fontWeight: 'bold' },
   figure: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  hint: { ...TYPE.caption, fontStyle: 'italic', textAlign: 'right', paddingTop: 4 },
   pager: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 4 },
 });
 

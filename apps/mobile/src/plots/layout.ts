@@ -39,6 +39,7 @@ const EDGE = 8;
 const X_LABEL_ROOM = 22;
 const PX_PER_X_TICK = 36;
 const PX_PER_Y_TICK = 34;
+const MIN_Y_TICKS = 3;
 const MAX_X_TICKS = 14;
 
 /** The most ticks whose labels all differ and keep apart. */
@@ -62,7 +63,7 @@ export function layOutPlot(space: PlotSpace): PlotLayout {
   const top = EDGE;
   const bottom = space.height - (space.x.ticks(MAX_X_TICKS).length ? X_LABEL_ROOM : EDGE);
   const y = scaleLinear(space.y.domain, [bottom, top]);
-  const yCount = Math.max(2, (bottom - top) / PX_PER_Y_TICK);
+  const yCount = Math.max(MIN_Y_TICKS, (bottom - top) / PX_PER_Y_TICK);
   const yTicks = fitTicks(
     space.y,
     yCount,

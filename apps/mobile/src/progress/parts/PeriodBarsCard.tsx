@@ -63,11 +63,13 @@ const PeriodBarsCard = (props: Props): ReactElement => {
   const total = measure.text(sum(totals));
   const highest = totals.indexOf(Math.max(...totals));
   const isSplit = looks.length > 1;
-  const parts = looks.flatMap(({ name, shortName = name }, i) =>
-    isSplit && amounts[index][i] > 0
-      ? [`${shortName} ${measure.figure(amounts[index][i])}`.replace(/ /g, '\u00a0')]
-      : [],
-  );
+  // Each part stays on one line, and one that rounds to nothing is left out.
+  const parts = looks.flatMap(({ name, shortName = name }, i) => {
+    const figure = measure.figure(amounts[index][i]);
+    return isSplit && /[1-9]/.test(figure)
+      ? [`${shortName} ${figure}`.replace(/ /g, '\u00a0')]
+      : [];
+  });
   const pickedName = nameOf(index);
   const rides = isBehind ? buckets[index].rides.filter(isBehind) : buckets[index].rides;
 
