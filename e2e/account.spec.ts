@@ -119,12 +119,12 @@ test('each Settings row saves, and shows what it saved', async ({ page, rider, o
   await save(/^Name/, name);
   await expect(button(page, `Name, ${name}`)).toBeVisible();
   await save(/^Resting heart rate/, '48,0');
-  await choose(/^Who sees new rides/, 'Followers');
+  await choose(/^Who sees new rides/, /^Followers/);
   await expect(button(page, 'Who sees new rides, Followers')).toBeVisible();
   await expectAccessible(page);
   expect(await rider.call('getMe')).toMatchObject({ restHr: 48, defaultVisibility: 'followers' });
 
-  await choose(/^Change who sees all rides/, 'Followers');
+  await choose(/^Change who sees all rides/, /^Followers/);
   await button(dialog, 'Apply to all').click();
   await expect(page.getByText('Your followers now see all your rides')).toBeVisible();
   expect((await rider.call('getRide', { params: { id: rideId } })).visibility).toBe('followers');

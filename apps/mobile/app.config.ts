@@ -1,7 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
-const { APP_IDENTIFIER = 'com.cyclingterrain.app', APP_BUILD = '1', SENTRY_ORG } = process.env;
+const identifier = process.env.APP_IDENTIFIER ?? 'com.cyclingterrain.app';
+const build = process.env.APP_BUILD ?? '1';
 const background = '#f9fdff';
 
 const config: ExpoConfig = {
@@ -13,14 +14,14 @@ const config: ExpoConfig = {
   backgroundColor: background,
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: APP_IDENTIFIER,
-    buildNumber: APP_BUILD,
+    bundleIdentifier: identifier,
+    buildNumber: build,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
-    package: APP_IDENTIFIER,
-    versionCode: Number(APP_BUILD),
+    package: identifier,
+    versionCode: Number(build),
     // A backup would carry the session token to other devices.
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#e0f0ff' },
@@ -43,7 +44,7 @@ const config: ExpoConfig = {
       { image: './assets/splash.png', imageWidth: 128, backgroundColor: background },
     ],
     // It uploads source maps during a build, which needs a Sentry account.
-    ...(SENTRY_ORG ? ['@sentry/react-native/expo'] : []),
+    ...(process.env.SENTRY_ORG ? ['@sentry/react-native/expo'] : []),
   ],
   experiments: { baseUrl: '/app' },
 };

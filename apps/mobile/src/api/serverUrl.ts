@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-const setting = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const setting = process.env.EXPO_PUBLIC_API_URL;
 
 /** The web build talks to the server that serves it. */
 export const SERVER_URL = (

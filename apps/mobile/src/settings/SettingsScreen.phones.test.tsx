@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { KeyboardAvoidingView, Modal } from 'react-native';
+import { BackHandler, KeyboardAvoidingView } from 'react-native';
 import { ApiError } from '../api/errors';
 import { renderInApp } from '../testing/renderInApp';
 import SettingsScreen from './SettingsScreen';
@@ -27,9 +27,11 @@ test('a field has its keypad, stays above the keyboard, and keeps its text when 
 });
 
 test("Android's back button closes a dialog", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
   await renderInApp(<SettingsScreen />);
   press(/^Delete account/);
-  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(screen.getByText('Delete your account?')).toBeOnTheScreen();
+  act(() => void listen.mock.calls.at(-1)[1]());
   expect(screen.queryByText('Delete your account?')).toBeNull();
 });
 

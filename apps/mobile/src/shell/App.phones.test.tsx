@@ -14,7 +14,7 @@ jest.mock('../api/queryClient', () => {
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'sha256' },
   digestStringAsync: async (algorithm, text) =>
-    require('node:crypto').createHash(algorithm).update(text).digest('hex'),
+    jest.requireActual('node:crypto').createHash(algorithm).update(text).digest('hex'),
 }));
 // A phone with a notch and a home bar.
 jest.mock('react-native-safe-area-context', () => {

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from './ActionButton';
+import Overlay from './Overlay';
 
 export type DialogAction = {
   label: string;
@@ -36,7 +37,7 @@ const DialogFrame = (props: Props): ReactElement => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onDismiss}>
+    <Overlay label={title} onBack={onDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, { backgroundColor: colors.backdrop }]}>
@@ -60,12 +61,12 @@ const DialogFrame = (props: Props): ReactElement => {
                 {title}
               </Text>
               {children}
-              {!!error && (
-                <Text role="alert" style={[TYPE.body, { color: colors.error }]}>
-                  {error}
-                </Text>
-              )}
             </ScrollView>
+            {!!error && (
+              <Text role="alert" style={[styles.error, { color: colors.error }]}>
+                {error}
+              </Text>
+            )}
             <View style={styles.actions}>
               <ActionButton onPress={onDismiss}>{dismissLabel ?? t('common.cancel')}</ActionButton>
               {confirm && (
@@ -82,7 +83,7 @@ const DialogFrame = (props: Props): ReactElement => {
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 };
 
@@ -94,6 +95,7 @@ const styles = StyleSheet.create({
   sheet: { maxWidth: 520, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   content: { padding: 24, paddingBottom: 8, gap: SIZES.inset },
   title: { fontSize: 20, fontWeight: '600' },
+  error: { ...TYPE.body, paddingHorizontal: 24, paddingVertical: 4 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text, TextInput, type TextInputProps } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
@@ -10,8 +10,18 @@ export type TextFieldProps = Omit<TextInputProps, 'error' | 'label'> & {
 };
 
 /** A labelled input with its hint or error beneath. */
-const TextField = ({ label, hint, error, ...input }: TextFieldProps): ReactElement => {
+const TextField = ({
+  label,
+  hint,
+  error,
+  value,
+  onChangeText,
+  ...input
+}: TextFieldProps): ReactElement => {
   const colors = useColors();
+  // Inside a portal `value` comes back one render late, which would move the caret on phones.
+  const [text, setText] = useState({ given: value, shown: value });
+  if (value !== text.given) setText({ given: value, shown: value });
   const note = error ?? hint;
   return (
     <View style={styles.field}>
@@ -20,6 +30,11 @@ const TextField = ({ label, hint, error, ...input }: TextFieldProps): ReactEleme
         label={label}
         accessibilityLabel={label}
         error={!!error}
+        value={text.shown}
+        onChangeText={(typed) => {
+          setText({ given: value, shown: typed });
+          onChangeText?.(typed);
+        }}
         {...input}
       />
       {note !== undefined && (
