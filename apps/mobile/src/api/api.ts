@@ -6,7 +6,7 @@ type RoutesLike<Shape> = {
 }[RouteName];
 
 export type ReadRoute = RoutesLike<{ method: 'GET' }>;
-export type UploadRoute = RoutesLike<{ upload: true }>;
+type UploadRoute = RoutesLike<{ upload: true }>;
 
 /** As expo-document-picker gives it: `file` on the web, `uri` on phones. */
 export interface PickedFile {

@@ -13,7 +13,7 @@ import { useCallback } from 'react';
 import { useApi, type ReadRoute } from './api';
 import { isPassing, type ApiError } from './errors';
 
-export type QueryOptions<Name extends RouteName, Data = RouteReply<Name>> = Omit<
+type QueryOptions<Name extends RouteName, Data = RouteReply<Name>> = Omit<
   UseQueryOptions<RouteReply<Name>, ApiError, Data>,
   'queryKey' | 'queryFn'
 >;

@@ -2,7 +2,7 @@ import { promptSignIn } from '../stores/prompts';
 import { useSession } from '../stores/session';
 import { useMe } from './useMe';
 
-export interface Viewer {
+interface Viewer {
   isRider: boolean;
   isDemo: boolean;
   /** False for a share link's viewer, who is shown no control that writes. */

@@ -40,7 +40,7 @@ test('a purchase that fails says so, one that is cancelled does not, and neither
 
   await AsyncStorage.setItem(OUTCOME_KEY, 'cancel');
   await press('Subscribe');
-  await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByRole('alert').length).toBe(0));
   await screen.findByRole('button', { name: 'Subscribe', disabled: false });
   expect(setEntitlement).not.toHaveBeenCalled();
   expect(action).not.toHaveBeenCalled();

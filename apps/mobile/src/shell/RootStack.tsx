@@ -1,6 +1,6 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import CommentsScreen from '../community/comments/CommentsScreen';
@@ -35,14 +35,18 @@ const ON_HOME = { routes: [{ name: 'Tabs' }] };
 const ON_CONNECT = { index: 1, routes: [{ name: 'Tabs' }, { name: 'Connect' }] };
 const FULL_SCREEN = { gestureEnabled: false };
 
+/** Only a resumed session or a share link opens where the address points. */
+function openingScreens({ kind }: Session): InitialState | undefined {
+  if (kind === 'demo') return ON_HOME;
+  return useSession.getState().isFresh ? ON_CONNECT : undefined;
+}
+
 type Props = { session: Session };
 
 const RootStack = ({ session }: Props): ReactElement => {
   const { t } = useTranslation();
   const linking = useMemo(() => linkingFor(session), [session]);
-  const isFresh = useSession((state) => state.isFresh);
-  // Only a resumed session or a share link opens where the address points.
-  const initialState = session.kind === 'demo' ? ON_HOME : isFresh ? ON_CONNECT : undefined;
+  const [initialState] = useState(() => openingScreens(session));
   return (
     <NavigationContainer
       theme={theme}

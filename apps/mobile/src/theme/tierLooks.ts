@@ -3,7 +3,7 @@ import { t } from '../i18n';
 
 export type MarkerShape = 'circle' | 'square' | 'diamond' | 'triangle' | 'star' | 'cross';
 
-export interface TierLook {
+interface TierLook {
   name: string;
   icon: string;
   marker: MarkerShape;

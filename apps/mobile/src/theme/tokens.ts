@@ -72,6 +72,14 @@ export const SIZES = {
   column: 720,
 } as const;
 
+export const COLUMN = {
+  width: '100%',
+  maxWidth: SIZES.column,
+  alignSelf: 'center',
+  padding: SIZES.gap,
+  gap: SIZES.gap,
+} as const;
+
 export const TYPE = {
   figure: { fontSize: 24, fontWeight: 'bold' },
   heading: { fontSize: 22, fontWeight: 'bold' },

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FlatList, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZES } from '../theme/tokens';
+import { COLUMN, SIZES } from '../theme/tokens';
 
 /** A long list in the shape of a `ScrollColumn`. Only the rows near the screen are drawn. */
 const ColumnList = <Item,>({
@@ -14,20 +14,10 @@ const ColumnList = <Item,>({
       keyboardShouldPersistTaps="handled"
       initialNumToRender={6}
       windowSize={7}
-      contentContainerStyle={[styles.column, { paddingBottom }, contentContainerStyle]}
+      contentContainerStyle={[COLUMN, { paddingBottom, gap: 10 }, contentContainerStyle]}
       {...list}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  column: {
-    width: '100%',
-    maxWidth: SIZES.column,
-    alignSelf: 'center',
-    padding: SIZES.gap,
-    gap: 10,
-  },
-});
 
 export default ColumnList;

@@ -9,7 +9,7 @@ export interface Shelf {
   clear: () => Promise<void>;
 }
 
-export interface SavedReply {
+interface SavedReply {
   etag: string | null;
   text: string;
   value: unknown;
