@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { MAP_LOOK } from './look';
 import MapPin from './MapPin';
@@ -40,6 +40,8 @@ const styles = StyleSheet.create({
     left: -MAP_LOOK.markerSize / 2,
     top: -MAP_LOOK.markerSize / 2,
     pointerEvents: 'none',
+    // A layer of its own, or the browser paints the route again at every move.
+    ...(Platform.OS === 'web' && { willChange: 'transform' }),
   },
 });
 

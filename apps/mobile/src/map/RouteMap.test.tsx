@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '@terrain/analytics';
 import { sampleHistory, sampleStream } from '@terrain/sample-rider';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderInApp } from '../testing/renderInApp';
@@ -6,9 +7,21 @@ import { crossesSampleLandscape } from './basemap';
 import { linesOf } from './geometry';
 import RouteMap from './RouteMap';
 
+const northingsOf = (lines) =>
+  lines.map((line) => line.map(([, lat]) => Math.round(lat * METRES_PER_DEGREE)));
+
 test('the line bridges a dropped fix, but not a hidden stretch', () => {
   const points = northward(60).map((point, i) => (i === 5 || (i > 20 && i < 40) ? null : point));
-  expect(linesOf(aTrack([null, ...points])).map((line) => line.length)).toEqual([20, 21]);
+  expect(northingsOf(linesOf(aTrack([null, ...points])))).toEqual([
+    [0, 200],
+    [400, 600],
+  ]);
+});
+
+test('the line keeps its corners and its dead turns, and nothing between them', () => {
+  const east = northward(30).map(([, metres]) => [metres, 100]);
+  const points = [...northward(50), ...northward(49).reverse().slice(0, 40), ...east];
+  expect(northingsOf(linesOf(aTrack(points)))).toEqual([[0, 500, 100, 100]]);
 });
 
 test('only a ride that lies on the sample landscape gets its tiles', () => {

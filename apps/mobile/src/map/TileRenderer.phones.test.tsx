@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { makeMutable } from 'react-native-reanimated';
 import { renderInApp } from '../testing/renderInApp';
 import { aTrack, northward } from '../testing/tracks';
-import { boundsOf, linesOf } from './geometry';
+import { boundsOf, linesOf, placeAt } from './geometry';
 import TileRenderer from './TileRenderer';
 
 const mockCamera = { setCamera: jest.fn() };
@@ -11,7 +11,7 @@ const mockSource = { setNativeProps: jest.fn() };
 
 // The SDK's views are native, so this shows what they are told, not what they draw.
 jest.mock('@rnmapbox/maps', () => {
-  const { useImperativeHandle } = require('react');
+  const { useImperativeHandle } = jest.requireActual('react');
   const withHandle = (handle) =>
     function NativeView({ ref, children }) {
       useImperativeHandle(ref, handle);
@@ -39,7 +39,7 @@ test('a flight raises the terrain, and its camera and cursor follow the sample',
   const stream = aTrack(northward(100));
   const route = linesOf(stream);
   const scene = { route, bounds: boundsOf(route), padding: {}, highlights: [], start: route[0][0] };
-  const cameraAt = (idx) => ({ center: route[0][idx], bearing: idx, pitch: 70, zoom: 14 });
+  const cameraAt = (idx) => ({ center: placeAt(stream, idx), bearing: idx, pitch: 70, zoom: 14 });
   const handlers = { onReady: jest.fn(), onFail: jest.fn() };
   const basemap = { kind: 'mapbox', token: 'pk.test' };
   await renderInApp(
@@ -56,10 +56,10 @@ test('a flight raises the terrain, and its camera and cursor follow the sample',
   act(() => map.props.onDidFinishLoadingMap());
   expect(handlers.onReady).toHaveBeenCalled();
   expect(mockCamera.setCamera).toHaveBeenLastCalledWith(
-    expect.objectContaining({ centerCoordinate: route[0][40], heading: 40 }),
+    expect.objectContaining({ centerCoordinate: placeAt(stream, 40), heading: 40 }),
   );
   expect(JSON.parse(mockSource.setNativeProps.mock.lastCall[0].shape).coordinates).toEqual(
-    route[0][40],
+    placeAt(stream, 40),
   );
   map.props.onMapLoadingError();
   expect(handlers.onFail).toHaveBeenCalled();

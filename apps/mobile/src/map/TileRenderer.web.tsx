@@ -12,6 +12,8 @@ import WebPin from './web/WebPin';
 
 /** Mapbox has no terrain tiles of the open sea. */
 const NO_SUCH_TILE = 404;
+const SKY = `linear-gradient(${MAP_LOOK.skyColor}, ${MAP_LOOK.hazeColor} 26%)`;
+const CANVAS = { width: '100%', height: '100%', background: SKY };
 const PINS = ['finish', 'start', 'cursor'] as const;
 /** The ends would show through hills, and from behind the camera. */
 const FLIGHT_PINS = ['cursor'] as const;
@@ -72,7 +74,7 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <div ref={container} data-testid="tile-map" style={{ width: '100%', height: '100%' }} />
+      <div ref={container} data-testid="tile-map" style={CANVAS} />
       {map &&
         (cameraAt ? FLIGHT_PINS : PINS).map((kind) => (
           <WebPin

@@ -28,6 +28,8 @@ export interface Scene {
 
 /** Across missing positions that span more than this, the line is not guessed. */
 const MAX_BRIDGE_M = 100;
+/** About 2 m. */
+const STRAY_DEG = 2e-5;
 
 export const toLonLat = ({ lat, lon }: Position): LonLat => [lon, lat];
 export const toPosition = ([lon, lat]: LonLat): Position => ({ lat, lon });
@@ -39,23 +41,59 @@ export function placeAt({ lat, lon }: MappedStream, idx: number): LonLat | null 
   return Number.isFinite(place[0] + place[1]) ? place : null;
 }
 
-export function linesOf(stream: MappedStream, stretch?: Stretch): Line[] {
-  const { startIdx, endIdx } = stretch ?? { startIdx: 0, endIdx: (stream.lat?.length ?? 0) - 1 };
-  const lines: Line[] = [];
-  let last: LonLat | null = null;
-  let wasMissing = false;
+/** The runs of samples that can be joined by a line. */
+function runsOf(lat: Float64Array, lon: Float64Array, { startIdx, endIdx }: Stretch): Stretch[] {
+  const runs: Stretch[] = [];
+  const positionAt = (i: number): Position => ({ lat: lat[i], lon: lon[i] });
+  let run: Stretch | undefined;
   for (let i = startIdx; i <= endIdx; i++) {
-    const place = placeAt(stream, i);
-    if (place) {
-      if (!last || (wasMissing && haversineM(toPosition(last), toPosition(place)) > MAX_BRIDGE_M)) {
-        lines.push([]);
-      }
-      lines[lines.length - 1].push(place);
-      last = place;
+    if (Number.isNaN(lat[i] + lon[i])) continue;
+    if (
+      run &&
+      (run.endIdx === i - 1 || haversineM(positionAt(run.endIdx), positionAt(i)) <= MAX_BRIDGE_M)
+    ) {
+      run.endIdx = i;
+    } else {
+      runs.push((run = { startIdx: i, endIdx: i }));
     }
-    wasMissing = !place;
   }
-  return lines.filter((line) => line.length > 1);
+  return runs.filter((kept) => kept.endIdx > kept.startIdx);
+}
+
+/** Reumann-Witkam, in one pass: keeps a point only where the track leaves its line or turns back. */
+function cornersOf(lat: Float64Array, lon: Float64Array, { startIdx, endIdx }: Stretch): Line {
+  const line: Line = [[lon[startIdx], lat[startIdx]]];
+  let corner = startIdx;
+  let last = startIdx;
+  let [aimX, aimY, reached] = [0, 0, 0];
+  for (let i = startIdx + 1; i <= endIdx; i++) {
+    const x = lon[i] - lon[corner];
+    const y = lat[i] - lat[corner];
+    if (Number.isNaN(x + y)) continue;
+    const along = x * aimX + y * aimY;
+    if (reached > 0 && (Math.abs(x * aimY - y * aimX) > STRAY_DEG || along < reached - STRAY_DEG)) {
+      line.push([lon[last], lat[last]]);
+      corner = last;
+      reached = 0;
+      i = last;
+      continue;
+    }
+    if (reached > 0) {
+      reached = Math.max(reached, along);
+    } else if (x * x + y * y > STRAY_DEG ** 2) {
+      reached = Math.sqrt(x * x + y * y);
+      aimX = x / reached;
+      aimY = y / reached;
+    }
+    last = i;
+  }
+  return [...line, [lon[endIdx], lat[endIdx]]];
+}
+
+export function linesOf({ lat, lon }: MappedStream, stretch?: Stretch): Line[] {
+  if (!lat || !lon) return [];
+  const runs = runsOf(lat, lon, stretch ?? { startIdx: 0, endIdx: lat.length - 1 });
+  return runs.map((run) => cornersOf(lat, lon, run));
 }
 
 export function boundsOf(lines: Line[]): Bounds {

@@ -17,6 +17,7 @@ const CENTRED: CSSProperties = {
   left: -MAP_LOOK.markerSize / 2,
   top: -MAP_LOOK.markerSize / 2,
   pointerEvents: 'none',
+  willChange: 'transform',
 };
 
 /**

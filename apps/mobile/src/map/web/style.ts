@@ -71,10 +71,11 @@ export function styleOf(basemap: Basemap, isFlight: boolean): StyleSpecification
     },
     terrain: { source: 'heights', exaggeration: MAP_LOOK.relief },
     sky: {
-      'sky-color': MAP_LOOK.skyColor,
+      // MapLibre's sky ignores the view's padding, so the page paints one behind the canvas.
+      'sky-color': 'transparent',
       'horizon-color': MAP_LOOK.hazeColor,
       'fog-color': MAP_LOOK.hazeColor,
-      'sky-horizon-blend': 0.7,
+      'sky-horizon-blend': 0,
       'horizon-fog-blend': 0.6,
       'fog-ground-blend': 0.35,
     },
