@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { visibility } from './rides.ts';
-import { defineRoutes, riderText } from './route.ts';
+import { calendarDate, defineRoutes, riderText } from './route.ts';
 import { thresholdValues } from './thresholds.ts';
 
 export const units = z.enum(['metric', 'imperial']);
@@ -27,9 +27,12 @@ export const userChanges = z
     units,
     defaultVisibility: visibility,
     restHr: z.int().min(25).max(120).nullable(),
-    ...thresholdValues,
+    /** Null unsets one of these three for every date. */
+    ftpW: thresholdValues.ftpW.nullable(),
+    maxHr: thresholdValues.maxHr.nullable(),
+    massKg: thresholdValues.massKg.nullable(),
     /** The day from which `ftpW`, `maxHr` and `massKg` hold; today when left out. */
-    from: z.iso.date(),
+    from: calendarDate,
   })
   .partial();
 export type UserChanges = z.infer<typeof userChanges>;

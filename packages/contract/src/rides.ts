@@ -1,6 +1,6 @@
 import { RIDE_KINDS, TIERS } from '@terrain/analytics';
 import { z } from 'zod';
-import { defineRoutes, idParams, pageQuery, riderText } from './route.ts';
+import { calendarDate, defineRoutes, idParams, pageQuery, riderText } from './route.ts';
 import { credit, sourceId } from './sources.ts';
 import { datedValue } from './thresholds.ts';
 
@@ -115,8 +115,8 @@ export const rideRoutes = defineRoutes({
     access: 'reader',
     query: pageQuery.extend({
       tier: z.enum([...TIERS, 'untiered']).optional(),
-      from: z.iso.date().optional(),
-      to: z.iso.date().optional(),
+      from: calendarDate.optional(),
+      to: calendarDate.optional(),
     }),
     reply: ridePage,
   },

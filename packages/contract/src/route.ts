@@ -23,7 +23,12 @@ export interface Route {
 export const defineRoutes = <const Routes extends Record<string, Route>>(routes: Routes): Routes =>
   routes;
 
-export const idParams = z.object({ id: z.uuid() });
+/** In the database's spelling, so that ids can be compared as text. */
+export const idParams = z.object({ id: z.uuid().toLowerCase() });
+
+/** PostgreSQL has no year 0. */
+export const calendarDate = z.iso.date().refine((date) => date >= '0001', 'There is no year 0');
+
 export const pageQuery = z.object({
   cursor: z.string().max(200).optional(),
   limit: z.coerce.number<number>().int().min(1).max(200).default(30),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineRoutes, idParams } from './route.ts';
+import { calendarDate, defineRoutes, idParams } from './route.ts';
 
 /** The settings that have a history, with the values each accepts. */
 export const thresholdValues = {
@@ -11,7 +11,7 @@ export const thresholdValues = {
 export const thresholdKind = z.enum(['ftpW', 'maxHr', 'massKg']);
 export type ThresholdKind = z.infer<typeof thresholdKind>;
 
-export const datedValue = z.object({ value: z.number(), from: z.iso.date() });
+export const datedValue = z.object({ value: z.number(), from: calendarDate });
 export type DatedValue = z.infer<typeof datedValue>;
 
 export const threshold = datedValue.extend({ id: z.uuid(), kind: thresholdKind });

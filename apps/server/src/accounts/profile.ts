@@ -5,7 +5,7 @@ import { notFound } from '../platform/refusal.ts';
 import type { Services } from '../platform/services.ts';
 import { readDatedSettings } from '../rides/load.ts';
 import { riderLocalTime } from '../rides/localTime.ts';
-import { changeThresholds, putThreshold } from '../thresholds/entries.ts';
+import { changeThresholds, clearThresholds, putThreshold } from '../thresholds/entries.ts';
 
 export async function readUser({ db, clock }: Services, userId: string): Promise<User> {
   const { proExpiresAt, createdAt, ...user } = await db
@@ -41,7 +41,8 @@ export function changeUser(
     const from = changes.from ?? (await riderLocalTime(trx, userId, clock.now())).localDate;
     for (const kind of thresholdKind.options) {
       const value = changes[kind];
-      if (value !== undefined) await putThreshold(trx, userId, { kind, value, from });
+      if (value === null) await clearThresholds(trx, userId, kind);
+      else if (value !== undefined) await putThreshold(trx, userId, { kind, value, from });
     }
   });
 }

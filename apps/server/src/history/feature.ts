@@ -26,7 +26,7 @@ export function historyFeature(services: Services): Feature {
       async getHistory({ viewer, request, reply }) {
         const etag = await historyTag(services, viewer);
         reply.headers({ etag, 'cache-control': 'private, no-store', vary: 'accept-encoding' });
-        if (request.headers['if-none-match'] === etag) return reply.code(304).send();
+        if (request.headers['if-none-match']?.includes(etag)) return reply.code(304).send();
 
         const gzipped = await gzippedByTag.forceFetch(etag, { context: { viewer } });
         reply.type('application/json; charset=utf-8');

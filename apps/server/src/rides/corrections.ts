@@ -21,7 +21,7 @@ export function correctRide(
 ): Promise<void> {
   return inRiderTransaction(services.db, userId, async (trx) => {
     if (bikeId) await readOwnBike(trx, userId, bikeId);
-    await trx
+    const { id } = await trx
       .updateTable('rides')
       .set({ nameEdit: name, kindEdit: kind, bikeId, visibility })
       .set('isBikeEdited', (eb) => (bikeId === undefined ? eb.ref('isBikeEdited') : eb.lit(true)))
@@ -29,7 +29,7 @@ export function correctRide(
       .where('userId', '=', userId)
       .returning('id')
       .executeTakeFirstOrThrow(() => notFound('ride'));
-    await refreshRides(services, trx, userId, [rideId]);
+    await refreshRides(services, trx, userId, [id]);
   });
 }
 

@@ -12,7 +12,7 @@ export interface PageRequest {
   limit: number;
 }
 
-const cursorParts = z.tuple([z.iso.datetime(), z.uuid()]);
+const cursorParts = z.tuple([z.iso.datetime({ precision: 3 }).regex(/^[1-9]/), z.uuid()]);
 
 /** Rides older than the one that a cursor names; all rides without a cursor. */
 export function isAfterCursor(cursor: string | undefined): RawBuilder<boolean> {

@@ -1,4 +1,9 @@
-import { type DatedValue, type Threshold, thresholdValues } from '@terrain/contract';
+import {
+  type DatedValue,
+  type Threshold,
+  type ThresholdKind,
+  thresholdValues,
+} from '@terrain/contract';
 import { notFound, Refusal } from '../platform/refusal.ts';
 import type { Db } from '../platform/schema.ts';
 import { recomputeLoads } from '../rides/load.ts';
@@ -53,6 +58,14 @@ export function removeThreshold(trx: Db, userId: string, id: string): Promise<Th
     .where('userId', '=', userId)
     .returning(COLUMNS)
     .executeTakeFirstOrThrow(() => notFound('entry'));
+}
+
+export async function clearThresholds(trx: Db, userId: string, kind: ThresholdKind): Promise<void> {
+  await trx
+    .deleteFrom('thresholds')
+    .where('userId', '=', userId)
+    .where('kind', '=', kind)
+    .execute();
 }
 
 export async function correctThreshold(
