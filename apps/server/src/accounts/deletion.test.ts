@@ -74,12 +74,16 @@ test('Delete account in the middle of imports leaves nothing of the rider', asyn
 test('Delete ride data removes rides, streams, efforts and weather, and keeps the rest', async () => {
   const rider = await server.signIn();
   await rider.call('updateMe', { body: { ftpW: 250 } });
-  await importSampleHistory(rider, 'hammerhead');
+  await importSampleHistory(rider, 'strava');
+  await server.drainJobs();
+  expect((await rider.call('listSegments')).segments).not.toEqual([]);
   await rider.call('deleteRideData');
   await server.drainJobs();
 
   const tables = Object.entries(await rowsByTable());
-  const ofRides = tables.filter(([table]) => /rides|copies|streams|efforts|weather/.test(table));
+  const ofRides = tables.filter(([table]) =>
+    /rides|copies|streams|efforts|segments|weather/.test(table),
+  );
   expect(ofRides.flatMap(([, rows]) => rows)).toEqual([]);
   expect(await rider.call('getMe')).toMatchObject({ ftpW: 250 });
 });

@@ -33,6 +33,7 @@ export default `
     timezone text not null,
     utc_offset_s integer not null,
     local_date date not null,
+    is_zone_borrowed boolean not null,
     distance_m double precision,
     moving_s integer,
     elapsed_s integer,
@@ -64,6 +65,7 @@ export default `
   );
   create index on rides (user_id, start_at, id);
   create index on rides (bike_id) where bike_id is not null;
+  create index rides_zone on rides (user_id, is_zone_borrowed, start_at, id);
   create index rides_shared on rides (user_id, start_at, id) where visibility = 'followers';
 
   -- A copy is written before its ride, which is derived from it.
@@ -77,14 +79,12 @@ export default `
     distance_m double precision,
     bike_external_id text,
     summary jsonb not null,
-    source_ref jsonb,
     stream_state text not null,
     arrival bigint generated always as identity,
     unique (user_id, source, external_id)
   );
   create index on copies (ride_id);
   create index on copies (user_id, start_at);
-  create index copies_pending on copies (user_id, source, start_at) where stream_state = 'pending';
 
   create table streams (
     id uuid primary key,

@@ -24,6 +24,7 @@ export type CombinedRide = Omit<
   | 'timezone'
   | 'utcOffsetS'
   | 'localDate'
+  | 'isZoneBorrowed'
   | 'ftpW'
   | 'maxHr'
   | 'tss'
@@ -94,15 +95,21 @@ function kindOf(copies: CopyWithFacts[], climbM: number | null): RideKind {
 
 function endsOf({ facts, summary }: CopyWithFacts): Position[] {
   const outline = summary.polyline ? decodePolyline(summary.polyline) : [];
-  const ends = [facts?.start, facts?.end, summary.start, outline[0], outline.at(-1)];
-  return ends.filter((end) => end !== null && end !== undefined);
+  // Without samples, nothing tells whether the outline's first or last point is a stray fix.
+  const depth = facts?.ends.length ? 1 : 2;
+  return [
+    ...(facts?.ends ?? []),
+    ...(summary.start ? [summary.start] : []),
+    ...outline.slice(0, depth),
+    ...outline.slice(-depth),
+  ];
 }
 
-const rounded = (value: number | null | undefined): number | null =>
+export const rounded = (value: number | null | undefined): number | null =>
   typeof value === 'number' ? Math.round(value) : null;
 
 /** The ride that a set of copies describes: the best copy's figures, its gaps filled by the rest. */
-export function combineCopies(copies: CopyWithFacts[]): CombinedRide {
+export function combineCopies(copies: CopyWithFacts[], kindEdit: RideKind | null): CombinedRide {
   const ranked = [...copies].sort(byMerit);
   const [best] = ranked;
   const measured = best.facts ?? best.summary;
@@ -114,7 +121,7 @@ export function combineCopies(copies: CopyWithFacts[]): CombinedRide {
   const knownClimbM =
     firstKnown(ranked, (copy) => copy.summary.climbM || null) ??
     firstKnown(ranked, (copy) => copy.facts?.climbM);
-  const kind = kindOf(ranked, knownClimbM);
+  const kind = kindEdit ?? kindOf(ranked, knownClimbM);
   // Outdoors a total of 0 often means "no altimeter"; on a trainer it is the truth.
   const climbM = knownClimbM ?? (kind === 'indoor' ? best.summary.climbM : null);
 

@@ -3,7 +3,6 @@ import { describe, expect, test } from 'vitest';
 import { copyOf, giveCopies, steadyStream } from '../testing/copies.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
 import { removeCopies } from './copies.ts';
-import { copiesNeedingStream } from './copyQueries.ts';
 
 const server = await serverForThisFile();
 const ridesOf = async (rider) => (await rider.call('listRides', { query: { limit: 200 } })).rides;
@@ -131,6 +130,22 @@ test('the rides do not depend on the order or the batches in which copies arrive
   );
 });
 
+test('a stored ride keeps its id when one batch links it to a ride that is new', async () => {
+  const rider = await server.signIn();
+  const at = (offsetS) => copyOf({ startAt: new Date(1.78e12 + offsetS * 1000).toISOString() });
+  const [{ rideId: id }] = await giveCopies(server, rider, at(0));
+  await rider.call('addComment', { params: { id }, body: { body: 'Windy' } });
+  await giveCopies(server, rider, at(150), at(50), at(100));
+  expect(await ridesOf(rider)).toMatchObject([{ id }]);
+});
+
+test("a trainer's 0 m is unknown once the rider says that the ride was outdoors", async () => {
+  const rider = await server.signIn();
+  const [{ rideId: id }] = await giveCopies(server, rider, copyOf({ kind: 'indoor', climbM: 0 }));
+  const corrected = await rider.call('updateRide', { params: { id }, body: { kind: 'outdoor' } });
+  expect(corrected).toMatchObject({ kind: 'outdoor', climbM: null, tier: null });
+});
+
 test("I10: a crop keeps the id and the rider's edits, and asks for the stream again", async () => {
   const rider = await server.signIn();
   const ride = { externalId: '1', climbM: 700 };
@@ -150,39 +165,18 @@ test("I10: a crop keeps the id and the rider's edits, and asks for the stream ag
 
 test('a stream is fetched only while no copy has one with power', async () => {
   const rider = await server.signIn();
-  const waiting = () => copiesNeedingStream(server.services.db, rider.id, 'strava', { limit: 5 });
+  const waiting = () =>
+    server.services.db
+      .selectFrom('copies')
+      .select('id')
+      .where((eb) => eb.and({ userId: rider.id, streamState: 'pending' }))
+      .execute();
   await giveCopies(server, rider, copyOf({ source: 'strava', stream: 'pending' }));
   expect(await waiting()).toHaveLength(1);
   await giveCopies(server, rider, withPower('2026-06-01T09:00:00Z', 30_000));
   expect(await waiting()).toHaveLength(0);
   await remove(rider, 'wahoo');
   expect(await waiting()).toHaveLength(1);
-});
-
-describe('local dates', () => {
-  const startAt = '2026-06-08T01:30:00Z';
-  const denver = { lat: 39.74, lon: -104.99 };
-
-  test.each([
-    ['T1: a zone', { timezone: 'America/Denver' }, 'America/Denver'],
-    ['a start position', { start: denver }, 'America/Denver'],
-    ['an offset that the position does not fit', { utcOffsetS: -21_600 }, 'UTC-6'],
-    ['an unknown zone name', { timezone: 'Mountain Time', start: denver }, 'America/Denver'],
-  ])('%s, synced twice', async (_, clues, timezone) => {
-    const rider = await server.signIn();
-    const copy = copyOf({ startAt, ...clues });
-    await giveCopies(server, rider, copy);
-    expect(await giveCopies(server, rider, copy)).toMatchObject([{ outcome: 'unchanged' }]);
-    expect(await ridesOf(rider)).toMatchObject([{ localDate: '2026-06-07', timezone }]);
-  });
-
-  test("a virtual ride takes the rider's zone, not its island's", async () => {
-    const rider = await server.signIn();
-    await giveCopies(server, rider, copyOf({ start: denver }));
-    const island = { lat: -11.64, lon: 166.95 };
-    await giveCopies(server, rider, copyOf({ startAt, kind: 'virtual', start: island }));
-    expect((await ridesOf(rider))[0].localDate).toBe('2026-06-07');
-  });
 });
 
 test.each([

@@ -1,6 +1,5 @@
 import { SAME_RIDE_START_S } from '@terrain/analytics';
 import { providerId, type SourceId } from '@terrain/contract';
-import type { PreparedStream } from '@terrain/ride-files';
 import { sql } from 'kysely';
 import { batchesOf, incomingValuesOf, isAnyOf } from '../platform/bulk.ts';
 import type { Db } from '../platform/schema.ts';
@@ -9,8 +8,8 @@ import { joinTwinBikes } from './bikes/twinBikes.ts';
 import { type Copy, type CopyPlan, type IncomingCopy, planCopies } from './copyPlan.ts';
 import type { SavedCopy } from './copyPlan.ts';
 import { mergeRides } from './merge.ts';
-import { refreshRides } from './refresh.ts';
-import { lockRider, markHistoryChanged } from './riderLock.ts';
+import { announceRidesChanged, refreshRides } from './refresh.ts';
+import { lockRider } from './riderLock.ts';
 import { streamRowOf } from './streams.ts';
 import { tidySummary } from './tidySummary.ts';
 
@@ -24,7 +23,6 @@ const COPY_COLUMNS = [
   'startAt',
   'distanceM',
   'summary',
-  'sourceRef',
   'streamState',
 ] as const;
 
@@ -63,7 +61,6 @@ async function writeCopies(trx: Db, userId: string, writes: CopyPlan['writes']):
     userId,
     bikeExternalId: copy.summary.bike?.externalId ?? null,
     summary: JSON.stringify(copy.summary),
-    sourceRef: copy.sourceRef === null ? null : JSON.stringify(copy.sourceRef),
   }));
   await trx
     .insertInto('copies')
@@ -130,24 +127,6 @@ export async function saveCopies(
   return incoming.map((copy) => (isWanted(copy) ? saved[next++] : IGNORED));
 }
 
-export async function attachStream(
-  services: Services,
-  trx: Db,
-  userId: string,
-  copyId: string,
-  stream: PreparedStream | 'failed',
-): Promise<void> {
-  await lockRider(trx, userId);
-  const copy = await trx
-    .selectFrom('copies')
-    .select(['source', 'externalId', 'startAt', 'summary'])
-    .where('id', '=', copyId)
-    .executeTakeFirst();
-  if (!copy) return;
-  const summary = { ...copy.summary, startAt: copy.startAt };
-  await saveBatch(services, trx, userId, [{ ...copy, summary, stream }]);
-}
-
 /** Each ride falls back to its next copy, or goes with its last. No ids means all of the source's. */
 export async function removeCopies(
   services: Services,
@@ -199,7 +178,7 @@ export async function deleteAllRides(services: Services, trx: Db, userId: string
     .values(providerId.options.map((source) => ({ userId, source, deletedAt })))
     .onConflict((conflict) => conflict.columns(['userId', 'source']).doUpdateSet({ deletedAt }))
     .execute();
-  await markHistoryChanged(trx, userId);
+  await announceRidesChanged(services, trx, userId);
 }
 
 export async function allowReimport(trx: Db, userId: string, source: SourceId): Promise<void> {

@@ -10,8 +10,6 @@ export interface IncomingCopy {
   externalId: string;
   summary: RideSummary;
   stream: PreparedStream | 'pending' | 'none' | 'failed';
-  /** Kept as it was when left out. */
-  sourceRef?: unknown;
 }
 
 export type SavedCopy =
@@ -26,7 +24,6 @@ export interface Copy {
   startAt: Date;
   distanceM: number | null;
   summary: StoredSummary;
-  sourceRef: unknown;
   streamState: CopyStreamState;
 }
 
@@ -71,7 +68,6 @@ function revise(known: Copy | undefined, incoming: IncomingCopy): Copy {
     startAt,
     distanceM: summary.distanceM || measuredM || null,
     summary,
-    sourceRef: incoming.sourceRef ?? known?.sourceRef ?? null,
     streamState,
   };
 }
@@ -82,6 +78,7 @@ function revise(known: Copy | undefined, incoming: IncomingCopy): Copy {
  */
 export function planCopies(neighbours: Copy[], incoming: IncomingCopy[]): CopyPlan {
   const copies = [...neighbours];
+  const ageRankOf = (rideId: string): number => copies.findIndex((copy) => copy.rideId === rideId);
   const plan: CopyPlan = { outcomes: [], writes: new Map(), merges: [] };
 
   for (const arrival of incoming) {
@@ -103,7 +100,9 @@ export function planCopies(neighbours: Copy[], incoming: IncomingCopy[]): CopyPl
 
     // One copy can match two rides that missed each other; the oldest id lives on.
     const matches = copies.filter((other) => other === copy || isSameRide(other, copy));
-    const [keptRideId, ...goneRideIds] = new Set(matches.map((match) => match.rideId));
+    const [keptRideId, ...goneRideIds] = [...new Set(matches.map((match) => match.rideId))].sort(
+      (a, b) => ageRankOf(a) - ageRankOf(b),
+    );
     for (const goneRideId of goneRideIds) {
       if (known || goneRideId !== copy.rideId) plan.merges.push({ keptRideId, goneRideId });
       for (const other of copies) if (other.rideId === goneRideId) other.rideId = keptRideId;

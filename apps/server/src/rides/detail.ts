@@ -1,4 +1,4 @@
-import { entryOn, streamToJson } from '@terrain/analytics';
+import { entryOn, speedsOf, streamToJson } from '@terrain/analytics';
 import type { RideDetail, RideSource, Stream } from '@terrain/contract';
 import { notFound } from '../platform/refusal.ts';
 import type { Services } from '../platform/services.ts';
@@ -75,5 +75,8 @@ export async function readRideStream(
   const sight = await seeRide(services, viewer, rideId);
   if (!sight.ride.streamId) throw notFound('stream');
   const stream = await readStream(services.db, sight.ride.streamId);
-  return { rideId, ...streamToJson(presentStream(sight, stream)) };
+  return {
+    rideId,
+    ...streamToJson(presentStream(sight, { ...stream, speedMs: speedsOf(stream) })),
+  };
 }

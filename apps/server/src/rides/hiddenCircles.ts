@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
-import { EARTH_RADIUS_M, haversineM, type Position } from '@terrain/analytics';
+import { haversineM, METRES_PER_DEGREE, type Position } from '@terrain/analytics';
 
 const PROMISED_RADIUS_M = 500;
 const MAX_SHIFT_M = 250;
 /** Covers the rounding of polylines and the flat-earth shift below. */
 const MARGIN_M = 20;
 const RADIUS_M = PROMISED_RADIUS_M + MAX_SHIFT_M + MARGIN_M;
-const DEGREES_PER_METRE = 180 / Math.PI / EARTH_RADIUS_M;
 
 /**
  * A test for positions that must stay hidden. The circles are off-centre, or their rims would give
@@ -18,7 +17,7 @@ export function hiddenCirclesRound(
 ): (position: Position) => boolean {
   const random = createHash('sha256').update(secret).digest();
   const angle = (random.readUInt32BE(0) / 2 ** 32) * 2 * Math.PI;
-  const shift = Math.sqrt(random.readUInt32BE(4) / 2 ** 32) * MAX_SHIFT_M * DEGREES_PER_METRE;
+  const shift = (Math.sqrt(random.readUInt32BE(4) / 2 ** 32) * MAX_SHIFT_M) / METRES_PER_DEGREE;
   const centres = ends.map(({ lat, lon }) => ({
     lat: lat + shift * Math.cos(angle),
     lon: lon + (shift * Math.sin(angle)) / Math.cos((lat * Math.PI) / 180),
@@ -26,7 +25,7 @@ export function hiddenCirclesRound(
   return (position) =>
     centres.some(
       (centre) =>
-        Math.abs(centre.lat - position.lat) <= RADIUS_M * DEGREES_PER_METRE &&
+        Math.abs(centre.lat - position.lat) <= RADIUS_M / METRES_PER_DEGREE &&
         haversineM(centre, position) <= RADIUS_M,
     );
 }

@@ -4,6 +4,9 @@ import { sql } from 'kysely';
 import { isAnyOf } from '../platform/bulk.ts';
 import type { Db } from '../platform/schema.ts';
 
+/** Bounds the work on a ride paused for weeks, and on many files with one start time. */
+const MAX_NEIGHBOURS = 8;
+
 interface Pair {
   firstRideId: string;
   secondRideId: string;
@@ -24,7 +27,7 @@ async function overlappingPairs(trx: Db, rideIds: string[]): Promise<Pair[]> {
       where other.user_id = ride.user_id and other.id <> ride.id
         and other.start_at between ride.start_at - interval '1 day' and ${endOf('ride')}
         and ${endOf('other')} > ride.start_at
-      offset 0
+      order by abs(extract(epoch from other.start_at - ride.start_at)) limit ${MAX_NEIGHBOURS}
     ) as near
     where ${isAnyOf('ride.id', rideIds)}`.execute(trx);
   return rows;
@@ -46,9 +49,15 @@ async function readTimedRide(trx: Db, rideId: string): Promise<TimedRide> {
 /** Flags the likely pairs among these rides and their neighbours, and unflags what no longer is. */
 export async function flagLikelyPairs(trx: Db, userId: string, rideIds: string[]): Promise<void> {
   const likely: Pair[] = [];
+  const read = new Map<string, TimedRide>();
+  const timed = async (id: string): Promise<TimedRide> => {
+    const ride = read.get(id) ?? (await readTimedRide(trx, id));
+    read.set(id, ride);
+    return ride;
+  };
   for (const pair of await overlappingPairs(trx, rideIds)) {
-    const first = await readTimedRide(trx, pair.firstRideId);
-    if (isLikelyPair(first, await readTimedRide(trx, pair.secondRideId))) likely.push(pair);
+    if (isLikelyPair(await timed(pair.firstRideId), await timed(pair.secondRideId)))
+      likely.push(pair);
   }
   const likelyKeys = likely.map((pair) => pair.firstRideId + pair.secondRideId);
   await trx

@@ -1,5 +1,6 @@
 import zoneAt from '@photostructure/tz-lookup';
 import type { Position } from '@terrain/analytics';
+import { type RawBuilder, sql } from 'kysely';
 import { DateTime, FixedOffsetZone, IANAZone } from 'luxon';
 import type { Db } from '../platform/schema.ts';
 
@@ -32,15 +33,43 @@ export function localTimeOf(startAt: Date, clues: ZoneClues): LocalTime | null {
   return inZone(startAt, FixedOffsetZone.instance(Math.round(utcOffsetS / 60)).name);
 }
 
-/** The rider's own clock, taken to be that of their latest outdoor ride. */
+/** The zone of the rider's ride nearest to an instant, among those whose zone is their own. */
+const zoneNear = (userId: string, instant: Date | RawBuilder<unknown>): RawBuilder<string> => {
+  const known = sql`
+    select timezone, start_at from rides as known
+    where known.user_id = ${userId} and not known.is_zone_borrowed`;
+  return sql`coalesce((
+    select timezone from (
+      (${known} and known.start_at <= ${instant} order by known.start_at desc, known.id desc limit 1)
+      union all
+      (${known} and known.start_at > ${instant} order by known.start_at, known.id limit 1)
+    ) as near
+    order by abs(extract(epoch from near.start_at - ${instant})), near.start_at limit 1), 'UTC')`;
+};
+
+/** The rider's own clock at an instant, taken to be that of their nearest ride. */
 export async function riderLocalTime(db: Db, userId: string, instant: Date): Promise<LocalTime> {
-  const latest = await db
-    .selectFrom('rides')
-    .select('timezone')
-    .where('userId', '=', userId)
-    .where('kind', '=', 'outdoor')
-    .orderBy('startAt', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return inZone(instant, latest?.timezone ?? 'UTC');
+  const { zone } = await db
+    .selectNoFrom(zoneNear(userId, instant).as('zone'))
+    .executeTakeFirstOrThrow();
+  return inZone(instant, zone);
+}
+
+/** The rides whose borrowed zone is no longer the nearest, now that rides have these starts. */
+export async function ridesWithStaleZones(
+  db: Db,
+  userId: string,
+  starts: Date[],
+): Promise<string[]> {
+  if (starts.length === 0) return [];
+  const [first, last] = [Math.min, Math.max].map((pick) => new Date(pick(...starts.map(Number))));
+  const known = sql`from rides where user_id = ${userId} and not is_zone_borrowed`;
+  const { rows } = await sql<{ id: string }>`
+    select id from rides as ride
+    where user_id = ${userId} and is_zone_borrowed
+      and start_at between
+        coalesce((select max(start_at) ${known} and start_at < ${first}), '-infinity')
+        and coalesce((select min(start_at) ${known} and start_at > ${last}), 'infinity')
+      and timezone <> ${zoneNear(userId, sql`ride.start_at`)}`.execute(db);
+  return rows.map(({ id }) => id);
 }

@@ -9,6 +9,8 @@ export async function mergeRides(
   trx: Db,
   { keptRideId, goneRideId }: { keptRideId: string; goneRideId: string },
 ): Promise<void> {
+  // A comment or a smile that came between the steps below would go with the ride.
+  await trx.selectFrom('rides').select('id').where('id', '=', goneRideId).forUpdate().execute();
   for (const table of ['copies', 'comments'] as const) {
     await trx
       .updateTable(table)

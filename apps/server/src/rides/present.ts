@@ -1,6 +1,7 @@
 import { climbPerKmOf, decodePolyline, encodePolyline, type RideStream } from '@terrain/analytics';
 import type { Credit, Ride } from '@terrain/contract';
 import type { Sources } from '../providers/sources.ts';
+import { rounded } from './combine.ts';
 import type { Sight } from './sight.ts';
 import type { RideRow } from './tables.ts';
 
@@ -51,8 +52,8 @@ export function presentRide(sources: Sources, sight: Sight): Ride {
     avgSpeedMs: ride.distanceM && ride.movingS ? ride.distanceM / ride.movingS : null,
     avgPowerW: ride.avgPowerW,
     npW: ride.npW,
-    avgHr: ride.avgHr,
-    avgCadence: ride.avgCadence,
+    avgHr: rounded(ride.avgHr),
+    avgCadence: rounded(ride.avgCadence),
     tss: ride.tss,
     ifactor: ride.ifactor,
     bikeId: ride.bikeId,

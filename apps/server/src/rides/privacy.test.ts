@@ -1,4 +1,4 @@
-import { decodePolyline, haversineM } from '@terrain/analytics';
+import { decodePolyline, encodePolyline, haversineM } from '@terrain/analytics';
 import { routes } from '@terrain/contract';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -61,6 +61,27 @@ test("no reply to a follower or a link has a position within 500 m of a ride's e
       expect(seen.length).toBeGreaterThan(track.length / 2);
       expect(Math.min(nearestM(track[0]), nearestM(track.at(-1)))).toBeGreaterThan(500);
     }
+  }
+});
+
+test('a stray first or last fix does not uncover the true start', async () => {
+  const owner = await server.signIn();
+  const stream = steadyStream();
+  stream.lon[0] = stream.lon[3600] = HOME.lon + 0.1;
+  const stray = { ...HOME, lon: HOME.lon + 0.1 };
+  const north = (degrees) => ({ ...HOME, lat: HOME.lat + degrees });
+  const polyline = encodePolyline([stray, HOME, north(0.05), north(0.1), HOME, stray]);
+  const saved = await giveCopies(
+    server,
+    owner,
+    copyOf({ start: stray, stream }),
+    copyOf({ start: stray, polyline, startAt: '2026-06-02T09:00:00Z' }),
+  );
+  const link = await linkOf(owner, { includesAllRoutes: true });
+  for (const { rideId } of saved) {
+    const seen = positionsIn(await everyReply(link, rideId));
+    expect(seen.length).toBeGreaterThan(0);
+    expect(seen.filter((at) => haversineM(at, HOME) <= 500)).toEqual([]);
   }
 });
 

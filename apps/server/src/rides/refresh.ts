@@ -8,7 +8,7 @@ import { awaitsStream, combineCopies, type CopyWithFacts, firstKnown } from './c
 import { hasPowerStream, inSourceOrder } from './combine.ts';
 import { flagLikelyPairs } from './likelyPairs.ts';
 import { type DatedSettings, loadFor, readDatedSettings } from './load.ts';
-import { localTimeOf, riderLocalTime } from './localTime.ts';
+import { localTimeOf, riderLocalTime, ridesWithStaleZones } from './localTime.ts';
 import { markHistoryChanged } from './riderLock.ts';
 import type { RideRow, RidesTables } from './tables.ts';
 
@@ -48,17 +48,17 @@ async function rideOf(
   rider: Rider,
   copies: CopyRow[],
 ): Promise<Insertable<RidesTables['rides']>> {
-  const ride = combineCopies(copies);
-  const ordered = inSourceOrder(copies);
   const [{ rideId, nameEdit, kindEdit, isBikeEdited, bikeId, visibility }] = copies;
+  const ride = combineCopies(copies, kindEdit);
+  const ordered = inSourceOrder(copies);
   const { startLat: lat, startLon: lon } = ride;
-  const localTime =
-    localTimeOf(ride.startAt, {
-      timezone: firstKnown(ordered, (copy) => copy.summary.timezone),
-      utcOffsetS: firstKnown(ordered, (copy) => copy.summary.utcOffsetS),
-      // A virtual world's positions say nothing of where the rider was.
-      start: ride.kind !== 'virtual' && lat !== null && lon !== null ? { lat, lon } : null,
-    }) ?? (await riderLocalTime(trx, rider.id, ride.startAt));
+  const ownTime = localTimeOf(ride.startAt, {
+    timezone: firstKnown(ordered, (copy) => copy.summary.timezone),
+    utcOffsetS: firstKnown(ordered, (copy) => copy.summary.utcOffsetS),
+    // A virtual world's positions say nothing of where the rider was.
+    start: ride.kind !== 'virtual' && lat !== null && lon !== null ? { lat, lon } : null,
+  });
+  const localTime = ownTime ?? (await riderLocalTime(trx, rider.id, ride.startAt));
   const streamed = copies.find((copy) => copy.streamId === ride.streamId) ?? copies[0];
   const sourceBikeId = await rider.findBike(ordered);
 
@@ -69,7 +69,7 @@ async function rideOf(
     id: rideId,
     userId: rider.id,
     name: nameEdit ?? ride.name,
-    kind: kindEdit ?? ride.kind,
+    isZoneBorrowed: ownTime === null,
     bikeId: isBikeEdited ? bikeId : sourceBikeId,
     visibility: visibility ?? rider.defaultVisibility,
     ends: JSON.stringify(ride.ends),
@@ -89,7 +89,8 @@ async function settleWaitingStreams(trx: Db, groups: CopyRow[][]): Promise<void>
   }
 }
 
-async function refreshBatch(trx: Db, rider: Rider, rideIds: string[]): Promise<void> {
+/** Gives the starts of the rides. */
+async function refreshBatch(trx: Db, rider: Rider, rideIds: string[]): Promise<Date[]> {
   const copiesByRide = new Map(rideIds.map((id): [string, CopyRow[]] => [id, []]));
   for (const copy of await readCopies(trx, rideIds)) copiesByRide.get(copy.rideId)?.push(copy);
 
@@ -97,7 +98,7 @@ async function refreshBatch(trx: Db, rider: Rider, rideIds: string[]): Promise<v
   if (emptyIds.length > 0) await trx.deleteFrom('rides').where(isAnyOf('id', emptyIds)).execute();
 
   const groups = [...copiesByRide.values()].filter((copies) => copies.length > 0);
-  if (groups.length === 0) return;
+  if (groups.length === 0) return [];
   const rides = [];
   for (const copies of groups) rides.push(await rideOf(trx, rider, copies));
   const [firstRide] = rides;
@@ -108,6 +109,16 @@ async function refreshBatch(trx: Db, rider: Rider, rideIds: string[]): Promise<v
     .execute();
   await settleWaitingStreams(trx, groups);
   await flagLikelyPairs(trx, rider.id, rideIds);
+  return rides.map(({ startAt }) => startAt);
+}
+
+export async function announceRidesChanged(
+  { jobs }: Services,
+  trx: Db,
+  userId: string,
+): Promise<void> {
+  await markHistoryChanged(trx, userId);
+  await jobs.announce('rides-changed', { userId }, trx);
 }
 
 /** Derives rides afresh from their copies. The caller holds the rider's lock. */
@@ -125,7 +136,9 @@ export async function refreshRides(
     .executeTakeFirstOrThrow();
   const settings = await readDatedSettings(trx, userId);
   const rider = { ...user, settings, findBike: await bikeFinderFor(services, trx, userId) };
-  for (const batch of batchesOf([...new Set(rideIds)])) await refreshBatch(trx, rider, batch);
-  await markHistoryChanged(trx, userId);
-  await services.jobs.announce('rides-changed', { userId }, trx);
+  for (const batch of batchesOf([...new Set(rideIds)])) {
+    const staleIds = await ridesWithStaleZones(trx, userId, await refreshBatch(trx, rider, batch));
+    for (const stale of batchesOf(staleIds)) await refreshBatch(trx, rider, stale);
+  }
+  await announceRidesChanged(services, trx, userId);
 }

@@ -1,7 +1,7 @@
 import type { Position, RideFacts, RideKind, RideSummary, Tier } from '@terrain/analytics';
 import type { Ride, SourceId, Visibility } from '@terrain/contract';
 import type { PreparedStream } from '@terrain/ride-files';
-import type { ColumnType, Generated, JSONColumnType, Selectable } from 'kysely';
+import type { Generated, JSONColumnType, Selectable } from 'kysely';
 
 /**
  * - `pending`: the source has samples that are not fetched yet.
@@ -35,6 +35,8 @@ interface RidesTable {
   timezone: string;
   utcOffsetS: number;
   localDate: string;
+  /** No copy tells the zone, so it is that of the rider's nearest ride. */
+  isZoneBorrowed: boolean;
   distanceM: number | null;
   movingS: number | null;
   elapsedS: number | null;
@@ -80,8 +82,6 @@ export interface RidesTables {
     distanceM: number | null;
     bikeExternalId: string | null;
     summary: JSONColumnType<StoredSummary>;
-    /** Whatever the source needs to fetch the stream later. */
-    sourceRef: ColumnType<unknown, string | null, string | null>;
     streamState: CopyStreamState;
     arrival: Generated<number>;
   };

@@ -1,8 +1,9 @@
 export { CHANNEL_SCALES, cleanStream, MAX_POWER_W } from './clean.ts';
+export * from './ends.ts';
 export * from './facts.ts';
 export * from './geo.ts';
 export * from './load.ts';
-export { MAX_SAMPLE_GAP_S, movingSecondsOf } from './moving.ts';
+export { MAX_SAMPLE_GAP_S, movingSecondsOf, speedsOf } from './moving.ts';
 export * from './polyline.ts';
 export * from './selection.ts';
 export * from './stream.ts';

@@ -4,6 +4,20 @@ import type { RideStream } from './types.ts';
 export const MAX_SAMPLE_GAP_S = 25;
 export const STANDSTILL_MS = 0.5;
 
+/** The recorded speeds or, from a device that records none, those that the distances give. */
+export function speedsOf({ t, distanceM, speedMs }: RideStream): Float64Array | null {
+  if (speedMs || !distanceM) return speedMs;
+  let measuredIdx = 0;
+  return distanceM.map((reachedM, i) => {
+    if (Number.isNaN(reachedM)) return NaN;
+    const gainedCm = Math.round((reachedM - distanceM[measuredIdx]) * 100);
+    const gapS = t[i] - t[measuredIdx];
+    measuredIdx = i;
+    // Rounded up, so that a crawl stays above a standstill and the moving time stays the same.
+    return i === 0 ? 0 : Math.max(0, Math.ceil(gainedCm / gapS) / 100);
+  });
+}
+
 /**
  * The moving seconds that each sample of a clean stream stands for: those since the sample before
  * it, one after a pause, and none at a standstill. Every average and zone is weighted by these.

@@ -9,6 +9,7 @@ import {
   POWER_ZONE_EDGES,
   powerZoneSeconds,
   sliceStream,
+  speedsOf,
   streamFromJson,
   streamToJson,
   wholePercents,
@@ -63,6 +64,13 @@ it('changes nothing when a clean stream is cleaned, or sent as JSON', () => {
   check(streams, (stream) => {
     expect(cleanStream(stream)).toEqual({ stream, droppedSpikes: 0 });
     expect(streamFromJson(JSON.parse(JSON.stringify(streamToJson(stream))))).toEqual(stream);
+  });
+});
+
+it('counts the same moving seconds with speeds derived from the distances', () => {
+  check(streams, (stream) => {
+    const withSpeeds = { ...stream, speedMs: speedsOf(stream) };
+    expect(movingSecondsOf(withSpeeds)).toEqual(movingSecondsOf(stream));
   });
 });
 

@@ -43,7 +43,10 @@ test('the ends and bounds pass over samples with no position', () => {
 
   expect(prepareStream(stream)).toMatchObject({
     start: { lat: 46.000072, lon: 7.5 },
-    end: { lat: 46.000144, lon: 7.5 },
+    ends: [
+      { lat: 46.000072, lon: 7.5 },
+      { lat: 46.000144, lon: 7.5 },
+    ],
     bounds: { minLat: 46.000072, maxLat: 46.000144, minLon: 7.5, maxLon: 7.5 },
   });
   expect(prepareStream({ ...stream, lat: null })).toMatchObject({ start: null, bounds: null });

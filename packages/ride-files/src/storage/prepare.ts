@@ -1,5 +1,6 @@
 import {
   cleanStream,
+  endsOfTrack,
   factsOf,
   routePolyline,
   type Position,
@@ -17,7 +18,6 @@ export interface Bounds {
 
 interface Extent {
   start: Position | null;
-  end: Position | null;
   bounds: Bounds | null;
 }
 
@@ -27,25 +27,23 @@ export interface PreparedStream extends Extent {
   facts: RideFacts;
   droppedSpikes: number;
   polyline: string | null;
+  ends: Position[];
 }
 
 function extentOf({ lat, lon }: RideStream): Extent {
   const bounds = { minLat: 90, maxLat: -90, minLon: 180, maxLon: -180 };
   let first = -1;
-  let last = -1;
   for (let i = 0; lat && lon && i < lat.length; i++) {
     if (Number.isNaN(lat[i] + lon[i])) continue;
     if (first < 0) first = i;
-    last = i;
     bounds.minLat = Math.min(bounds.minLat, lat[i]);
     bounds.maxLat = Math.max(bounds.maxLat, lat[i]);
     bounds.minLon = Math.min(bounds.minLon, lon[i]);
     bounds.maxLon = Math.max(bounds.maxLon, lon[i]);
   }
-  if (!lat || !lon || first < 0) return { start: null, end: null, bounds: null };
+  if (!lat || !lon || first < 0) return { start: null, bounds: null };
   return {
     start: { lat: lat[first], lon: lon[first] },
-    end: { lat: lat[last], lon: lon[last] },
     bounds,
   };
 }
@@ -57,6 +55,7 @@ export function prepareStream(raw: RideStream): PreparedStream {
     facts: factsOf(stream),
     droppedSpikes,
     polyline: routePolyline(stream),
+    ends: endsOfTrack(stream),
     ...extentOf(stream),
   };
 }
