@@ -44,7 +44,7 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
   const [height, setHeight] = useState(0);
   const cursor = useRef<Mapbox.ShapeSource>(null);
   // The token must be in place before the native view is made.
-  useMemo(() => basemap.kind === 'mapbox' && Mapbox.setAccessToken(basemap.token), [basemap]);
+  useState(() => void (basemap.kind === 'mapbox' && Mapbox.setAccessToken(basemap.token)));
   const route = useMemo(() => linesShape(scene.route), [scene.route]);
   const highlights = useMemo(() => linesShape(scene.highlights), [scene.highlights]);
   const [sw, ne] = scene.bounds;

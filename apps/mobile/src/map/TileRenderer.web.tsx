@@ -35,8 +35,8 @@ const TileRenderer = (props: TileMapProps): ReactElement => {
       { basemap, cameraAt, isEmbedded, bounds, padding },
       cursorIdx.get(),
     );
-    created.once('style.load', () => setMap(created));
-    created.once('load', onReady);
+    void created.once('style.load', () => setMap(created));
+    void created.once('load', onReady);
     created.on('click', (event) => tap(event));
     created.on('render', () => element.setAttribute('aria-busy', 'true'));
     created.on('idle', () => element.setAttribute('aria-busy', 'false'));

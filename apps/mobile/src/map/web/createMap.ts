@@ -58,7 +58,9 @@ export function createMap(container: HTMLElement, setup: Setup, startIdx: number
       void map.setPadding({ top: container.clientHeight * MAP_LOOK.headroom });
     makeHeadroom();
     map.on('resize', makeHeadroom);
-    map.once('style.load', () => map.setSourceTileLodParams(ZOOMS_ON_SCREEN, TILES_PER_FLAT_TILE));
+    void map.once('style.load', () =>
+      map.setSourceTileLodParams(ZOOMS_ON_SCREEN, TILES_PER_FLAT_TILE),
+    );
   }
   return map;
 }
