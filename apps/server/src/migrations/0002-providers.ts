@@ -68,7 +68,6 @@ create table provider_records (
 create index on provider_records (link_id, start_at) where needs_fetch;
 create index on provider_records (link_id, start_at) where needs_efforts;
 create index on provider_records (link_id) where is_urgent;
-create index on provider_records (link_id, retry_at) where retry_at is not null;
 
 create table provider_pushes (
   id bigint generated always as identity primary key,

@@ -8,6 +8,7 @@ import { beginLink, receiveRedirect } from './links/attempts.ts';
 import { confirmLink } from './links/confirm.ts';
 import { deauthorize, deauthorizeJob } from './links/deauthorization.ts';
 import { disconnect } from './links/ending.ts';
+import { linksOf } from './links/queries.ts';
 import { configureProviders } from './settings.ts';
 import { providerStatuses, providerStatusOf } from './status.ts';
 import { syncNow } from './sync/checks.ts';
@@ -57,8 +58,10 @@ export function providersFeature(services: Services): Feature {
         work(historyJob(id), (job) => runStep(engine, 'history', job));
         work(liveJob(id), (job) => runStep(engine, 'live', job));
       }
-      work(hurryJob, async ({ rideId }) => {
-        for (const link of await hurryRide(engine.db, rideId)) await wake(engine, link, 'live');
+      work(hurryJob, async ({ userId, rideId }) => {
+        for (const link of await linksOf(engine.db, userId)) {
+          if (await hurryRide(engine.db, link, rideId)) await wake(engine, link, 'live');
+        }
       });
       work(deauthorizeJob, (job) => deauthorize(engine, job));
       work(upkeepJob, () => keepUp(engine));

@@ -8,7 +8,6 @@ import {
   type ProviderStatus,
 } from '@terrain/contract';
 import type { Db } from '../platform/schema.ts';
-import { copyCounts } from '../rides/copyQueries.ts';
 import type { Descriptor } from './adapter/descriptor.ts';
 import { fromNow, HOUR_MS, SECOND_MS, type Engine } from './engine.ts';
 import { linksOf } from './links/queries.ts';
@@ -103,11 +102,25 @@ async function importStatusOf(engine: Engine, link: Link): Promise<ImportStatus>
   };
 }
 
+interface Holdings {
+  links: Link[];
+  copyCounts: { source: string; count: number }[];
+}
+
+const holdingsOf = async (db: Db, userId: string): Promise<Holdings> => ({
+  links: await linksOf(db, userId),
+  copyCounts: await db
+    .selectFrom('copies')
+    .select(({ fn }) => ['source', fn.countAll<number>().as('count')])
+    .where('userId', '=', userId)
+    .groupBy('source')
+    .execute(),
+});
+
 async function statusOf(
   engine: Engine,
-  userId: string,
   id: ProviderId,
-  links: Link[],
+  { links, copyCounts }: Holdings,
 ): Promise<ProviderStatus> {
   const provider = engine.providers[id];
   const { descriptor, mode } = provider;
@@ -128,7 +141,7 @@ async function statusOf(
     problem: link?.problem ?? null,
     missingPermissions: link?.missingPermissions ?? [],
     ...(imported ?? { progress: null, skipped: [], failed: [], failedCount: 0 }),
-    rideCount: (await copyCounts(engine.db, userId, id)).total,
+    rideCount: copyCounts.find(({ source }) => source === id)?.count ?? 0,
     reach,
     archiveAdvice: archiveAdviceOf(provider, reach, imported?.progress),
     ownerOnly: descriptor.ownerOnly ?? false,
@@ -142,10 +155,10 @@ export async function providerStatusOf(
   userId: string,
   id: ProviderId,
 ): Promise<ProviderStatus> {
-  return statusOf(engine, userId, id, await linksOf(engine.db, userId));
+  return statusOf(engine, id, await holdingsOf(engine.db, userId));
 }
 
 export async function providerStatuses(engine: Engine, userId: string): Promise<ProviderStatus[]> {
-  const links = await linksOf(engine.db, userId);
-  return Promise.all(providerId.options.map((id) => statusOf(engine, userId, id, links)));
+  const holdings = await holdingsOf(engine.db, userId);
+  return Promise.all(providerId.options.map((id) => statusOf(engine, id, holdings)));
 }

@@ -11,7 +11,7 @@ import { decodeEntry, decodeSamples, type Ready } from './decoding.ts';
 import { deleteRecords, NO_RETRY, readRecords, writeRecords } from './records.ts';
 import { removeRides, saveEntries } from './saving.ts';
 import { commitEach, type Step } from './step.ts';
-import { BATCH_SIZE, type Task } from './tasks.ts';
+import { CALLS_AT_ONCE, type Task } from './tasks.ts';
 
 /** With a pause that doubles from a second, these span two minutes. */
 const MOST_ATTEMPTS = 8;
@@ -26,7 +26,7 @@ type Result = { task: Task } & (
 
 function purposeOf({ engine }: Step, { need, record }: Task, batchSize: number): Purpose {
   // A flood of webhooks, as from a bulk edit, must not use up the room kept for new rides.
-  if (record.isUrgent) return batchSize < BATCH_SIZE ? 'live' : 'recent';
+  if (record.isUrgent) return batchSize < CALLS_AT_ONCE ? 'live' : 'recent';
   const isRecent = record.startAt !== null && record.startAt > fromNow(engine, -RECENT_MS);
   return isRecent && need !== 'efforts' ? 'recent' : 'backfill';
 }
@@ -103,25 +103,38 @@ async function saveResults(step: Step, trx: Db, results: Result[]): Promise<void
   await removeRides(engine, trx, link, goneIds);
 }
 
-/** Makes a batch's calls at once and saves whatever came, even if the quota ran out midway. */
-export async function runTasks(step: Step, tasks: Task[]): Promise<void> {
-  const settled = await Promise.allSettled(
-    tasks.map((task) => perform(step, step.api(purposeOf(step, task, tasks.length)), task)),
-  );
-  const results = settled.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : []));
-  await commitEach(
-    step,
-    results,
-    (trx, some) => saveResults(step, trx, some),
-    ({ task }): Result => ({ task, kind: 'fault', fault: new ProviderFault('unreadable') }),
+/** When a whole round of first tries fails, the provider is at fault and not the rides. */
+const isOutage = (round: Result[]): boolean =>
+  round.length === CALLS_AT_ONCE &&
+  round.every(
+    (result) =>
+      result.kind === 'fault' &&
+      result.fault.kind !== 'unreadable' &&
+      result.task.record.attempts === 0,
   );
 
-  const stop = settled.find((each) => each.status === 'rejected');
-  if (stop) throw stop.reason;
-  // When a whole batch fails at its first try, the provider is at fault and not the rides.
-  const isOutage =
-    results.length === BATCH_SIZE &&
-    results.every((result) => result.kind === 'fault' && result.task.record.attempts === 0) &&
-    results.some((result) => result.kind === 'fault' && result.fault.kind !== 'unreadable');
-  if (isOutage) throw new ProviderFault('failing');
+/** Makes the calls in rounds and saves whatever came, even if the quota ran out midway. */
+export async function runTasks(step: Step, tasks: Task[]): Promise<void> {
+  const results: Result[] = [];
+  try {
+    for (let first = 0; first < tasks.length; first += CALLS_AT_ONCE) {
+      const settled = await Promise.allSettled(
+        tasks
+          .slice(first, first + CALLS_AT_ONCE)
+          .map((task) => perform(step, step.api(purposeOf(step, task, tasks.length)), task)),
+      );
+      const round = settled.flatMap((each) => (each.status === 'fulfilled' ? [each.value] : []));
+      results.push(...round);
+      const stop = settled.find((each) => each.status === 'rejected');
+      if (stop) throw stop.reason;
+      if (isOutage(round)) throw new ProviderFault('failing');
+    }
+  } finally {
+    await commitEach(
+      step,
+      results,
+      (trx, some) => saveResults(step, trx, some),
+      ({ task }): Result => ({ task, kind: 'fault', fault: new ProviderFault('unreadable') }),
+    );
+  }
 }

@@ -6,14 +6,11 @@ import { wake, type Lane } from './jobs.ts';
 import { listNextPage } from './listing.ts';
 import { hasPushes, savePushes } from './pushes.ts';
 import { commit, type Step } from './step.ts';
-import { backlogOf, calmFinished, dueTasks, type Task } from './tasks.ts';
+import { backlogOf, calmFinished, dueTasks } from './tasks.ts';
 import { permissionColumns } from './trouble.ts';
 
 /** When the lane's next step is due; null when it has nothing left to do. */
 type Next = Date | null;
-
-const tasksOf = async ({ engine, link, provider }: Step, lane: Lane): Promise<Task[]> =>
-  provider.fetchRide ? dueTasks(engine.db, link, lane, engine.clock.now()) : [];
 
 async function checkAccess(step: Step): Promise<void> {
   const { engine, link, provider } = step;
@@ -64,7 +61,7 @@ export async function historyStep(step: Step): Promise<Next> {
   }
   if (!provider.fetchRide) return awaitPushes(step);
 
-  const tasks = await tasksOf(step, 'history');
+  const tasks = await dueTasks(step, 'history');
   if (tasks.every(({ need }) => need === 'efforts')) await endImportIfWhole(step);
   if (tasks.length === 0) return (await backlogOf(engine.db, link, 'history')).nextRetryAt;
   await runTasks(step, tasks);
@@ -81,7 +78,7 @@ export async function liveStep(step: Step): Promise<Next> {
   }
   if (!canReadRides(link)) return null;
 
-  const tasks = await tasksOf(step, 'live');
+  const tasks = await dueTasks(step, 'live');
   if (tasks.length > 0) {
     await runTasks(step, tasks);
     return engine.clock.now();

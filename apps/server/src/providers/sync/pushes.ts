@@ -6,7 +6,8 @@ import { decodeEntry, type Ready } from './decoding.ts';
 import { readRecords } from './records.ts';
 import { saveEntries } from './saving.ts';
 import { commitEach, type Step } from './step.ts';
-import { BATCH_SIZE } from './tasks.ts';
+
+const BATCH_SIZE = 8;
 
 interface Push {
   id: number;
