@@ -39,7 +39,31 @@ export const epochInstant = z
   .transform((seconds) => new Date(seconds * 1000))
   .pipe(plausibleDate);
 
-export const sample = z.number().nullish();
+export const coordinate = optional(z.number());
+
+export type Sample = number | null | undefined;
+
+const isSample = (value: unknown): boolean => typeof value === 'number' || value == null;
+
+// Samples are checked in place: a schema for each would cost more than the rest of the import.
+const arrayOf = <Item>(isItem: (item: unknown) => boolean): z.ZodType<Item[]> =>
+  z.custom<Item[]>((items) => Array.isArray(items) && items.every(isItem));
+
+export const samples = arrayOf<Sample>(isSample);
+
+export const samplePairs = arrayOf<Sample[] | null>(
+  (pair) => pair === null || (Array.isArray(pair) && pair.every(isSample)),
+);
+
+export type SampleRow<Key extends string> = Partial<Record<Key, Sample>> & Record<string, unknown>;
+
+export const sampleRows = <Key extends string>(keys: readonly Key[]): z.ZodType<SampleRow<Key>[]> =>
+  arrayOf(
+    (row) =>
+      typeof row === 'object' &&
+      row !== null &&
+      keys.every((key) => isSample((row as SampleRow<Key>)[key])),
+  );
 
 export const positionOf = (lat?: number | null, lon?: number | null): Position | null =>
   lat != null && lon != null && Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat || lon)

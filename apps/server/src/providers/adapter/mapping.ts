@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { mapChannels, type Channel, type RideStream } from '@terrain/analytics';
 import { z } from 'zod';
 import { ProviderFault } from './fault.ts';
-import { id } from './fields.ts';
+import { id, type Sample } from './fields.ts';
 import type { Entry, Samples } from './types.ts';
 
 export const revisionOf = (...parts: unknown[]): string =>
@@ -38,7 +38,7 @@ export function entriesOf(rows: unknown[], entryOf: (row: unknown) => Entry): En
   });
 }
 
-type Column = readonly (number | null | undefined)[];
+type Column = Sample[];
 
 /** Builds the one stream shape from columns that align by index. `t` counts from the start. */
 export function samplesOf(
@@ -46,8 +46,11 @@ export function samplesOf(
   columns: Partial<Record<Channel, Column | null | undefined>>,
 ): Samples | null {
   if (!t?.length) return null;
-  const fill = (column: Column): Float64Array =>
-    new Float64Array(t.length).map((_, index) => column[index] ?? NaN);
+  const fill = (column: Column): Float64Array => {
+    const filled = new Float64Array(t.length);
+    for (let i = 0; i < filled.length; i++) filled[i] = column[i] ?? NaN;
+    return filled;
+  };
   const stream: RideStream = {
     t: fill(t),
     ...mapChannels((channel) => {

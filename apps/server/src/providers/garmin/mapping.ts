@@ -23,27 +23,28 @@ const totals = z.object({
   totalElevationGainInMeters: field.figure,
   averageHeartRateInBeatsPerMinute: field.sensorFigure,
   averageBikeCadenceInRoundsPerMinute: field.sensorFigure,
-  startingLatitudeInDegree: field.sample,
-  startingLongitudeInDegree: field.sample,
+  startingLatitudeInDegree: field.coordinate,
+  startingLongitudeInDegree: field.coordinate,
   deviceName: field.text,
   manual: field.flag,
   isParent: field.flag,
 });
 
-const point = z.object({
-  startTimeInSeconds: z.number(),
-  latitudeInDegree: field.sample,
-  longitudeInDegree: field.sample,
-  elevationInMeters: field.sample,
-  speedMetersPerSecond: field.sample,
-  totalDistanceInMeters: field.sample,
-  heartRate: field.sample,
-  powerInWatts: field.sample,
-  bikeCadenceInRPM: field.sample,
-  airTemperatureCelcius: field.sample,
-  movingDurationInSeconds: field.sample,
-});
-type Point = z.infer<typeof point>;
+const POINT_KEYS = [
+  'startTimeInSeconds',
+  'latitudeInDegree',
+  'longitudeInDegree',
+  'elevationInMeters',
+  'speedMetersPerSecond',
+  'totalDistanceInMeters',
+  'heartRate',
+  'powerInWatts',
+  'bikeCadenceInRPM',
+  'airTemperatureCelcius',
+  'movingDurationInSeconds',
+] as const;
+type PointKey = (typeof POINT_KEYS)[number];
+type Point = field.SampleRow<PointKey>;
 
 /** A summary comes flat; details nest it beside the samples. */
 const pushed = z.looseObject({
@@ -51,12 +52,12 @@ const pushed = z.looseObject({
   summary: z.unknown().optional(),
   samples: z.unknown().optional(),
 });
-const points = z.array(point).default([]);
+const points = field.sampleRows(POINT_KEYS);
 
 function samplesOfPoints(all: Point[], startAt: Date): Samples | null {
-  const column = (key: keyof Point): (number | null | undefined)[] => all.map((each) => each[key]);
+  const column = (key: PointKey): field.Sample[] => all.map((each) => each[key]);
   return samplesOf(
-    all.map(({ startTimeInSeconds }) => startTimeInSeconds - startAt.getTime() / 1000),
+    all.map(({ startTimeInSeconds }) => (startTimeInSeconds ?? NaN) - startAt.getTime() / 1000),
     {
       lat: column('latitudeInDegree'),
       lon: column('longitudeInDegree'),

@@ -91,7 +91,7 @@ export function entryOf(row: unknown): Entry {
   };
 }
 
-const column = z.array(field.sample).nullish();
+const column = field.samples.nullish();
 export const streams = z.array(z.object({ type: z.string(), data: column, data2: column }));
 
 export function samplesOfStreams(reply: z.infer<typeof streams>): Samples | null {

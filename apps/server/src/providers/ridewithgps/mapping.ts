@@ -12,21 +12,9 @@ const SPORT_BY_FIT_NUMBER = new Map([
 ]);
 const KMH_PER_MS = 3.6;
 
-const { sample } = field;
-const point = z.object({
-  t: sample,
-  x: sample,
-  y: sample,
-  e: sample,
-  d: sample,
-  s: sample,
-  p: sample,
-  h: sample,
-  c: sample,
-  T: sample,
-  k: z.boolean().nullish(),
-});
-type Point = z.infer<typeof point>;
+const POINT_KEYS = ['t', 'x', 'y', 'e', 'd', 's', 'p', 'h', 'c', 'T'] as const;
+type PointKey = (typeof POINT_KEYS)[number];
+type Point = field.SampleRow<PointKey>;
 
 const trip = z.object({
   id: field.id,
@@ -44,11 +32,11 @@ const trip = z.object({
   avg_watts: field.sensorFigure,
   avg_hr: field.sensorFigure,
   avg_cad: field.sensorFigure,
-  first_lat: sample,
-  first_lng: sample,
+  first_lat: field.coordinate,
+  first_lng: field.coordinate,
   device: field.text,
   gear: field.optional(z.object({ id: field.id, make: field.text, model: field.text })),
-  track_points: z.array(point).nullish(),
+  track_points: field.sampleRows(POINT_KEYS).nullish(),
 });
 type Trip = z.infer<typeof trip>;
 
@@ -78,8 +66,7 @@ function speedsOf(points: Point[], { distance, moving_time }: Trip): (number | n
 }
 
 function samplesOfTrip(ride: Trip, points: Point[], startAt: Date): Samples | null {
-  const column = (key: Exclude<keyof Point, 'k'>): (number | null | undefined)[] =>
-    points.map((each) => each[key]);
+  const column = (key: PointKey): field.Sample[] => points.map((each) => each[key]);
   return samplesOf(
     points.map(({ t }) => (t ?? NaN) - startAt.getTime() / 1000),
     {

@@ -135,10 +135,10 @@ export function entryOf(row: unknown): Entry {
   };
 }
 
-const column = z.object({ data: z.array(field.sample) }).optional();
+const column = z.object({ data: field.samples }).optional();
 export const streams = z.object({
   time: column,
-  latlng: z.object({ data: z.array(z.array(field.sample).nullable()) }).optional(),
+  latlng: z.object({ data: field.samplePairs }).optional(),
   distance: column,
   altitude: column,
   velocity_smooth: column,
