@@ -295,7 +295,7 @@ test('an outage shows as an error, and the import goes on when it ends', async (
   const wahoo = await athleteWith('wahoo', [plan(1)]);
   await wahoo.link();
   await finish(wahoo);
-  await wahoo.controls.fail({ answer: 503, times: 7 });
+  await wahoo.controls.fail({ answer: 503, times: 1000 });
   await wahoo.sync();
   await server.drainJobs();
   for (let retry = 1; retry < 7; retry++) {
@@ -307,6 +307,7 @@ test('an outage shows as an error, and the import goes on when it ends', async (
     problem: 'provider-failing',
     progress: { resumesAt: expect.any(String) },
   });
+  await wahoo.controls.reset();
   await finish(wahoo);
   expect((await wahoo.status()).state).toBe('linked');
 });

@@ -40,6 +40,10 @@ describe.each(providerId.options)('%s', (provider) => {
     await until(async () => (await rides()).filter(isWhole).length >= count, 50);
     await finish();
   }
+  async function disconnect(choice: 'keep' | 'delete') {
+    await athlete.rider.call('disconnectProvider', { params, query: { rides: choice } });
+    await server.drainJobs();
+  }
   const rides = () => allRides(athlete.rider);
   const names = async () => (await rides()).map(({ name }) => name);
   const authorizeUrl = async (rider = athlete.rider) =>
@@ -47,8 +51,9 @@ describe.each(providerId.options)('%s', (provider) => {
 
   afterEach(async () => {
     expect(await athlete.controls.violations()).toEqual([]);
-    await athlete.rider.call('disconnectProvider', { params, query: { rides: 'delete' } });
-    await server.drainJobs();
+    const wasLinked = (await athlete.status()).state === 'linked';
+    await disconnect('delete');
+    if (wasLinked) expect(await athlete.controls.isAuthorized(athlete.key)).toBe(false);
     await athlete.controls.reset();
   });
 
@@ -172,18 +177,16 @@ describe.each(providerId.options)('%s', (provider) => {
     expect(await rides()).toMatchObject([{ streamState: 'ready' }, before]);
   });
 
-  test.each([
-    ['keep', 1],
-    ['delete', 0],
-  ] as const)('disconnecting with "%s" gives the grant back', async (choice, rideCount) => {
+  test('disconnecting gives the grant back, and keeps or deletes the rides', async () => {
     await linkedAthlete([plan(1)]);
     await athlete.controls.expireTokens(athlete.key);
-    await athlete.rider.call('disconnectProvider', { params, query: { rides: choice } });
-    await server.drainJobs();
-
+    await disconnect('keep');
     expect(await athlete.controls.isAuthorized(athlete.key)).toBe(false);
-    expect(await athlete.status()).toMatchObject({ state: 'not-linked', rideCount });
-    expect(await rides()).toHaveLength(rideCount);
+    expect(await athlete.status()).toMatchObject({ state: 'not-linked', rideCount: 1 });
+    expect(await rides()).toMatchObject([{ streamState: 'ready' }]);
+
+    await disconnect('delete');
+    expect(await rides()).toEqual([]);
   });
 
   test('a refusal on the consent page returns to the app and links nothing', async () => {

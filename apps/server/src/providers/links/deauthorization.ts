@@ -38,7 +38,10 @@ export async function deauthorize(engine: Engine, job: Deauthorization): Promise
       if (job.isRefreshed) return;
     }
   }
-  const fresh = await unless(['revoked'], refreshTokens(provider, tokens, engine.clock.now()));
+  const fresh = await unless(
+    ['revoked', 'revoked-or-refused'],
+    refreshTokens(provider, tokens, engine.clock.now()),
+  );
   // The fresh tokens go into a job of their own, as a retry of this one would lack them.
   if (fresh) {
     const tokensEnc = sealTokens(engine, fresh);

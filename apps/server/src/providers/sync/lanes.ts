@@ -2,7 +2,7 @@ import { abandonStreams } from '../../rides/copies.ts';
 import { endLink } from '../links/ending.ts';
 import { canReadRides, changeLink } from '../links/queries.ts';
 import { runTasks } from './fetching.ts';
-import { wake, type Lane } from './jobs.ts';
+import { wake } from './jobs.ts';
 import { listNextPage } from './listing.ts';
 import { hasPushes, savePushes } from './pushes.ts';
 import { commit, type Step } from './step.ts';

@@ -15,9 +15,11 @@ export const UNTROUBLED = {
   resumesAt: null,
 } as const;
 
-export const permissionColumns = (missingPermissions: Permission[]) => ({
+export const permissionColumns = (
+  missingPermissions: Permission[],
+): Pick<Link, 'missingPermissions' | 'problem'> => ({
   missingPermissions,
-  problem: missingPermissions.includes('rides') ? ('permission-missing' as const) : null,
+  problem: missingPermissions.includes('rides') ? 'permission-missing' : null,
 });
 
 interface Setback {
