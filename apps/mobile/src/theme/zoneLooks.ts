@@ -7,7 +7,9 @@ export interface ZoneLook {
 const LIGHT_INK = '#ffffff';
 const DARK_INK = '#191c1e';
 
-const grey = { color: '#68737d', ink: LIGHT_INK };
+export const ZONE_GREY = '#68737d';
+
+const grey = { color: ZONE_GREY, ink: LIGHT_INK };
 const blue = { color: '#2f74b5', ink: LIGHT_INK };
 const green = { color: '#2b8350', ink: LIGHT_INK };
 const yellow = { color: '#dcae1d', ink: DARK_INK };

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
-import { Gesture, PointerType, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType, State, type ComposedGesture } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { indexAt, stretchBetween, type Ruler } from './ruler';
@@ -52,9 +52,11 @@ export function scrubGesture(scrub: Scrub, track: Track): ComposedGesture {
     })
     .onStart(({ x }) => dragTo(x))
     .onUpdate(({ x }) => dragTo(x))
-    .onEnd(({ x }, isLifted) => {
-      // A quick drag off the plot's edge gives no last update.
-      if (isLifted) dragTo(x);
+    .onTouchesUp(({ state, changedTouches }) => {
+      // On the web, the move that crosses the plot's edge gives no update.
+      if (state === State.ACTIVE) dragTo(changedTouches[0].x);
+    })
+    .onEnd(() => {
       if (isSelecting.get()) scheduleOnRN(select, band.get());
     });
   const tap = Gesture.Tap()

@@ -7,7 +7,6 @@ import QueryView from '../../ui/QueryView';
 import Skeleton from '../../ui/Skeleton';
 import ChartsSection from './charts/ChartsSection';
 import LoadSection from './load/LoadSection';
-import LoadGlance from './LoadGlance';
 import RideCards from './RideCards';
 import RideHeading from './RideHeading';
 import RideLayout from './RideLayout';
@@ -71,9 +70,7 @@ const RideBody = ({ ride }: Props): ReactElement => {
     <>
       <RideLayout
         heading={<RideHeading ride={ride} canWatch={canWatch} />}
-        glance={(showLoad) =>
-          canWatch && hasZones(ride) && <LoadGlance ride={ride} onPress={showLoad} />
-        }
+        glanceOf={canWatch && hasZones(ride) ? ride : null}
         route={route}
         effort={hasLoad(ride) ? effort : null}
         charts={charts}

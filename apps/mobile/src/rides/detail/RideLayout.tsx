@@ -1,13 +1,15 @@
 // One scrolling surface on a phone. A wide screen has two, so that zones stand beside the charts.
+import type { RideDetail } from '@terrain/contract';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, useColors } from '../../theme/tokens';
+import LoadGlance from './LoadGlance';
 
 type Props = {
   heading: ReactNode;
-  /** Given the action that scrolls to the load. Shown only where the load is out of sight. */
-  glance: (showLoad: () => void) => ReactNode;
+  /** The ride to sum up above the map, where its load is out of sight. */
+  glanceOf: RideDetail | null;
   route: ReactNode;
   /** Null when the ride has neither load nor zones to show. */
   effort: ((isFirst: boolean) => ReactNode) | null;
@@ -18,7 +20,7 @@ type Props = {
 const TWO_COLUMNS_FROM = 960;
 const MARGIN = 10;
 
-const RideLayout = ({ heading, glance, route, effort, charts, cards }: Props): ReactElement => {
+const RideLayout = ({ heading, glanceOf, route, effort, charts, cards }: Props): ReactElement => {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
@@ -49,7 +51,7 @@ const RideLayout = ({ heading, glance, route, effort, charts, cards }: Props): R
         <View ref={page} collapsable={false} style={styles.page}>
           <View style={surface}>
             {heading}
-            {glance(showLoad)}
+            {glanceOf && <LoadGlance ride={glanceOf} onPress={showLoad} />}
             {route}
             {effort && (
               <View ref={loadPart} collapsable={false} style={styles.stack}>

@@ -9,7 +9,9 @@ import { clamp } from '../../plots/labels';
 import type { Lighting } from '../../plots/trace/LitStretches';
 import TracePlot from '../../plots/trace/TracePlot';
 import type { Scrub } from '../../plots/trace/useScrub';
+import TierScope from '../../theme/TierScope';
 import { useColors } from '../../theme/tokens';
+import { ZONE_GREY } from '../../theme/zoneLooks';
 import Absence from './Absence';
 import { useProfile } from './charts/useTraces';
 import type { Samples } from './samples';
@@ -45,13 +47,18 @@ const RouteSection = ({ ride, samples, scrub, lighting, selection }: Props): Rea
     <>
       {samples.hasRoute && (
         <View style={styles.map}>
-          <RouteMap
-            stream={samples.stream}
-            highlights={highlights}
-            highlightColor={lighting?.color ?? colors.onSurface}
-            cursorIdx={scrub.cursorIdx}
-            height={height}
-          />
+          {/* A tier's colour may be a zone's too, so the route turns grey under a lit zone. */}
+          <TierScope tier={lighting ? null : ride.tier}>
+            <RouteMap
+              stream={samples.stream}
+              highlights={highlights}
+              highlightColor={
+                !lighting || lighting.color === ZONE_GREY ? colors.onSurface : lighting.color
+              }
+              cursorIdx={scrub.cursorIdx}
+              height={height}
+            />
+          </TierScope>
         </View>
       )}
       {!samples.hasRoute && ride.kind !== 'indoor' && (

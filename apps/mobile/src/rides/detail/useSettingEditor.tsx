@@ -1,5 +1,5 @@
 import type { RideDetail, ThresholdKind } from '@terrain/contract';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useViewer } from '../../api/useViewer';
 import { promptSignIn } from '../../stores/prompts';
 import ThresholdsSheet, { type ThresholdEdit } from '../../thresholds/ThresholdsSheet';
@@ -16,14 +16,15 @@ interface SettingEditor {
 export function useSettingEditor(ride: RideDetail): SettingEditor {
   const { hasActions, isDemo } = useViewer();
   const [edit, setEdit] = useState<ThresholdEdit | null>(null);
-  const editSetting = useMemo(() => {
-    if (!ride.isOwn || !hasActions) return undefined;
-    if (isDemo) return () => promptSignIn();
-    return (kind: ThresholdKind) =>
-      setEdit({ kind, isUnset: !ride[SETTING_OF[kind]], rideDate: ride.localDate });
-  }, [ride, hasActions, isDemo]);
+  const editSetting = useCallback(
+    (kind: ThresholdKind) => {
+      if (isDemo) promptSignIn();
+      else setEdit({ kind, isUnset: !ride[SETTING_OF[kind]], rideDate: ride.localDate });
+    },
+    [ride, isDemo, setEdit],
+  );
   return {
-    editSetting,
+    editSetting: ride.isOwn && hasActions ? editSetting : undefined,
     editor: edit && <ThresholdsSheet {...edit} onDismiss={() => setEdit(null)} />,
   };
 }
