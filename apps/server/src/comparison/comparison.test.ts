@@ -4,6 +4,7 @@ import { copyOf, giveCopies } from '../testing/copies.ts';
 import { subscribe } from '../testing/riderSteps.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
 import { compareRider } from './comparison.ts';
+import { fieldReader, readOwnSpeeds } from './speeds.ts';
 
 const server = await serverForThisFile({ clock: testClock('2026-06-30T12:00:00Z') });
 
@@ -64,11 +65,24 @@ test('rides known only from an owner-only source stay out, and nine riders are t
     ...server.services,
     sources: { ...sources, strava: { ...sources.strava, ownerOnly: true } },
   };
-  const [flat] = await compareRider(strict, own.id);
+  const [flat] = compareRider(
+    own.id,
+    await readOwnSpeeds(strict, own.id),
+    await fieldReader(strict)(),
+  );
   expect(flat).toMatchObject({ riderCount: 9, medianSpeedMs: null, percentile: null });
 });
 
 test('it needs the subscription', async () => {
   const rider = await server.signIn();
   await expect(rider.call('getComparison')).rejects.toMatchObject({ status: 402 });
+});
+
+test('a small field is read afresh, and a large one is kept', async () => {
+  const [small, large] = [100, 10].map((minKept) => fieldReader(server.services, minKept));
+  const before = await small();
+  await large();
+  await riderWith(...ridesAt(20));
+  expect(await small()).toHaveLength(before.length + 1);
+  expect(await large()).toHaveLength(before.length);
 });
