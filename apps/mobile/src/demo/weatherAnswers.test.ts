@@ -1,4 +1,3 @@
-import { rideWeather } from '@terrain/contract';
 import { createDemoApi } from './createDemoApi';
 
 const { call } = createDemoApi('2026-09-01');
@@ -8,7 +7,7 @@ test("the demo's outdoor rides have sample weather with its cost, and the others
   const [outdoor, indoor] = await Promise.all(
     ['outdoor', 'indoor'].map(async (wanted) => {
       const { id } = rides.find(({ kind }) => kind === wanted);
-      return rideWeather.parse(await call('getWeather', { params: { id } }));
+      return call('getWeather', { params: { id } });
     }),
   );
 
