@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MIN_SEGMENT_LENGTH_M, shapeOf, type SegmentShape } from '@terrain/analytics';
 import type { NewSegment, Segment } from '@terrain/contract';
 import { notFound, Refusal } from '../platform/refusal.ts';
@@ -41,14 +42,14 @@ export async function createSegment(
   const { db, jobs, clock } = services;
   const { userId } = viewer;
   const shape = await drawnShape(services, viewer, drawn);
-  const { id } = await inRiderTransaction(db, userId, async (trx) => {
+  const id = randomUUID();
+  await inRiderTransaction(db, userId, async (trx) => {
     const startAfter = new Date(clock.now().getTime() + MATCHING_GRACE_MS);
-    await jobs.send(finishMatchingJob, { userId }, { trx, startAfter });
-    return trx
+    await jobs.send(finishMatchingJob, { userId, segmentId: id }, { trx, startAfter });
+    await trx
       .insertInto('segments')
-      .values({ userId, name: drawn.name, ...shape, isPrivate: true, isMatched: false })
-      .returning('id')
-      .executeTakeFirstOrThrow();
+      .values({ id, userId, name: drawn.name, ...shape, isPrivate: true, isMatched: false })
+      .execute();
   });
   await matchHistory(db, matcher, userId, id);
   return readSegment(db, userId, id);

@@ -5,7 +5,7 @@ import { createSegment, deleteSegment } from './drawing.ts';
 import { listRideEfforts } from './efforts.ts';
 import { finishMatchingJob, updateEffortsJob } from './jobs.ts';
 import { startMatcher } from './matcher.ts';
-import { matchUnmatchedRides, matchUnmatchedSegments } from './matching.ts';
+import { matchHistory, matchUnmatchedRides } from './matching.ts';
 import { placeProviderEfforts, removeUnriddenSegments } from './placing.ts';
 
 export function segmentsFeature(services: Services): Feature {
@@ -29,7 +29,9 @@ export function segmentsFeature(services: Services): Feature {
         await placeProviderEfforts(db, userId);
         await matchUnmatchedRides(db, matcher, userId);
       });
-      work(finishMatchingJob, ({ userId }) => matchUnmatchedSegments(db, matcher, userId));
+      work(finishMatchingJob, ({ userId, segmentId }) =>
+        matchHistory(db, matcher, userId, segmentId),
+      );
     },
     stop: () => matcher.close(),
   };

@@ -22,14 +22,16 @@ const ridesWithTracks = (db: Db, userId: string) =>
 async function drawnCourses(
   db: Db,
   userId: string,
-  segmentId?: string,
+  unmatchedId?: string,
 ): Promise<MatchTask['courses']> {
   const segments = await db
     .selectFrom('segments')
     .select(['id', 'polyline', 'lengthM'])
     .where('userId', '=', userId)
     .where('provider', 'is', null)
-    .$if(segmentId !== undefined, (query) => query.where('id', '=', segmentId ?? null))
+    .$if(unmatchedId !== undefined, (query) =>
+      query.where('id', '=', unmatchedId ?? null).where('isMatched', '=', false),
+    )
     .$narrowType<{ polyline: NotNull }>()
     .execute();
   return segments.map((segment) => ({ segmentId: segment.id, ...courseOf(segment) }));
@@ -50,6 +52,7 @@ async function saveEfforts(trx: Db, efforts: FoundEffort[]): Promise<void> {
     on conflict do nothing`.execute(trx);
 }
 
+/** Does nothing for a segment that is already matched, or gone. */
 export async function matchHistory(
   db: Db,
   matcher: Matcher,
@@ -57,6 +60,7 @@ export async function matchHistory(
   segmentId: string,
 ): Promise<void> {
   const courses = await drawnCourses(db, userId, segmentId);
+  if (courses.length === 0) return;
   const efforts = await matcher.findEfforts(courses, await ridesWithTracks(db, userId).execute());
   await inRiderTransaction(db, userId, async (trx) => {
     await saveEfforts(trx, efforts);
@@ -66,21 +70,6 @@ export async function matchHistory(
       .where('id', '=', segmentId)
       .execute();
   });
-}
-
-/** Finishes the searches that a crash cut short. */
-export async function matchUnmatchedSegments(
-  db: Db,
-  matcher: Matcher,
-  userId: string,
-): Promise<void> {
-  const unmatched = await db
-    .selectFrom('segments')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('isMatched', '=', false)
-    .execute();
-  for (const { id } of unmatched) await matchHistory(db, matcher, userId, id);
 }
 
 /** Searches the rides that are new, or that show another stream than when last searched. */

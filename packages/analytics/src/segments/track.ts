@@ -31,32 +31,39 @@ const eastScaleAt = (lat: number): number => METRES_PER_DEGREE * Math.cos((lat *
 const lonChange = (from: number, to: number): number =>
   to - from + (to - from > 180 ? -360 : to - from < -180 ? 360 : 0);
 
-export function trackOf(stream: Pick<RideStream, 'lat' | 'lon'>): Track {
-  const capacity = stream.lat && stream.lon ? stream.lat.length : 0;
-  const sampleIdx = new Uint32Array(capacity);
-  const [lat, lon, alongM] = [0, 0, 0].map(() => new Float64Array(capacity));
-  let count = 0;
+function distancesAlong(lat: Float64Array, lon: Float64Array): Float64Array {
+  const alongM = new Float64Array(lat.length);
   let anchor = 0;
   let eastScale = 0;
-  for (let i = 0; stream.lat && stream.lon && i < capacity; i++) {
-    if (Number.isNaN(stream.lat[i] + stream.lon[i])) continue;
-    sampleIdx[count] = i;
-    lat[count] = stream.lat[i];
-    lon[count] = stream.lon[i];
-    if (count % 256 === 0) eastScale = eastScaleAt(lat[count]);
-    const north = (lat[count] - lat[anchor]) * METRES_PER_DEGREE;
-    const east = lonChange(lon[anchor], lon[count]) * eastScale;
+  for (let i = 1; i < lat.length; i++) {
+    if (i % 256 === 1) eastScale = eastScaleAt(lat[i]);
+    const north = (lat[i] - lat[anchor]) * METRES_PER_DEGREE;
+    const east = lonChange(lon[anchor], lon[i]) * eastScale;
     const strideM = Math.sqrt(north * north + east * east);
-    alongM[count] = Math.max(alongM[anchor] + strideM, count ? alongM[count - 1] : 0);
-    if (strideM >= STRIDE_M) anchor = count;
-    count++;
+    const reachedM = alongM[anchor] + strideM;
+    alongM[i] = reachedM > alongM[i - 1] ? reachedM : alongM[i - 1];
+    if (strideM >= STRIDE_M) anchor = i;
   }
-  return {
-    sampleIdx: sampleIdx.subarray(0, count),
-    lat: lat.subarray(0, count),
-    lon: lon.subarray(0, count),
-    alongM: alongM.subarray(0, count),
-  };
+  return alongM;
+}
+
+export function trackOf(stream: Pick<RideStream, 'lat' | 'lon'>): Track {
+  const none = new Float64Array(0);
+  const [allLat, allLon] = stream.lat && stream.lon ? [stream.lat, stream.lon] : [none, none];
+  const located = new Uint32Array(allLat.length);
+  let count = 0;
+  for (let i = 0; i < allLat.length; i++) {
+    if (!Number.isNaN(allLat[i] + allLon[i])) located[count++] = i;
+  }
+  const sampleIdx = located.subarray(0, count);
+  // Most rides lack no position, or only their first few, and then need no copy.
+  const isUnbroken = sampleIdx[count - 1] - sampleIdx[0] === count - 1;
+  const [lat, lon] = [allLat, allLon].map((all) =>
+    isUnbroken
+      ? all.subarray(sampleIdx[0], sampleIdx[0] + count)
+      : new Float64Array(count).map((_, i) => all[sampleIdx[i]]),
+  );
+  return { sampleIdx, lat, lon, alongM: distancesAlong(lat, lon) };
 }
 
 /** The value at a fractional index. */
@@ -96,6 +103,15 @@ function passOf(approaches: { at: number; missM: number }[]): Pass {
   return { arrival: closest[0].at, departure: closest[closest.length - 1].at, missM };
 }
 
+/** Skips the lines that lie wholly north or south of a band, which is nearly all of a ride. */
+function nextLevelWith(lat: Float64Array, middle: number, reach: number, from: number): number {
+  const [south, north, last] = [middle - reach, middle + reach, lat.length - 1];
+  let i = from + 1;
+  if (lat[from] > north) while (i < last && lat[i] > north) i++;
+  else if (lat[from] < south) while (i < last && lat[i] < south) i++;
+  return i - 1;
+}
+
 /** Each time that the line between the samples comes within the radius of a place, in order. */
 export function passesOf(track: Track, place: Position, radiusM = MATCH_RADIUS_M): Pass[] {
   const { lat, lon } = track;
@@ -103,6 +119,7 @@ export function passesOf(track: Track, place: Position, radiusM = MATCH_RADIUS_M
   const passes: Pass[] = [];
   let approaches: Parameters<typeof passOf>[0] = [];
   for (let i = 0; i + 1 < lat.length; i++) {
+    if (approaches.length === 0) i = nextLevelWith(lat, place.lat, radiusM / METRES_PER_DEGREE, i);
     const y = (lat[i] - place.lat) * METRES_PER_DEGREE;
     const dy = (lat[i + 1] - lat[i]) * METRES_PER_DEGREE;
     if (Math.abs(y) - Math.abs(dy) <= radiusM) {
