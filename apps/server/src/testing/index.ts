@@ -1,4 +1,4 @@
-export { ApiError, type Client, type Rider } from './client.ts';
+export type { Client, Rider } from './client.ts';
 export { testClock } from './clock.ts';
 export { startTestServer, type TestServer } from './testServer.ts';
 export {

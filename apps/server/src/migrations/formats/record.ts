@@ -52,7 +52,7 @@ for (const [authorization, paths] of Object.entries(pathsByAuthorization)) {
   for (const path of paths) {
     const response = await server.client(authorization).fetch(path);
     if (!response.ok) throw new Error(`${path} answered ${response.status}`);
-    reads.push({ authorization, path, reply: await response.json() });
+    reads.push({ authorization, path, reply: (await response.json()) as unknown });
   }
 }
 

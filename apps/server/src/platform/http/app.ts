@@ -52,9 +52,10 @@ export async function buildApp(
   features: Feature[],
 ): Promise<FastifyInstance> {
   const { config } = services;
+  const loggerInstance: FastifyBaseLogger = services.log;
   const app = Fastify({
     serverFactory: () => server,
-    loggerInstance: services.log as FastifyBaseLogger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     bodyLimit: 2 ** 20,

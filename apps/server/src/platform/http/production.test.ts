@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { APPLE_ENV } from '../../testing/apple.ts';
 import { startTestServer } from '../../testing/index.ts';
 import { Refusal } from '../refusal.ts';
 
@@ -7,6 +8,7 @@ const PRODUCTION = {
   HOST: '127.0.0.1',
   SECRET_KEY: 'k'.repeat(32),
   SAMPLE_RIDES: '',
+  SAMPLE_RIDERS: '',
 };
 
 /** Takes any token as a rider's id, since production has no stand-in to sign in with. */
@@ -33,6 +35,13 @@ test('a start that lacks settings names them all', async () => {
   const env = { ...PRODUCTION, SECRET_KEY: '', SAMPLE_RIDES: '5' };
   const { message } = await startTestServer({ env }).catch((error) => error);
   for (const name of ['SECRET_KEY', 'SAMPLE_RIDES', 'APPLE_']) expect(message).toContain(name);
+});
+
+test('with its settings the whole server starts, and takes no made-up token', async () => {
+  const whole = await startTestServer({ env: { ...PRODUCTION, ...APPLE_ENV } });
+  onTestFinished(() => whole.stop());
+  await expect(whole.signIn()).rejects.toMatchObject({ code: 'sign-in-refused' });
+  expect(await whole.client().call('getServiceInfo')).toMatchObject({ hasSampleTiles: false });
 });
 
 test('no stand-in is served, and other origins get no CORS grant', async () => {
