@@ -124,3 +124,20 @@ test('last week is judged against the weeks before, with the share that had powe
   expect(await screen.findByText(/^A hard week: 50% above the 200 TSS/)).toBeOnTheScreen();
   expect(screen.getByText(/^50% of the riding time had power/)).toBeOnTheScreen();
 });
+
+test('the sheets change the filter and the range on a phone, and its plots draw', async () => {
+  const rides = [{ day: today - 200 }, { day: today, kind: 'ebike' as const }, { day: today }];
+  await open('Volume', { replies: { getHistory: aHistory(rides) } });
+  for (const plot of screen.getAllByRole('img', { name: /\d/ })) {
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 300, height: 180 } } });
+  }
+  await press('Filter, All rides');
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Outdoor' }));
+  await press('Done');
+  expect(screen.getByRole('img', { name: /^Distance.* 60.0 km in all/ })).toBeOnTheScreen();
+
+  await press('All time, By week');
+  fireEvent.press(await screen.findByRole('radio', { name: '12 weeks' }));
+  await press('Done');
+  expect(screen.getByRole('img', { name: /^Distance.* 30.0 km in all/ })).toBeOnTheScreen();
+});

@@ -38,6 +38,3 @@ export function finestUnitFor(range: DayRange, maxPeriods: number): PeriodUnit {
   const fits = (unit: PeriodUnit) => daysIn(range) / MEAN_PERIOD_DAYS[unit] <= maxPeriods;
   return PERIOD_UNITS.find(fits) ?? 'year';
 }
-
-/** The `days` days that end on `to`. */
-export const daysUpTo = (to: Day, days: number): DayRange => ({ from: to - days + 1, to });

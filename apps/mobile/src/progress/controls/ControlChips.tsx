@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import BarChip from '../../ui/BarChip';
 import CalendarDialog from '../../ui/CalendarDialog';
-import ControlSheet, { type Sheet } from './ControlSheet';
+import DialogFrame from '../../ui/DialogFrame';
 import FilterChoices from './FilterChoices';
 import RangeChoices from './RangeChoices';
 import { useView } from './viewContext';
@@ -12,7 +12,7 @@ import { useView } from './viewContext';
 const ControlChips = (): ReactElement => {
   const { t } = useTranslation();
   const view = useView();
-  const [open, setOpen] = useState<Sheet>(null);
+  const [open, setOpen] = useState<'range' | 'filter' | 'dates' | null>(null);
   const { range, filter } = view.choices;
   return (
     <>
@@ -33,11 +33,18 @@ const ControlChips = (): ReactElement => {
         isActive={isFiltering(filter)}
         onPress={() => setOpen('filter')}
       />
-      {open === 'range' && (
-        <ControlSheet title={t('progress.range.title')} Choices={RangeChoices} onOpen={setOpen} />
-      )}
-      {open === 'filter' && (
-        <ControlSheet title={t('progress.filter.title')} Choices={FilterChoices} onOpen={setOpen} />
+      {(open === 'range' || open === 'filter') && (
+        <DialogFrame
+          isSheet
+          title={t(`progress.${open}.title`)}
+          dismissLabel={t('progress.done')}
+          onDismiss={() => setOpen(null)}>
+          {open === 'range' ? (
+            <RangeChoices view={view} onPickDates={() => setOpen('dates')} />
+          ) : (
+            <FilterChoices view={view} />
+          )}
+        </DialogFrame>
       )}
       {open === 'dates' && (
         <CalendarDialog

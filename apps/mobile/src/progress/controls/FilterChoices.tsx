@@ -8,11 +8,12 @@ import Legend from '../../plots/Legend';
 import { TYPE } from '../../theme/tokens';
 import PillAction from '../../ui/PillAction';
 import { filterEntries } from './filterEntries';
-import { useView } from './viewContext';
+import type { ProgressView } from './useProgressView';
 
-const FilterChoices = (): ReactElement => {
+type Props = { view: ProgressView };
+
+const FilterChoices = ({ view }: Props): ReactElement => {
   const { t } = useTranslation();
-  const view = useView();
   const { groups, choices, choose, filtered, history } = view;
   const parts = [
     {

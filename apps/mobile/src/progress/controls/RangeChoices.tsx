@@ -8,16 +8,17 @@ import { TYPE } from '../../theme/tokens';
 import ChoiceRow from '../../ui/ChoiceRow';
 import ChoiceToggle from '../../ui/ChoiceToggle';
 import { RANGE_PRESETS } from './choices';
-import type { ChoicesProps } from './ControlSheet';
-import { useView } from './viewContext';
+import type { ProgressView } from './useProgressView';
+
+type Props = { view: ProgressView; onPickDates: () => void };
 
 const GROUPINGS = (['auto', ...PERIOD_UNITS] as const).map((value) => ({
   value,
   label: t(`progress.grouping.${value}`),
 }));
 
-const RangeChoices = ({ onOpen }: ChoicesProps): ReactElement => {
-  const { choices, choose, rangeLabel } = useView();
+const RangeChoices = ({ view, onPickDates }: Props): ReactElement => {
+  const { choices, choose, rangeLabel } = view;
   const isCustom = typeof choices.range !== 'string';
   return (
     <>
@@ -36,7 +37,7 @@ const RangeChoices = ({ onOpen }: ChoicesProps): ReactElement => {
           label={t('progress.range.custom')}
           hint={isCustom ? rangeLabel : t('progress.range.custom-hint')}
           isChecked={isCustom}
-          onPress={() => onOpen('dates')}
+          onPress={onPickDates}
         />
       </View>
       <Text style={TYPE.title}>{t('progress.grouping.title')}</Text>

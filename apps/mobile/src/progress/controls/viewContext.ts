@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { ProgressView } from './useProgressView';
 
-/** Carries the view past the bar, the sub-tabs and dialog frames, which a new range leaves as they are. */
+/** Carries the view past the bar and the sub-tabs, which a new range leaves as they are. */
 export const ViewContext = createContext<ProgressView | null>(null);
 
 export function useView(): ProgressView {
