@@ -5,6 +5,8 @@ import { lengthOf, type Ruler } from '../../../plots/trace/ruler';
 const SLOTS = 300;
 /** A gap of up to this share of a slot is too fine to see. */
 const BRIDGED_SHARE = 0.25;
+/** Its multiples break ties between slots evenly along the ride. */
+const GOLDEN_RATIO = 1.618;
 
 /**
  * Where a ride was spent from `floor` up to `ceiling`. Power leaves and enters a zone every few
@@ -18,7 +20,12 @@ export function zoneStretches(
   ceiling: number,
 ): Stretch[] {
   const slotS = Math.ceil(lengthOf(time) / SLOTS);
-  const slots = Array.from({ length: SLOTS }, () => ({ seconds: 0, startIdx: 0, endIdx: 0 }));
+  const slots = Array.from({ length: SLOTS }, (_, i) => ({
+    seconds: 0,
+    startIdx: 0,
+    endIdx: 0,
+    draw: (i * GOLDEN_RATIO) % 1,
+  }));
   let zoneS = 0;
   for (let i = 1; i < time.length; i++) {
     const seconds = time[i] - time[i - 1];
@@ -31,17 +38,17 @@ export function zoneStretches(
   }
 
   const used = slots.filter((slot) => slot.seconds > 0);
+  const richestFirst = [...used].sort((a, b) => b.seconds - a.seconds || a.draw - b.draw);
+  const lit = new Set<(typeof slots)[number]>();
   let litS = 0;
-  let leastLitS = 0;
-  for (const slot of [...used].sort((a, b) => b.seconds - a.seconds)) {
+  for (const slot of richestFirst) {
     if (litS >= zoneS) break;
     litS += time[slot.endIdx] - time[slot.startIdx];
-    leastLitS = slot.seconds;
+    lit.add(slot);
   }
 
   const stretches: Stretch[] = [];
-  for (const { seconds, startIdx, endIdx } of used) {
-    if (seconds < leastLitS) continue;
+  for (const { startIdx, endIdx } of used.filter((slot) => lit.has(slot))) {
     const last = stretches[stretches.length - 1];
     if (last && time[startIdx] - time[last.endIdx] <= slotS * BRIDGED_SHARE) last.endIdx = endIdx;
     else stretches.push({ startIdx, endIdx });

@@ -19,7 +19,7 @@ test('stray seconds all through a ride do not light all of it', () => {
   const watts = time.map((s) => (isClimb(s) !== (s % 8 === 0 && s % 5 < 3) ? 240 : 150));
   const stretches = zoneStretches(time, watts, 225, 263);
   expect(stretches.some(({ startIdx, endIdx }) => startIdx <= 2401 && endIdx >= 3599)).toBe(true);
-  expect(litSeconds(stretches)).toBeLessThan(time.length / 2);
+  expect(litSeconds(stretches)).toBeLessThan(1.15 * watts.filter((value) => value === 240).length);
 });
 
 test('the histogram leaves out coasting, splits a bin at a zone’s edge and gathers the tail', () => {
