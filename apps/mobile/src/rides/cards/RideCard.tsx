@@ -27,7 +27,7 @@ type Props = {
 
 const RideCard = ({ ride, trend, header, footer, onPress }: Props): ReactElement => {
   const navigation = useNavigation();
-  const { climbRate } = useUnits();
+  const { climbRate, power, heartRate } = useUnits();
   const text = useRideText(ride, trend);
   const { color } = tierLook(ride.tier);
   const lengthS = ride.elapsedS ?? ride.movingS;
@@ -67,6 +67,15 @@ const RideCard = ({ ride, trend, header, footer, onPress }: Props): ReactElement
                   <Icon source="speedometer" size={16} color={color} />
                   <Text style={styles.figure}>{text.speed}</Text>
                   {trend && <TrendBadge trend={trend} />}
+                </View>
+              )}
+              {ride.avgPowerW !== null && (
+                <View style={styles.line}>
+                  <Icon source="lightning-bolt" size={16} color={color} />
+                  <Text style={styles.figure}>{power.text(ride.avgPowerW)}</Text>
+                  {ride.avgHr !== null && (
+                    <Text style={TYPE.caption}>{heartRate.text(ride.avgHr)}</Text>
+                  )}
                 </View>
               )}
             </View>
