@@ -47,6 +47,13 @@ test.each(['0000-01-01T00:00:00.000Z', `2026-01-01T00:00:00.${'1'.repeat(135)}Z`
   },
 );
 
+test('an empty parameter is one left out', async () => {
+  expect(await (await rider.fetch('/rides?tier=&cursor=')).json()).toMatchObject({
+    rides: [{ id }],
+  });
+  expect((await rider.fetch('/segments?cursor=&limit=')).status).toBe(200);
+});
+
 test('null unsets a dated setting, so the rider can be sent back as it came', async () => {
   await rider.call('updateMe', { body: { ftpW: 250, from: '2020-01-01' } });
   const me = await rider.call('updateMe', { body: { ftpW: null } });

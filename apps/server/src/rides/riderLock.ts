@@ -1,3 +1,4 @@
+import { inTransaction } from '../platform/database/transaction.ts';
 import type { Db } from '../platform/schema.ts';
 
 /**
@@ -19,7 +20,7 @@ export function inRiderTransaction<Result>(
   userId: string,
   change: (trx: Db) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
+  return inTransaction(db, async (trx) => {
     await lockRider(trx, userId);
     return change(trx);
   });

@@ -44,12 +44,19 @@ function acceptEmptyJson(app: FastifyInstance): void {
   );
 }
 
+/** `?tier=&cursor=` asks for no tier and no cursor. */
+async function dropEmptyParameters(request: FastifyRequest): Promise<void> {
+  const given = Object.entries(request.query as object).filter(([, value]) => value !== '');
+  request.query = Object.fromEntries(given);
+}
+
 export async function serveContract(
   app: FastifyInstance,
   services: Services,
   features: Feature[],
 ): Promise<void> {
   acceptEmptyJson(app);
+  app.addHook('preValidation', dropEmptyParameters);
   // The handler of an upload sets the size limit, since it must name it.
   await app.register(multipart, { limits: { fileSize: Infinity, parts: 10, fieldSize: 1024 } });
 

@@ -4,6 +4,8 @@ import { Refusal, storageFull } from '../refusal.ts';
 
 /** The system's and PostgreSQL's codes for a full disk. */
 const DISK_FULL = new Set(['ENOSPC', 'EDQUOT', '53100']);
+/** A foreign key's code: the row that a call found was deleted before the call could add to it. */
+const PARENT_GONE = '23503';
 const DATABASE_AWAY_CODE = /^(E(CONN\w+|PIPE)|57P0[123]|08\w{3})$/;
 const DATABASE_AWAY_MESSAGE = /^connect E|Connection terminated|connection error|trying to connect/;
 
@@ -18,6 +20,7 @@ function refusalFor(error: FastifyError, bodyLimit: number): Refusal {
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal('invalid-request', error.message);
   }
+  if (error.code === PARENT_GONE) return new Refusal('not-found', 'It has just been deleted');
   if (DISK_FULL.has(error.code)) return storageFull();
   if (DATABASE_AWAY_CODE.test(error.code) || DATABASE_AWAY_MESSAGE.test(error.message)) {
     return new Refusal('unavailable', 'The database cannot be reached; try again shortly');

@@ -10,6 +10,16 @@ const inAnHour = () => new Date(+clock.now() + 3_600_000);
 
 let server, ran;
 
+async function newRiderId() {
+  const rider = { appleSub: crypto.randomUUID(), displayName: 'Rider', createdAt: clock.now() };
+  const [{ id }] = await server.services.db
+    .insertInto('users')
+    .values(rider)
+    .returning('id')
+    .execute();
+  return id;
+}
+
 beforeAll(async () => {
   const feature = () => ({
     jobs(work) {
@@ -53,12 +63,13 @@ test('announcements collapse while their job waits', async () => {
 
 test('a deferred job waits, until one with its key is wanted now', async () => {
   const { jobs } = server.services;
-  await jobs.send(keyed, { userId: 'a' }, { startAfter: inAnHour() });
+  const userId = await newRiderId();
+  await jobs.send(keyed, { userId }, { startAfter: inAnHour() });
   await server.drainJobs();
   expect(ran).toEqual([]);
-  await jobs.send(keyed, { userId: 'a' });
+  await jobs.send(keyed, { userId });
   await server.drainJobs();
-  expect(ran).toEqual(['keyed a']);
+  expect(ran).toEqual([`keyed ${userId}`]);
 });
 
 test("one rider's backlog does not hold up another rider", async () => {
@@ -71,6 +82,13 @@ test("one rider's backlog does not hold up another rider", async () => {
   expect(ran.indexOf('light')).toBeLessThan(5);
 });
 
+test('no job is left waiting for a rider who is gone', async () => {
+  const userId = crypto.randomUUID();
+  await server.services.jobs.send(plain, { userId }, { startAfter: inAnHour() });
+  await server.runDeferredJobs();
+  expect(ran).toEqual([]);
+});
+
 test('a failed job is tried again', async () => {
   await server.services.jobs.send(flaky, {});
   await server.drainJobs();
@@ -80,11 +98,12 @@ test('a failed job is tried again', async () => {
 
 test("waiting jobs outlast a restart, but not their rider's removal", async () => {
   const { db, jobs } = server.services;
-  await jobs.send(plain, { userId: 'stays' }, { startAfter: inAnHour() });
-  await jobs.send(plain, { userId: 'leaves' }, { startAfter: inAnHour() });
-  await jobs.removeAllOf('leaves', db);
+  const [stays, leaves] = [await newRiderId(), await newRiderId()];
+  await jobs.send(plain, { userId: stays }, { startAfter: inAnHour() });
+  await jobs.send(plain, { userId: leaves }, { startAfter: inAnHour() });
+  await jobs.removeAllOf(leaves, db);
   await server.restart();
   await server.runDeferredJobs();
-  expect(ran).toEqual(['stays']);
+  expect(ran).toEqual([stays]);
   expect((await server.client().fetch('/health')).status).toBe(200);
 });

@@ -1,7 +1,12 @@
 import { fromKysely, PgBoss } from 'pg-boss';
 import type { Announcements, Job, Jobs, SendOptions, Work } from '../jobTypes.ts';
 import type { Db } from '../schema.ts';
-import { deleteJobsOf, joinWaitingJob, requeueActiveJobs } from './queueTable.ts';
+import {
+  deleteJobsIfRiderIsGone,
+  deleteJobsOf,
+  joinWaitingJob,
+  requeueActiveJobs,
+} from './queueTable.ts';
 import { Workers, type QueueNeeds, type Registration } from './workers.ts';
 
 const QUEUE_OPTIONS = {
@@ -77,6 +82,7 @@ export class JobQueue implements Jobs {
     const { db, clock } = this.#needs;
     const { name } = job;
     const key = job.keyOf?.(data);
+    const userId = 'userId' in data ? String(data.userId) : undefined;
     // As a delay, so that the injected clock and the database's need not agree.
     const delayS = startAfter ? Math.max(0, (+startAfter - +clock.now()) / 1000) : 0;
     const insert = () =>
@@ -84,13 +90,15 @@ export class JobQueue implements Jobs {
         priority,
         ...(delayS > 0 && { startAfter: Math.ceil(delayS * 1000) / 1000 }),
         ...(key !== undefined && { singletonKey: key }),
-        ...('userId' in data && { group: { id: String(data.userId) } }),
+        ...(userId && { group: { id: userId } }),
         ...(trx && { db: fromKysely(trx.withoutPlugins()) }),
       });
     const join = () => joinWaitingJob(trx ?? db, { name, key: key ?? '', delayS, priority });
 
     // A worker can take the waiting job between the two steps.
     while (!(await insert()) && !(await join()));
+    // A step that was running when its rider was deleted still queues the next.
+    if (userId && !trx) await deleteJobsIfRiderIsGone(db, userId);
     if (delayS === 0) this.#workers.wake(name);
   }
 

@@ -35,6 +35,13 @@ export async function deleteJobsOf(db: Db, userId: string): Promise<void> {
   await sql`delete from pgboss.job_common where group_id = ${userId}`.execute(db);
 }
 
+/** Waits for a deletion under way, which may have looked for the rider's jobs already. */
+export async function deleteJobsIfRiderIsGone(db: Db, userId: string): Promise<void> {
+  await sql`
+    delete from pgboss.job_common where group_id = ${userId}
+      and not exists (select from users where id = ${userId}::uuid for key share)`.execute(db);
+}
+
 /** Only for a database that no other process uses: what is active was cut off. */
 export async function requeueActiveJobs(db: Db): Promise<void> {
   await sql`
