@@ -107,11 +107,4 @@ export default `
   );
   create index on likely_pairs (user_id);
   create index on likely_pairs (second_ride_id);
-
-  create table import_floors (
-    user_id uuid not null references users on delete cascade,
-    source text not null,
-    deleted_at timestamptz not null,
-    primary key (user_id, source)
-  );
 `;

@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { inTransaction } from '../platform/database/transaction.ts';
 import { notFound, Refusal } from '../platform/refusal.ts';
 import { isSameSecret } from './adapter/proofs.ts';
 import type { WebhookEvent } from './adapter/types.ts';
@@ -25,7 +26,7 @@ async function storeEvents(engine: Engine, link: Link, events: WebhookEvent[]): 
   );
   const access = events.findLast((event) => event.kind === 'access-changed');
 
-  await engine.db.transaction().execute(async (trx) => {
+  await inTransaction(engine.db, async (trx) => {
     if (!(await findLink(trx, link.id))) return;
     await noteEvents(trx, link, externalIds);
     await storePushes(trx, link, pushes);

@@ -1,5 +1,5 @@
 import { SAME_RIDE_START_S } from '@terrain/analytics';
-import { providerId, type SourceId } from '@terrain/contract';
+import type { SourceId } from '@terrain/contract';
 import { sql } from 'kysely';
 import { batchesOf, incomingValuesOf, isAnyOf } from '../platform/bulk.ts';
 import type { Db } from '../platform/schema.ts';
@@ -25,8 +25,6 @@ const COPY_COLUMNS = [
   'summary',
   'streamState',
 ] as const;
-
-const IGNORED: SavedCopy = { outcome: 'ignored', rideId: null, copyId: null };
 
 function readNeighbours(trx: Db, userId: string, incoming: IncomingCopy[]): Promise<Copy[]> {
   const margin = sql`make_interval(secs => ${SAME_RIDE_START_S})`;
@@ -93,11 +91,7 @@ async function saveBatch(
   if (plan.outcomes.some(({ outcome, copy }) => outcome === 'duplicate' && copy.summary.bike)) {
     await joinTwinBikes(trx, userId);
   }
-  return plan.outcomes.map(({ outcome, copy }) => ({
-    outcome,
-    rideId: copy.rideId,
-    copyId: copy.id,
-  }));
+  return plan.outcomes.map(({ outcome, copy }) => ({ outcome, rideId: copy.rideId }));
 }
 
 /** The one way in for rides, from every source. Saving the same copy again changes nothing. */
@@ -107,24 +101,14 @@ export async function saveCopies(
   userId: string,
   incoming: IncomingCopy[],
 ): Promise<SavedCopy[]> {
-  if (incoming.length === 0 || !(await lockRider(trx, userId))) return incoming.map(() => IGNORED);
-  const floors = await trx
-    .selectFrom('importFloors')
-    .select(['source', 'deletedAt'])
-    .where('userId', '=', userId)
-    .execute();
-  const isWanted = ({ source, summary }: IncomingCopy): boolean =>
-    !floors.some((floor) => floor.source === source && summary.startAt < floor.deletedAt);
-
-  const wanted = incoming
-    .filter(isWanted)
-    .map((copy) => ({ ...copy, summary: tidySummary(copy.summary) }));
+  if (incoming.length === 0) return [];
+  await lockRider(trx, userId);
+  const tidied = incoming.map((copy) => ({ ...copy, summary: tidySummary(copy.summary) }));
   const saved: SavedCopy[] = [];
-  for (const batch of batchesOf(wanted)) {
+  for (const batch of batchesOf(tidied)) {
     saved.push(...(await saveBatch(services, trx, userId, batch)));
   }
-  let next = 0;
-  return incoming.map((copy) => (isWanted(copy) ? saved[next++] : IGNORED));
+  return saved;
 }
 
 /** Each ride falls back to its next copy, or goes with its last. No ids means all of the source's. */
@@ -169,22 +153,7 @@ export async function abandonStreams(
   await refreshRides(services, trx, userId, rideIds);
 }
 
-/** Deletes every ride, and keeps the linked providers from bringing them back. */
 export async function deleteAllRides(services: Services, trx: Db, userId: string): Promise<void> {
-  const deletedAt = services.clock.now();
   await trx.deleteFrom('rides').where('userId', '=', userId).execute();
-  await trx
-    .insertInto('importFloors')
-    .values(providerId.options.map((source) => ({ userId, source, deletedAt })))
-    .onConflict((conflict) => conflict.columns(['userId', 'source']).doUpdateSet({ deletedAt }))
-    .execute();
   await announceRidesChanged(services, trx, userId);
-}
-
-export async function allowReimport(trx: Db, userId: string, source: SourceId): Promise<void> {
-  await trx
-    .deleteFrom('importFloors')
-    .where('userId', '=', userId)
-    .where('source', '=', source)
-    .execute();
 }

@@ -12,9 +12,10 @@ export interface IncomingCopy {
   stream: PreparedStream | 'pending' | 'none' | 'failed';
 }
 
-export type SavedCopy =
-  | { outcome: 'imported' | 'duplicate' | 'updated' | 'unchanged'; rideId: string; copyId: string }
-  | { outcome: 'ignored'; rideId: null; copyId: null };
+export interface SavedCopy {
+  outcome: 'imported' | 'duplicate' | 'updated' | 'unchanged';
+  rideId: string;
+}
 
 export interface Copy {
   id: string;
@@ -28,7 +29,7 @@ export interface Copy {
 }
 
 export interface CopyPlan {
-  outcomes: { outcome: Exclude<SavedCopy['outcome'], 'ignored'>; copy: Copy }[];
+  outcomes: { outcome: SavedCopy['outcome']; copy: Copy }[];
   /** Copies to write, each with its new stream, null to drop its old one, or undefined to keep it. */
   writes: Map<Copy, PreparedStream | null | undefined>;
   merges: { keptRideId: string; goneRideId: string }[];
@@ -67,7 +68,13 @@ function revise(known: Copy | undefined, incoming: IncomingCopy): Copy {
     externalId,
     startAt,
     distanceM: summary.distanceM || measuredM || null,
-    summary,
+    // A listing lacks what only the ride's file told.
+    summary: {
+      ...summary,
+      deviceName: summary.deviceName ?? known?.summary.deviceName ?? null,
+      ftpW: summary.ftpW ?? known?.summary.ftpW ?? null,
+      utcOffsetS: summary.utcOffsetS ?? known?.summary.utcOffsetS ?? null,
+    },
     streamState,
   };
 }

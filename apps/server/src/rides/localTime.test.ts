@@ -20,6 +20,14 @@ test.each([
   expect(await ridesOf(rider)).toMatchObject([{ localDate: '2026-06-07', timezone }]);
 });
 
+test("the offset that a ride's file gave outlasts a rename at its source", async () => {
+  const rider = await server.signIn();
+  const ride = { startAt, externalId: '1', start: null };
+  await giveCopies(server, rider, copyOf({ ...ride, utcOffsetS: -21_600 }));
+  await giveCopies(server, rider, copyOf({ ...ride, name: 'Renamed' }));
+  expect(await ridesOf(rider)).toMatchObject([{ name: 'Renamed', localDate: '2026-06-07' }]);
+});
+
 const island = { lat: -11.64, lon: 166.95 };
 const virtual = copyOf({ startAt, kind: 'virtual', start: island });
 const atHome = copyOf({ start: denver });

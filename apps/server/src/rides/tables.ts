@@ -110,8 +110,6 @@ export interface RidesTables {
     secondRideId: string;
     isDismissed: Generated<boolean>;
   };
-  /** After "Delete ride data", a provider's rides from before that moment stay out. */
-  importFloors: { userId: string; source: SourceId; deletedAt: Date };
 }
 
 export type RideRow = Selectable<RidesTable>;

@@ -1,4 +1,4 @@
-import { get } from 'node:http';
+import { Agent, get, request } from 'node:http';
 import { routes } from '@terrain/contract';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { startTestServer } from '../../testing/index.ts';
@@ -145,4 +145,20 @@ describe('local mode', () => {
       expect(await from('127.0.0.3', '', { 'x-pairing-code': code.toLowerCase() })).toBe(200);
     },
   );
+});
+
+test('an upload that is refused half read leaves its connection usable', async () => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  const part = `--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n`;
+  const headers = {
+    authorization: `Bearer ${rider.token}`,
+    'content-type': 'multipart/form-data; boundary=b',
+  };
+  const refused = new Promise((resolve) => {
+    request(`${server.url}/imports`, { method: 'POST', agent, headers }, (reply) =>
+      resolve(reply.resume().statusCode),
+    ).end(`${part}x\r\n${part}${'x'.repeat(2 ** 20)}\r\n--b--`);
+  });
+  expect([await refused, await statusOf(`${server.url}/health`, { agent })]).toEqual([400, 200]);
+  agent.destroy();
 });

@@ -35,6 +35,8 @@ export function sendError(error: Error, request: FastifyRequest, reply: FastifyR
   if (status >= 500 && refusal !== error) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   }
+  // An upload that is refused half read would stall the next request on its connection.
+  request.raw.unpipe().resume();
   const body: ErrorReply = { error: { code, message } };
   void reply.code(status).type('application/json').send(body);
 }

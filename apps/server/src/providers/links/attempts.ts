@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { LinkReturnError, ProviderId } from '@terrain/contract';
+import { inTransaction } from '../../platform/database/transaction.ts';
 import { Refusal } from '../../platform/refusal.ts';
 import { ProviderFault, Wait, type FaultKind } from '../adapter/fault.ts';
 import type { Consent, Identity } from '../adapter/types.ts';
@@ -172,7 +173,7 @@ export async function redeemTicket(
 
 /** Gives back the grants that nobody confirmed, unless a link of that athlete depends on them. */
 export async function dropExpiredAttempts(engine: Engine): Promise<void> {
-  await engine.db.transaction().execute(async (trx) => {
+  await inTransaction(engine.db, async (trx) => {
     const expired = await trx
       .deleteFrom('linkAttempts')
       .where('expiresAt', '<=', engine.clock.now())

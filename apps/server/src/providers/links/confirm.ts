@@ -2,7 +2,6 @@ import type { ProviderId } from '@terrain/contract';
 import { sql } from 'kysely';
 import { Refusal } from '../../platform/refusal.ts';
 import type { Db } from '../../platform/schema.ts';
-import { allowReimport } from '../../rides/copies.ts';
 import { inRiderTransaction, lockRider } from '../../rides/riderLock.ts';
 import type { Engine } from '../engine.ts';
 import { beginCheck } from '../sync/checks.ts';
@@ -48,7 +47,6 @@ export async function confirmLink(
 
     const resumes = old && !old.closesAt && (old.athleteId ?? athleteId) === athleteId;
     if (old && !resumes) await replaceLink(engine, trx, old, claim);
-    if (!resumes) await allowReimport(trx, userId, provider);
 
     const columns = {
       ...claim,

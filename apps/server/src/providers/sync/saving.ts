@@ -6,7 +6,7 @@ import type { Services } from '../../platform/services.ts';
 import type { Link, ProviderRecord } from '../tables.ts';
 import type { Ready, ReadyRide } from './decoding.ts';
 import { wake } from './jobs.ts';
-import { asSkipped, reconcile, type Origin } from './reconcile.ts';
+import { asSkipped, reconcile, type Origin, type Verdict } from './reconcile.ts';
 import { blankRecord, writeRecords } from './records.ts';
 import type { Step } from './step.ts';
 
@@ -24,6 +24,13 @@ export async function removeRides(
   }
 }
 
+/** After "Delete ride data", rides from before stay out. A file's date spares fetching it. */
+function wasDeleted({ ignoresBefore }: Link, entry: Ready): boolean {
+  if (!ignoresBefore) return false;
+  if (entry.kind === 'ride') return entry.summary.startAt < ignoresBefore;
+  return entry.kind === 'file' && entry.createdAt !== null && entry.createdAt < ignoresBefore;
+}
+
 /** Saves entries in their order. `records` holds what is known of them. */
 export async function saveEntries(
   { engine, link }: Step,
@@ -32,7 +39,7 @@ export async function saveEntries(
   entries: Ready[],
   origin: Origin,
 ): Promise<void> {
-  const { userId, provider: source, ignoresBefore } = link;
+  const { userId, provider: source } = link;
   const touched = new Map<string, ProviderRecord>();
   const goneIds: string[] = [];
   let rides: ReadyRide[] = [];
@@ -41,10 +48,9 @@ export async function saveEntries(
     const { externalId } = entry;
     const known =
       touched.get(externalId) ?? records.get(externalId) ?? blankRecord(link, externalId);
-    // Only its file tells a ride's start, and a ride that the rider deleted is not worth the call.
-    const wasDeleted =
-      entry.kind === 'file' && entry.createdAt && ignoresBefore && entry.createdAt < ignoresBefore;
-    const { record, copy } = reconcile(wasDeleted ? asSkipped(known) : known, entry, origin);
+    const { record, copy }: Verdict = wasDeleted(link, entry)
+      ? { record: asSkipped(known) }
+      : reconcile(known, entry, origin);
     const listedIn = origin === 'listed' ? link.listingCount : record.listedIn;
     touched.set(externalId, { ...record, listedIn });
     if (copy === 'gone') {
@@ -56,17 +62,14 @@ export async function saveEntries(
   }
 
   await removeRides(engine, trx, link, goneIds);
-  const saved = await saveCopies(
+  await saveCopies(
     engine,
     trx,
     userId,
     rides.map(({ externalId, summary, stream }) => ({ source, externalId, summary, stream })),
   );
-  for (const [index, { externalId, efforts }] of rides.entries()) {
-    const record = touched.get(externalId);
-    if (record && saved[index].outcome === 'ignored') {
-      touched.set(externalId, asSkipped(record));
-    } else if (origin === 'fetched' && Array.isArray(efforts)) {
+  for (const { externalId, efforts } of rides) {
+    if (origin === 'fetched' && Array.isArray(efforts)) {
       await saveProviderEfforts(engine, trx, userId, source, externalId, efforts);
     }
   }
