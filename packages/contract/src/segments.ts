@@ -40,14 +40,14 @@ export const effort = z.object({
 export const attempt = effort.extend({ localDate: z.iso.date(), kind: rideKind });
 export type Attempt = z.infer<typeof attempt>;
 
-export const segmentDetail = segment.extend({
+const segmentDetail = segment.extend({
   /** Fastest first. */
   efforts: z.array(attempt),
   credits: z.array(credit),
 });
 export type SegmentDetail = z.infer<typeof segmentDetail>;
 
-export const rideEffort = effort.extend({
+const rideEffort = effort.extend({
   name: z.string(),
   lengthM: z.number(),
   avgGradePct: figure,

@@ -12,12 +12,6 @@ type Props = { stream: RideStream; playback: Playback };
 /** Figures that change any faster cannot be read. */
 const CHANGES_PER_SECOND = 3;
 
-function speedAt({ speedMs, distanceM, t }: RideStream, i: number): number | undefined {
-  if (speedMs || !distanceM) return speedMs?.[i];
-  const [from, to] = [Math.max(0, i - 1), Math.min(t.length - 1, i + 1)];
-  return (distanceM[to] - distanceM[from]) / (t[to] - t[from]);
-}
-
 /** Speed and heart rate, and power where the ride has it. */
 const SensorReadouts = ({
   stream,
@@ -33,7 +27,7 @@ const SensorReadouts = ({
         key: 'speed',
         icon: 'speedometer',
         measure: units.speed,
-        at: (i: number) => speedAt(stream, i),
+        at: (i: number) => stream.speedMs?.[i],
       },
       {
         key: 'heart-rate',
