@@ -88,9 +88,10 @@ async function saveBatch(
     const rideIds = written.map((copy) => copy.rideId);
     await refreshRides(services, trx, userId, rideIds);
   }
-  if (plan.outcomes.some(({ outcome, copy }) => outcome === 'duplicate' && copy.summary.bike)) {
-    await joinTwinBikes(trx, userId);
-  }
+  const joinedRideIds = plan.outcomes
+    .filter(({ outcome, copy }) => outcome === 'duplicate' && copy.summary.bike)
+    .map(({ copy }) => copy.rideId);
+  await joinTwinBikes(trx, userId, joinedRideIds);
   return plan.outcomes.map(({ outcome, copy }) => ({ outcome, rideId: copy.rideId }));
 }
 

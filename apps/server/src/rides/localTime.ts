@@ -55,21 +55,23 @@ export async function riderLocalTime(db: Db, userId: string, instant: Date): Pro
   return inZone(instant, zone);
 }
 
-/** The rides whose borrowed zone is no longer the nearest, now that rides have these starts. */
+/** The rides whose borrowed zone is no longer the nearest, after changes to lenders at these times. */
 export async function ridesWithStaleZones(
   db: Db,
   userId: string,
   starts: Date[],
 ): Promise<string[]> {
   if (starts.length === 0) return [];
-  const [first, last] = [Math.min, Math.max].map((pick) => new Date(pick(...starts.map(Number))));
-  const known = sql`from rides where user_id = ${userId} and not is_zone_borrowed`;
+  const lenders = sql`from rides where user_id = ${userId} and not is_zone_borrowed`;
   const { rows } = await sql<{ id: string }>`
-    select id from rides as ride
-    where user_id = ${userId} and is_zone_borrowed
-      and start_at between
-        coalesce((select max(start_at) ${known} and start_at < ${first}), '-infinity')
-        and coalesce((select min(start_at) ${known} and start_at > ${last}), 'infinity')
-      and timezone <> ${zoneNear(userId, sql`ride.start_at`)}`.execute(db);
+    select distinct stale.id
+    from unnest(${starts}::timestamptz[]) as changed (at), lateral (
+      select id from rides as ride
+      where user_id = ${userId} and is_zone_borrowed
+        and start_at >= coalesce((select max(start_at) ${lenders} and start_at < at), '-infinity')
+        and start_at <= coalesce((select min(start_at) ${lenders} and start_at > at), 'infinity')
+        and timezone <> ${zoneNear(userId, sql`ride.start_at`)}
+      offset 0
+    ) as stale`.execute(db);
   return rows.map(({ id }) => id);
 }

@@ -18,6 +18,7 @@ type CopyRow = CopyWithFacts &
     id: string;
     rideId: string;
     isBikeEdited: boolean | null;
+    isZoneBorrowed: boolean | null;
     visibility: Visibility | null;
     secondsAtWatt: Buffer | null;
     secondsAtHr: Buffer | null;
@@ -38,7 +39,7 @@ function readCopies(trx: Db, rideIds: string[]): Promise<CopyRow[]> {
     .select(['copies.id', 'rideId', 'source', 'copies.externalId', 'copies.startAt', 'summary'])
     .select(['copies.streamState', 'streams.id as streamId', 'facts'])
     .select(['secondsAtWatt', 'secondsAtHr'])
-    .select(['bikeId', 'nameEdit', 'kindEdit', 'isBikeEdited', 'visibility'])
+    .select(['bikeId', 'nameEdit', 'kindEdit', 'isBikeEdited', 'isZoneBorrowed', 'visibility'])
     .where(isAnyOf('rideId', rideIds))
     .execute();
 }
@@ -89,7 +90,7 @@ async function settleWaitingStreams(trx: Db, groups: CopyRow[][]): Promise<void>
   }
 }
 
-/** Gives the starts of the rides. */
+/** Gives the starts of the rides that lend their zone to others, or did. */
 async function refreshBatch(trx: Db, rider: Rider, rideIds: string[]): Promise<Date[]> {
   const copiesByRide = new Map(rideIds.map((id): [string, CopyRow[]] => [id, []]));
   for (const copy of await readCopies(trx, rideIds)) copiesByRide.get(copy.rideId)?.push(copy);
@@ -109,7 +110,9 @@ async function refreshBatch(trx: Db, rider: Rider, rideIds: string[]): Promise<D
     .execute();
   await settleWaitingStreams(trx, groups);
   await flagLikelyPairs(trx, rider.id, rideIds);
-  return rides.map(({ startAt }) => startAt);
+  return rides
+    .filter(({ isZoneBorrowed }, i) => !isZoneBorrowed || groups[i][0].isZoneBorrowed === false)
+    .map(({ startAt }) => startAt);
 }
 
 export async function announceRidesChanged(
