@@ -170,6 +170,16 @@ describe('an upload is refused, and leaves nothing,', () => {
     expect(await storedUploads()).toEqual([]);
   });
 
+  test.each([
+    ['multipart/form-data', 'x'],
+    ['multipart/form-data; boundary=b', 'x'],
+    ['multipart/form-data; boundary=b', '--b\r\nfoo'],
+  ])('when its form is malformed: %s, %j', async (type, body) => {
+    const rider = await server.signIn();
+    const init = { method: 'POST', headers: { 'content-type': type }, body };
+    expect((await rider.fetch('/imports', init)).status).toBe(400);
+  });
+
   test('at once when it declares more than the limit', async () => {
     const { sending, answer } = beginUpload(await server.signIn(), { 'content-length': 21e9 });
     const response = await answer;

@@ -52,7 +52,11 @@ export async function receiveUpload(
   if (declaredBytes > LIMITS.uploadBytes + FORM_OVERHEAD_BYTES) throw tooLarge();
   if (!request.isMultipart()) throw needsOneFile();
   const parts = request.files();
-  const first = await parts.next();
+  const nextPart = () =>
+    parts.next().catch(() => {
+      throw needsOneFile();
+    });
+  const first = await nextPart();
   if (first.done) throw needsOneFile();
 
   const fileName = tidyText(first.value.filename) ?? 'upload';
@@ -64,7 +68,7 @@ export async function receiveUpload(
   const store = uploadStoreOf(services);
   try {
     await store.put(id, contentOf(first.value.file));
-    if (!(await parts.next()).done) throw needsOneFile();
+    if (!(await nextPart()).done) throw needsOneFile();
     await beginReading(services, userId, id);
     return { id };
   } catch (error) {
