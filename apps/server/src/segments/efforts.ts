@@ -1,6 +1,6 @@
 import { rankEfforts } from '@terrain/analytics';
 import type { Attempt, RideEffort } from '@terrain/contract';
-import type { SelectQueryBuilder } from 'kysely';
+import { type SelectQueryBuilder, sql } from 'kysely';
 import { isAnyOf } from '../platform/bulk.ts';
 import type { Database, Db } from '../platform/schema.ts';
 import type { Services } from '../platform/services.ts';
@@ -10,6 +10,12 @@ import { readStream } from '../rides/streams.ts';
 
 type EffortQuery = SelectQueryBuilder<Database, 'efforts' | 'copies' | 'rides', object>;
 
+/** A ride recorded on two devices has two copies at the provider, each with its efforts. */
+const isFirstReport = sql<boolean>`(reported_start_at is not null and not exists (
+  select from copies as earlier join efforts as twin on twin.copy_id = earlier.id
+  where (earlier.ride_id, earlier.source) = (copies.ride_id, copies.source)
+    and earlier.arrival < copies.arrival and twin.segment_id = efforts.segment_id))`;
+
 /** A matched effort counts only while its ride shows the stream that it was found in. */
 export const countedEfforts = (db: Db): EffortQuery =>
   db
@@ -17,7 +23,10 @@ export const countedEfforts = (db: Db): EffortQuery =>
     .innerJoin('copies', 'copies.id', 'efforts.copyId')
     .innerJoin('rides', 'rides.id', 'copies.rideId')
     .where((eb) =>
-      eb('reportedStartAt', 'is not', null).or('efforts.streamId', '=', eb.ref('rides.streamId')),
+      eb.or([
+        isFirstReport,
+        eb('reportedStartAt', 'is', null).and('efforts.streamId', '=', eb.ref('rides.streamId')),
+      ]),
     );
 
 /** In the order ridden. */

@@ -211,6 +211,19 @@ describe("a provider's segment", () => {
     ]);
   });
 
+  test('counts once on a ride that the provider holds twice', async () => {
+    const { rider, rideIds } = await riderWith(stravaCopy(), stravaCopy({ externalId: '8' }));
+    const again = [reported('Col', 601), reported('Descent', 900)];
+    await db
+      .transaction()
+      .execute((trx) => saveProviderEfforts(server.services, trx, rider.id, 'strava', '8', again));
+    await report(rider, reported('Col', 600));
+    expect(await effortsIn(rider, rideIds[0])).toMatchObject([
+      { name: 'Col' },
+      { name: 'Descent' },
+    ]);
+  });
+
   test('I9: goes with the last ride that the provider gave for it', async () => {
     const { rider } = await riderWith(stravaCopy());
     await report(rider, reported('Col', 600));
