@@ -17,15 +17,15 @@ const THUMB = 16;
 
 /** The ride's heights over playback time, as a slider. */
 const Scrubber = ({ playback, altM }: Props): ReactElement => {
-  const { timeline, lengthS, clockS, cursorIdx, seek } = playback;
+  const { playTimes, lengthS, clockS, cursorIdx, seek } = playback;
   const { t } = useTranslation();
   const colors = useColors();
   const [width, onLayout] = useContainerWidth();
   // Screen readers hear where the rider put the slider, not every frame of playing.
   const [spokenS, setSpokenS] = useState(0);
   const path = useMemo(
-    () => profilePath(timeline, altM, width, HEIGHT - THUMB / 2),
-    [timeline, altM, width],
+    () => profilePath(playTimes, altM, width, HEIGHT - THUMB / 2),
+    [playTimes, altM, width],
   );
   const atClock = useAnimatedStyle(
     () => ({ transform: [{ translateX: (clockS.get() / (lengthS || 1)) * width }] }),
@@ -39,8 +39,8 @@ const Scrubber = ({ playback, altM }: Props): ReactElement => {
     setSpokenS(Math.max(0, Math.min(lengthS, seconds)));
   };
   const press = (key: string): void => {
-    const idx = indexAfterKey(timeline, Math.round(cursorIdx.get()), key);
-    if (idx !== null) settleAt(timeline[idx]);
+    const idx = indexAfterKey(playTimes, Math.round(cursorIdx.get()), key);
+    if (idx !== null) settleAt(playTimes[idx]);
   };
 
   return (

@@ -1,7 +1,7 @@
 import { indexReaching, METRES_PER_DEGREE } from '@terrain/analytics';
 import { aTrack, northward } from '../testing/tracks';
 import { cameraPathOf } from './cameraPath';
-import { timelineOf } from './timeline';
+import { playTimesOf } from './playTimes';
 import { windAngle, windSide } from './wind';
 
 const turnBetween = (a, b) => Math.abs(((b - a + 540) % 360) - 180);
@@ -33,9 +33,9 @@ test('the camera has a place where the ride has none', () => {
 test('playback skips stops and hidden stretches', () => {
   const points = [null, null, ...northward(7), null];
   const speedMs = new Float64Array([9, 9, 9, 9, 9, 0, 0, 0, 9, 9, 9]);
-  const timeline = timelineOf(aTrack(points, { speedMs }));
-  expect(timeline.at(-1)).toBe(4);
-  expect([0.5, 2, 2.5, 4].map((s) => indexReaching(timeline, s))).toEqual([2.5, 4, 7.5, 9]);
+  const playTimes = playTimesOf(aTrack(points, { speedMs }));
+  expect(playTimes.at(-1)).toBe(4);
+  expect([0.5, 2, 2.5, 4].map((s) => indexReaching(playTimes, s))).toEqual([2.5, 4, 7.5, 9]);
 });
 
 test.each([

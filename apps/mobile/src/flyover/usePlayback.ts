@@ -12,13 +12,13 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useCursorListener } from '../map/useCursorListener';
 import { lengthOf, type Ruler } from '../plots/trace/ruler';
-import { timelineOf } from './timeline';
+import { playTimesOf } from './playTimes';
 
 export const RATES = [1, 4, 16] as const;
 export type Rate = (typeof RATES)[number];
 
 export interface Playback {
-  timeline: Ruler;
+  playTimes: Ruler;
   lengthS: number;
   clockS: SharedValue<number>;
   /** The sample at the clock's time; fractional between two. */
@@ -36,8 +36,8 @@ export interface Playback {
 const FIRST_MOMENT_S = 1e-6;
 
 export function usePlayback(stream: RideStream, initialRate: Rate): Playback {
-  const timeline = useMemo(() => timelineOf(stream), [stream]);
-  const lengthS = lengthOf(timeline);
+  const playTimes = useMemo(() => playTimesOf(stream), [stream]);
+  const lengthS = lengthOf(playTimes);
   const clockS = useSharedValue(0);
   const cursorIdx = useSharedValue(0);
   const [state, setState] = useState<'untouched' | 'playing' | 'paused'>('untouched');
@@ -46,8 +46,8 @@ export function usePlayback(stream: RideStream, initialRate: Rate): Playback {
   const isPlaying = state === 'playing';
 
   const follow = useCallback(
-    (seconds: number) => cursorIdx.set(indexReaching(timeline, Math.max(FIRST_MOMENT_S, seconds))),
-    [cursorIdx, timeline],
+    (seconds: number) => cursorIdx.set(indexReaching(playTimes, Math.max(FIRST_MOMENT_S, seconds))),
+    [cursorIdx, playTimes],
   );
   useCursorListener(clockS, follow);
 
@@ -71,7 +71,7 @@ export function usePlayback(stream: RideStream, initialRate: Rate): Playback {
   }, [isPlaying, runFrom, clockS, lengthS]);
 
   return {
-    timeline,
+    playTimes,
     lengthS,
     clockS,
     cursorIdx,

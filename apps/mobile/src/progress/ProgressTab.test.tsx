@@ -60,11 +60,11 @@ test('a changed period keeps the exact target, and a failed save keeps the form'
     .mockResolvedValue(goal);
   await open('Goals', { replies: { changeGoal } });
   await press('Edit goal');
-  fireEvent.press(screen.getByRole('radio', { name: 'A month' }));
+  fireEvent(screen.getByLabelText('Period'), 'valueChange', 'month');
   await press('Save');
   expect(await screen.findByText(/Something went wrong on the server/)).toBeOnTheScreen();
   await press('Save');
-  await waitFor(() => expect(screen.queryByText('A month')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Edit goal')).toBeNull());
   expect(changeGoal.mock.lastCall[0].body).toMatchObject({ period: 'month', target: goal.target });
 });
 
@@ -107,10 +107,36 @@ test('the comparison gives a percentile, says when riders are too few, and label
 
 test('rides with power but no FTP lead to setting one', async () => {
   const { visits } = await open('Load', {
-    replies: { getHistory: aHistory([{ day: today, npW: 200 }]) },
+    replies: { getHistory: aHistory([{ day: today - 7, npW: 200 }]) },
   });
-  await press('Set FTP');
+  expect(await screen.findByText('No TSS without an FTP')).toBeOnTheScreen();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Set FTP' })[0]);
   expect(visits).toMatchObject([{ name: 'Thresholds', params: { kind: 'ftpW' } }]);
+});
+
+test('zones lead to the setting that they lack', async () => {
+  const { visits } = await open('Load', {
+    replies: { getHistory: aHistory([{ day: today, avgHr: 140 }]) },
+  });
+  fireEvent.press(await screen.findByRole('radio', { name: 'Heart rate' }));
+  await press('Set max heart rate');
+  expect(visits).toMatchObject([{ name: 'Thresholds', params: { kind: 'maxHr' } }]);
+});
+
+test('form is the difference of the fitness and fatigue that are shown', async () => {
+  // Unrounded, 2.52 less 14.24 is −11.72.
+  await open('Load', { replies: { getHistory: aHistory([{ day: today, tss: 107 }]) } });
+  expect(await screen.findByText('Fitness 3 · Fatigue 14 · Form −11')).toBeOnTheScreen();
+});
+
+test('a long history is one tap from its weeks, and one tap back', async () => {
+  await open('Volume', {
+    replies: { getHistory: aHistory([{ day: today - 900 }, { day: today }]) },
+  });
+  fireEvent.press((await screen.findAllByRole('button', { name: 'Show weeks' }))[0]);
+  expect(await screen.findByRole('button', { name: '12 weeks, By week' })).toBeOnTheScreen();
+  fireEvent.press(screen.getAllByRole('button', { name: 'Show all time' })[0]);
+  expect(await screen.findByRole('button', { name: /^All time, / })).toBeOnTheScreen();
 });
 
 test('last week is judged against the weeks before, with the share that had power', async () => {

@@ -9,10 +9,10 @@ import Column from '../ui/Column';
 import { useBatch } from './files/batch';
 import { batchReport } from './files/report';
 
-type Props = { rideCount: number | undefined; onContinue: () => void };
+type Props = { rideCount: number | undefined; hasSeveralSources: boolean; onContinue: () => void };
 
 /** The running total or upload, and the way on, which nothing blocks. */
-const ConnectFoot = ({ rideCount: count, onContinue }: Props): ReactElement => {
+const ConnectFoot = ({ rideCount: count, hasSeveralSources, onContinue }: Props): ReactElement => {
   const { t } = useTranslation();
   const uploading = useBatch(({ batch }) => batch?.sending && batchReport(batch, []).line);
   const total = count ? t('providers.history', { count }) : t('providers.no-rides');
@@ -20,7 +20,10 @@ const ConnectFoot = ({ rideCount: count, onContinue }: Props): ReactElement => {
   return (
     <View style={{ backgroundColor, paddingBottom: useSafeAreaInsets().bottom }}>
       <Column style={styles.row}>
-        <Text style={styles.total}>{uploading ?? (count === undefined ? null : total)}</Text>
+        <View style={styles.texts}>
+          <Text style={styles.total}>{uploading ?? (count === undefined ? null : total)}</Text>
+          {hasSeveralSources && <Text style={TYPE.caption}>{t('providers.counted-once')}</Text>}
+        </View>
         <ActionButton mode={count ? 'contained' : 'contained-tonal'} onPress={onContinue}>
           {t('common.continue')}
         </ActionButton>
@@ -31,7 +34,8 @@ const ConnectFoot = ({ rideCount: count, onContinue }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
-  total: { ...TYPE.body, flex: 1, fontWeight: '500' },
+  texts: { flex: 1 },
+  total: { ...TYPE.body, fontWeight: '500' },
 });
 
 export default ConnectFoot;

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Text } from 'react-native-paper';
 import { useRefresh } from '../api/queries';
 import { useHistory } from '../api/useHistory';
@@ -16,6 +16,7 @@ import ScrollColumn from '../ui/ScrollColumn';
 import Skeleton from '../ui/Skeleton';
 import TopBar from '../ui/TopBar';
 import ConnectFoot from './ConnectFoot';
+import { useBatch } from './files/batch';
 import ExportModal from './files/ExportModal';
 import FilesCard from './files/FilesCard';
 import ProviderSection from './links/ProviderSection';
@@ -29,6 +30,12 @@ const ConnectScreen = ({ navigation }: ScreenProps<'Connect'>): ReactElement => 
   const { providers, imports } = useImportWatch();
   const [dialog, setDialog] = useState<'only-read' | 'export' | null>(null);
   const inUse = providers.data?.filter(({ rideCount }) => rideCount > 0) ?? [];
+  const scroller = useRef<ScrollView>(null);
+  const sendingNames = useBatch(({ batch }) => batch?.sending && batch.names);
+  // An upload reports below the fold on a phone.
+  useEffect(() => {
+    if (sendingNames) scroller.current?.scrollToEnd();
+  }, [sendingNames]);
 
   return (
     <>
@@ -36,7 +43,7 @@ const ConnectScreen = ({ navigation }: ScreenProps<'Connect'>): ReactElement => 
         title={t('providers.title')}
         onRefresh={() => void refresh(['listProviders', 'listImports', 'getHistory'])}
       />
-      <ScrollColumn>
+      <ScrollColumn ref={scroller}>
         <View style={styles.intro}>
           <Text role="heading" aria-level={2} style={TYPE.heading}>
             {t('providers.heading')}
@@ -67,6 +74,7 @@ const ConnectScreen = ({ navigation }: ScreenProps<'Connect'>): ReactElement => 
       </ScrollColumn>
       <ConnectFoot
         rideCount={useHistory().data?.rides.length}
+        hasSeveralSources={inUse.length > 1}
         onContinue={() => navigation.popTo('Tabs', { tab: 'home' })}
       />
       {dialog === 'only-read' && <OnlyReadModal onDismiss={() => setDialog(null)} />}

@@ -45,7 +45,7 @@ const EffortRow = ({ rank, title, figures, elapsedS, note, ...pressable }: Props
             color={isBest ? colors.onPrimary : colors.primary}
           />
         ) : (
-          <Text style={styles.rank}>{rank}</Text>
+          <Text style={styles.rank}>{t('segments.place', { rank })}</Text>
         )}
       </View>
       <View style={styles.texts}>
@@ -75,10 +75,10 @@ const styles = StyleSheet.create({
     borderRadius: SIZES.inset,
   },
   disc: {
-    minWidth: 32,
-    height: 32,
+    minWidth: 34,
+    minHeight: 34,
     paddingHorizontal: 4,
-    borderRadius: 16,
+    borderRadius: 17,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -1,8 +1,8 @@
 import type { Credit } from '@terrain/contract';
-import { Fragment, type ReactElement } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { Linking, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
-import { TYPE, useColors } from '../theme/tokens';
+import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
 
 type Props = { credits: readonly Credit[] };
 
@@ -12,28 +12,39 @@ const CreditsLine = ({ credits }: Props): ReactElement | null => {
   const distinct = [...new Map(credits.map((credit) => [credit.text, credit])).values()];
   if (distinct.length === 0) return null;
   return (
-    <Text style={[styles.line, { color }]}>
-      {distinct.map(({ text, url }, index) => (
-        <Fragment key={text}>
-          {index > 0 && ' · '}
-          {url === null ? (
-            text
-          ) : (
-            <Text
-              role="link"
-              style={[styles.link, { color }]}
-              onPress={() => void Linking.openURL(url)}>
-              {text}
-            </Text>
-          )}
-        </Fragment>
-      ))}
-    </Text>
+    <View style={styles.line}>
+      {distinct.map(({ text, url }) =>
+        url === null ? (
+          <Text key={text} style={[styles.text, { color }]}>
+            {text}
+          </Text>
+        ) : (
+          <Pressable
+            key={text}
+            role="link"
+            style={({ pressed }) => [styles.target, pressed && PRESSED]}
+            onPress={() => void Linking.openURL(url)}>
+            <Text style={[styles.text, styles.link, { color }]}>{text}</Text>
+          </Pressable>
+        ),
+      )}
+    </View>
   );
 };
 
+/** What makes a caption a full touch target. The margin takes it back out of the layout. */
+const REACH = (SIZES.touch - TYPE.caption.lineHeight) / 2;
+
 const styles = StyleSheet.create({
-  line: { ...TYPE.caption, textAlign: 'center' },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SIZES.inset,
+    rowGap: 4,
+  },
+  target: { flexShrink: 1, paddingVertical: REACH, marginVertical: -REACH },
+  text: { ...TYPE.caption, flexShrink: 1, textAlign: 'center' },
   link: { textDecorationLine: 'underline' },
 });
 

@@ -10,21 +10,28 @@ type Props = {
   title: string;
   hint?: string;
   action?: { label: string; onPress: () => void };
+  /** Smaller and quieter, to stand inside a card where a figure or a chart would be. */
+  isInset?: boolean;
 };
 
 /** Says why there is nothing here, and what to do next. */
-const EmptyBanner = ({ icon, title, hint, action }: Props): ReactElement => {
+const EmptyBanner = ({ icon, title, hint, action, isInset }: Props): ReactElement => {
   const colors = useColors();
+  const quiet = colors.onSurfaceVariant;
   return (
-    <SectionCard style={styles.card}>
+    <SectionCard style={isInset ? [styles.inset, { backgroundColor: colors.wash }] : styles.card}>
       <View style={styles.row}>
-        <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
-          <Icon source={icon} size={26} color={colors.primary} />
-        </View>
+        {isInset ? (
+          <Icon source={icon} size={22} color={quiet} />
+        ) : (
+          <View style={[styles.disc, { backgroundColor: colors.primaryContainer }]}>
+            <Icon source={icon} size={26} color={colors.primary} />
+          </View>
+        )}
         <View style={styles.texts}>
-          <Text style={TYPE.title}>{title}</Text>
+          <Text style={[TYPE.title, isInset && TYPE.body]}>{title}</Text>
           {hint !== undefined && (
-            <Text style={[TYPE.body, { color: colors.onSurfaceVariant }]}>{hint}</Text>
+            <Text style={[isInset ? TYPE.line : TYPE.body, { color: quiet }]}>{hint}</Text>
           )}
         </View>
       </View>
@@ -39,9 +46,10 @@ const EmptyBanner = ({ icon, title, hint, action }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   card: { padding: SIZES.gap },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SIZES.gap },
+  inset: { borderWidth: 0, borderRadius: 10 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SIZES.inset },
   disc: { width: 48, height: 48, borderRadius: 24, alignItems: 'center', justifyContent: 'center' },
-  texts: { flex: 1, gap: 4 },
+  texts: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-end' },
 });
 

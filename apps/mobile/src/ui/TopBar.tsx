@@ -18,10 +18,13 @@ type Props = {
   /** Filter buttons, after the title or in its place. */
   children?: ReactNode;
   actions?: ReactNode;
+  /** That of the content beneath, where it is not one column. */
+  maxWidth?: number;
 };
 
 const TopBar = (props: Props): ReactElement => {
   const { title, subtitle, isTab, isLoading, onRefresh, children, actions } = props;
+  const { maxWidth = SIZES.column } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
@@ -32,7 +35,7 @@ const TopBar = (props: Props): ReactElement => {
 
   return (
     <View style={{ paddingTop: top, backgroundColor: colors.elevation.level2 }}>
-      <View style={styles.row}>
+      <View style={[styles.row, { maxWidth }]}>
         {!isTab && <IconAction icon="arrow-left" label={t('common.back')} onPress={goBack} />}
         <View style={[styles.middle, isTab && styles.tabMiddle]}>
           {title !== undefined && (
@@ -72,7 +75,6 @@ const styles = StyleSheet.create({
   row: {
     minHeight: 60,
     width: '100%',
-    maxWidth: SIZES.column,
     alignSelf: 'center',
     paddingHorizontal: 8,
     flexDirection: 'row',

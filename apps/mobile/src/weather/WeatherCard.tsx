@@ -2,7 +2,7 @@
 import type { Credit, RideWeather } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Absence from '../rides/detail/Absence';
+import EmptyBanner from '../ui/EmptyBanner';
 import CreditsLine from '../ui/CreditsLine';
 import QueryView from '../ui/QueryView';
 import SectionCard from '../ui/SectionCard';
@@ -26,7 +26,8 @@ const Contents = ({ weather }: { weather: RideWeather }): ReactElement => {
       {source !== null && <Conditions weather={weather} />}
       {state === 'ready' && <WeatherCost weather={weather} />}
       {state !== 'ready' && state !== 'indoors' && (
-        <Absence
+        <EmptyBanner
+          isInset
           icon={state === 'pending' ? 'clock-outline' : 'weather-windy'}
           title={t(`weather.absent.${state}.title`)}
           hint={t(`weather.absent.${state}.hint`)}

@@ -9,7 +9,7 @@ import { useViewer } from '../api/useViewer';
 import { useSubscriberAction } from '../billing/useSubscriberAction';
 import { formatDuration } from '../format/durations';
 import { useUnits } from '../format/useUnits';
-import Absence from '../rides/detail/Absence';
+import EmptyBanner from '../ui/EmptyBanner';
 import Note from '../rides/detail/Note';
 import { TYPE } from '../theme/tokens';
 
@@ -32,7 +32,8 @@ const WeatherCost = ({ weather }: { weather: RideWeather }): ReactElement | null
     if (isPro || !hasActions) return null;
     const onPress = (): void => asSubscriber(() => void refresh(['getWeather']));
     return (
-      <Absence
+      <EmptyBanner
+        isInset
         icon="lock-outline"
         title={t('weather.locked.title')}
         hint={t('weather.locked.hint')}

@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useApiQuery } from '../../api/queries';
+import { formatDate } from '../../format/dates';
 import type { ScreenProps } from '../../shell/routes';
 import Column from '../../ui/Column';
 import EmptyBanner from '../../ui/EmptyBanner';
@@ -17,6 +18,7 @@ const CommentsScreen = ({ route }: ScreenProps<'Comments'>): ReactElement => {
   const { rideId } = route.params;
   const scroller = useRef<ScrollView>(null);
   const query = useApiQuery('listComments', { params: { id: rideId } }, { staleTime: 0 });
+  const ride = useApiQuery('getRide', { params: { id: rideId } }).data;
   const postedIds = new Set(query.data?.comments.map((comment) => comment.id));
   const queued = useQueued(rideId).comments.filter((comment) => !postedIds.has(comment.id));
 
@@ -24,6 +26,7 @@ const CommentsScreen = ({ route }: ScreenProps<'Comments'>): ReactElement => {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <TopBar
         title={t('community.comments.title')}
+        subtitle={ride && `${ride.riderName} · ${ride.name ?? formatDate(ride.localDate)}`}
         isLoading={query.isFetching}
         onRefresh={() => void query.refetch()}
       />

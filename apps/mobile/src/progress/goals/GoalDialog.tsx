@@ -10,15 +10,16 @@ import {
 import { goalDraft, MAX_GOAL_TARGET, type Goal } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../api/errors';
 import { useApiMutation } from '../../api/mutations';
 import { parseFigure } from '../../format/figures';
-import { useColors } from '../../theme/tokens';
+import { SIZES, useColors } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
-import ChoiceToggle from '../../ui/ChoiceToggle';
 import ConfirmDialog from '../../ui/ConfirmDialog';
 import DialogFrame from '../../ui/DialogFrame';
 import NumberField from '../../ui/NumberField';
+import PickerField from '../../ui/PickerField';
 import { useQuantityMeasure } from '../parts/useMeasures';
 
 type Props = { goal?: Goal; today: Day; onDismiss: () => void };
@@ -81,12 +82,20 @@ const GoalDialog = ({ goal, today, onDismiss }: Props): ReactElement => {
       error={saving.error && errorText(saving.error)}
       confirm={{ label: t('common.save'), isBusy: saving.isPending, onPress: save }}
       onDismiss={onDismiss}>
-      <ChoiceToggle
-        label={t('goals.type.label')}
-        value={type}
-        choices={GOAL_TYPES.map((value) => ({ value, label: t(`goals.type.${value}`) }))}
-        onChange={setType}
-      />
+      <View style={styles.pickers}>
+        <PickerField
+          label={t('goals.type.label')}
+          value={type}
+          choices={GOAL_TYPES.map((value) => ({ value, label: t(`goals.type.${value}`) }))}
+          onChange={setType}
+        />
+        <PickerField
+          label={t('goals.period.label')}
+          value={period}
+          choices={PERIOD_UNITS.map((value) => ({ value, label: t(`goals.period.${value}`) }))}
+          onChange={setPeriod}
+        />
+      </View>
       <NumberField
         label={t('goals.target', { unit: measure.unit })}
         value={text}
@@ -97,12 +106,6 @@ const GoalDialog = ({ goal, today, onDismiss }: Props): ReactElement => {
         }
         onChangeText={setText}
         onSubmitEditing={save}
-      />
-      <ChoiceToggle
-        label={t('goals.period.label')}
-        value={period}
-        choices={PERIOD_UNITS.map((value) => ({ value, label: t(`goals.period.${value}`) }))}
-        onChange={setPeriod}
       />
       {goal && (
         <ActionButton
@@ -115,5 +118,9 @@ const GoalDialog = ({ goal, today, onDismiss }: Props): ReactElement => {
     </DialogFrame>
   );
 };
+
+const styles = StyleSheet.create({
+  pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.inset },
+});
 
 export default GoalDialog;

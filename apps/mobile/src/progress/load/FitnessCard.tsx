@@ -19,7 +19,7 @@ import { dayText } from '../parts/periodText';
 import { TSS } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
 import { coverageText, lacksFtp, noLoadText } from './loadTexts';
-import SetFtpButton from './SetFtpButton';
+import SetThresholdButton from './SetThresholdButton';
 
 type Props = { view: ProgressView };
 
@@ -56,7 +56,11 @@ const FitnessCard = ({ view }: Props): ReactElement => {
   const [form] = lower;
   const curves = [fitness, fatigue, form];
   const day = isWithin(touched, range) ? touched : range.to;
-  const figuresOn = (on: Day) => curves.map(({ ys }) => formatFigure(ys[on - range.from], 0));
+  // Form is worked from the rounded figures, so that the three agree as shown.
+  const figuresOn = (on: Day) => {
+    const [fit, tired] = [fitness, fatigue].map(({ ys }) => Math.round(ys[on - range.from]));
+    return [fit, tired, fit - tired].map((value) => formatFigure(value, 0));
+  };
   const wordsOn = (on: Day) => {
     const [fit, tired, fresh] = figuresOn(on);
     return { fitness: fit, fatigue: tired, form: fresh };
@@ -81,7 +85,7 @@ const FitnessCard = ({ view }: Props): ReactElement => {
       title={t('progress.load.fitness-title')}
       subtitle={rangeLabel}
       emptyText={peak < MIN_SHOWN_FITNESS && noLoadText(inRange)}
-      emptyAction={lacksFtp(inRange) && <SetFtpButton />}
+      emptyAction={lacksFtp(inRange) && <SetThresholdButton kind="ftpW" />}
       headline={
         <Headline
           figure={t('progress.load.fitness-now', wordsOn(range.to))}

@@ -15,7 +15,7 @@ import Headline from '../parts/Headline';
 import { rangeText } from '../parts/periodText';
 import { TSS } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
-import { coverageText } from './loadTexts';
+import { coverageText, lacksFtp } from './loadTexts';
 
 type Props = { view: ProgressView };
 
@@ -46,7 +46,9 @@ const LastWeekCard = ({ view: { filtered, today } }: Props): ReactElement => {
         <View style={styles.head}>
           <Headline
             figure={tss > 0 ? TSS.text(tss) : time}
-            caption={tss > 0 ? undefined : t('progress.load.no-load')}
+            caption={
+              tss > 0 ? undefined : t(`progress.load.${lacksFtp(rides) ? 'no-ftp' : 'no-power'}`)
+            }
           />
           {link && <PillAction {...link} />}
         </View>

@@ -10,10 +10,15 @@ import { ZONE_LOOKS } from '../../theme/zoneLooks';
 import ChoiceToggle from '../../ui/ChoiceToggle';
 import type { ProgressView } from '../controls/useProgressView';
 import PeriodBarsCard from '../parts/PeriodBarsCard';
+import SetThresholdButton from './SetThresholdButton';
 
 type Props = { view: ProgressView };
 
 const KINDS = ['power', 'hr'] as const;
+const NEEDS = {
+  power: { sensed: 'npW', threshold: 'ftpW' },
+  hr: { sensed: 'avgHr', threshold: 'maxHr' },
+} as const;
 const FILL_PALENESS = 0.5;
 
 const ZoneTimeCard = ({ view }: Props): ReactElement => {
@@ -24,6 +29,7 @@ const ZoneTimeCard = ({ view }: Props): ReactElement => {
   const kind =
     chosen ?? KINDS.find((one) => inRange.some((ride) => ride[`${one}ZoneS`])) ?? 'power';
   const field = `${kind}ZoneS` as const;
+  const { sensed, threshold } = NEEDS[kind];
 
   const { stacks, shares } = useMemo(() => {
     const looks = ZONE_SCALES[kind].names.map((name, zone) => ({
@@ -56,6 +62,9 @@ const ZoneTimeCard = ({ view }: Props): ReactElement => {
       legendDetails={shares}
       isBehind={(ride) => ride[field] !== null}
       emptyText={t(inRange.length ? `progress.empty.${field}` : 'progress.empty.no-rides')}
+      emptyAction={
+        inRange.some((ride) => ride[sensed] !== null) && <SetThresholdButton kind={threshold} />
+      }
       note={t('progress.load.zone-coverage', {
         share: formatPercent(timeShareWith(inRange, field)),
       })}

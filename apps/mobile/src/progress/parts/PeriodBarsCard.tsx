@@ -21,7 +21,10 @@ export interface Stacks {
   amounts: number[][];
 }
 
-type Props = Pick<ComponentProps<typeof PlotCard>, 'title' | 'controls' | 'note'> & {
+type Props = Pick<
+  ComponentProps<typeof PlotCard>,
+  'title' | 'controls' | 'emptyAction' | 'note'
+> & {
   view: ProgressView;
   stacks: Stacks;
   measure: Measure;

@@ -17,6 +17,7 @@ import ChoiceRow from '../../ui/ChoiceRow';
 import type { ProgressView } from '../controls/useProgressView';
 import PeriodBarsCard, { type Stacks } from './PeriodBarsCard';
 import { useQuantityMeasure } from './useMeasures';
+import WeeksShortcut from './WeeksShortcut';
 
 type Props = {
   view: ProgressView;
@@ -82,6 +83,7 @@ const QuantityCard = ({ view, quantity, goals = [], emptyText, note }: Props): R
       note={note ?? goalNote}
       footer={
         <View style={styles.footer}>
+          <WeeksShortcut view={view} />
           <ChoiceRow
             role="checkbox"
             label={t('progress.split')}
@@ -95,7 +97,13 @@ const QuantityCard = ({ view, quantity, goals = [], emptyText, note }: Props): R
 };
 
 const styles = StyleSheet.create({
-  footer: { alignSelf: 'flex-end', marginTop: -4, marginBottom: -8 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: -4,
+    marginBottom: -8,
+  },
 });
 
 export default QuantityCard;

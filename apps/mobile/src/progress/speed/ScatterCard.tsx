@@ -2,6 +2,7 @@
 import { climbPerKmOf, speedOf, type HistoryRide } from '@terrain/analytics';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
 import { formatFigure } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
 import { t } from '../../i18n';
@@ -14,6 +15,7 @@ import Readout from '../../plots/Readout';
 import { fencedExtentOf } from '../../plots/scatter';
 import ScatterPlot from '../../plots/ScatterPlot';
 import { tierLook } from '../../theme/tierLooks';
+import { TYPE } from '../../theme/tokens';
 import { filterEntries } from '../controls/filterEntries';
 import type { ProgressView } from '../controls/useProgressView';
 import StillToggle from '../parts/StillToggle';
@@ -96,18 +98,28 @@ const ScatterCard = ({ view }: Props): ReactElement => {
       controls={
         <>
           <View style={styles.toggles}>
-            <StillToggle
-              label={t('progress.scatter.against')}
-              value={against}
-              choices={AXES}
-              onChange={setAgainst}
-            />
-            <StillToggle
-              label={t('progress.scatter.colour')}
-              value={field}
-              choices={FIELDS}
-              onChange={setField}
-            />
+            <View>
+              <Text aria-hidden style={TYPE.caption}>
+                {t('progress.scatter.against')}
+              </Text>
+              <StillToggle
+                label={t('progress.scatter.against')}
+                value={against}
+                choices={AXES}
+                onChange={setAgainst}
+              />
+            </View>
+            <View>
+              <Text aria-hidden style={TYPE.caption}>
+                {t('progress.scatter.colour')}
+              </Text>
+              <StillToggle
+                label={t('progress.scatter.colour')}
+                value={field}
+                choices={FIELDS}
+                onChange={setField}
+              />
+            </View>
           </View>
           <Legend kind="marker" entries={entries} />
         </>

@@ -73,7 +73,7 @@ test('sets a ride against the rider’s other outdoor rides in its tier', async 
   await open({}, { replies: { getHistory: HISTORY } });
   expect(
     await screen.findByText(
-      'A hard ride for you, with more training stress than 2 of your 3 other very hilly rides.',
+      'A hard ride: more training stress than 2 of the 3 other very hilly rides.',
     ),
   ).toBeTruthy();
   expect(screen.getByLabelText('Zone 2, Endurance, 138–187 W, 3:20, 33%, usual 75%')).toBeTruthy();

@@ -11,12 +11,14 @@ import ScrollColumn from '../../ui/ScrollColumn';
 import TopBar from '../../ui/TopBar';
 import RideBody from './RideBody';
 import TotalsStrip from './TotalsStrip';
+import { usePageWidth } from './usePageWidth';
 import { useRide } from './useRideDetail';
 
 const RideDetailScreen = ({ route }: ScreenProps<'RideDetail'>): ReactElement => {
   const { t } = useTranslation();
   const query = useRide(route.params.rideId);
   const refresh = useRefresh();
+  const { maxWidth } = usePageWidth();
   const [isRefreshing, setRefreshing] = useState(false);
   const ride = isRefusal(query.error) ? undefined : query.data;
 
@@ -37,6 +39,7 @@ const RideDetailScreen = ({ route }: ScreenProps<'RideDetail'>): ReactElement =>
       <TopBar
         title={formatDate(ride.localDate, 'weekday')}
         subtitle={ride.isOwn ? start : t('detail.rode', { rider: ride.riderName, clock: start })}
+        maxWidth={maxWidth}
         isLoading={isRefreshing}
         onRefresh={() => {
           setRefreshing(true);

@@ -1,10 +1,11 @@
 // One scrolling surface on a phone. A wide screen has two, so that zones stand beside the charts.
 import type { RideDetail } from '@terrain/contract';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, useColors } from '../../theme/tokens';
 import LoadGlance from './LoadGlance';
+import { usePageWidth } from './usePageWidth';
 
 type Props = {
   heading: ReactNode;
@@ -17,13 +18,12 @@ type Props = {
   cards: ReactNode;
 };
 
-const TWO_COLUMNS_FROM = 960;
 const MARGIN = 10;
 
 const RideLayout = ({ heading, glanceOf, route, effort, charts, cards }: Props): ReactElement => {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const isWide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const { isWide, maxWidth } = usePageWidth();
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const loadPart = useRef<View>(null);
@@ -36,7 +36,7 @@ const RideLayout = ({ heading, glanceOf, route, effort, charts, cards }: Props):
   return (
     <ScrollView ref={scroller} tabIndex={0} contentContainerStyle={{ paddingBottom: bottom }}>
       {isWide ? (
-        <View style={[styles.page, styles.widePage]}>
+        <View style={[styles.page, styles.widePage, { maxWidth }]}>
           <View style={[surface, styles.main]}>
             {heading}
             {route}
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     padding: MARGIN,
     gap: MARGIN,
   },
-  widePage: { maxWidth: 1240, flexDirection: 'row', alignItems: 'flex-start', gap: SIZES.gap },
+  widePage: { flexDirection: 'row', alignItems: 'flex-start', gap: SIZES.gap },
   stack: { gap: MARGIN },
   main: { flex: 1 },
   side: { width: 400, gap: SIZES.gap },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUnits } from '../../format/useUnits';
 import RouteSketch from '../../map/RouteSketch';
-import Absence from './Absence';
+import EmptyBanner from '../../ui/EmptyBanner';
 import FigureRow from './FigureRow';
 
 type Props = { ride: RideDetail; height: number };
@@ -22,7 +22,8 @@ const RoutePreview = ({ ride, height }: Props): ReactElement => {
   const known = averages.filter(([, value]) => value !== null);
   return (
     <>
-      <Absence
+      <EmptyBanner
+        isInset
         icon={gap === 'importing' ? 'progress-download' : 'sigma'}
         title={t(`detail.gap.${gap}`)}
         hint={t(`detail.gap.${gap}-hint`)}

@@ -12,7 +12,7 @@ import type { Scrub } from '../../plots/trace/useScrub';
 import TierScope from '../../theme/TierScope';
 import { useColors } from '../../theme/tokens';
 import { ZONE_GREY } from '../../theme/zoneLooks';
-import Absence from './Absence';
+import EmptyBanner from '../../ui/EmptyBanner';
 import { useProfile } from './charts/useTraces';
 import type { Samples } from './samples';
 
@@ -62,7 +62,8 @@ const RouteSection = ({ ride, samples, scrub, lighting, selection }: Props): Rea
         </View>
       )}
       {!samples.hasRoute && ride.kind !== 'indoor' && (
-        <Absence
+        <EmptyBanner
+          isInset
           icon="map-marker-off-outline"
           title={t(ride.isRouteHidden ? 'detail.gap.route-hidden' : 'detail.gap.no-route')}
         />

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Absence from './Absence';
+import EmptyBanner from '../../ui/EmptyBanner';
 import type { Sensor } from './sensors';
 
 type Props = { sensor: Sensor; hint?: string };
@@ -9,7 +9,9 @@ const ICONS = { power: 'flash-off', hr: 'heart-off-outline', cadence: 'sync-off'
 
 const SensorAbsence = ({ sensor, hint }: Props): ReactElement => {
   const { t } = useTranslation();
-  return <Absence icon={ICONS[sensor]} title={t(`detail.gap.no-${sensor}`)} hint={hint} />;
+  return (
+    <EmptyBanner isInset icon={ICONS[sensor]} title={t(`detail.gap.no-${sensor}`)} hint={hint} />
+  );
 };
 
 export default SensorAbsence;

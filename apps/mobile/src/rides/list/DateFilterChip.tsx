@@ -1,8 +1,8 @@
 import { isoOfDay, periodOf, TREND_WINDOW_DAYS, type DayRange } from '@terrain/analytics';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { formatDateRange } from '../../format/dates';
+import { formatDate, formatDateRange } from '../../format/dates';
 import { useToday } from '../../format/useToday';
+import { t } from '../../i18n';
 import BarChip from '../../ui/BarChip';
 import CalendarDialog, { type DateRange } from '../../ui/CalendarDialog';
 import ChoiceDialog from '../../ui/ChoiceDialog';
@@ -15,8 +15,13 @@ type Props = Dates & { onChoose: (dates: Dates) => void };
 
 const datesOf = ({ from, to }: DayRange): Dates => ({ from: isoOfDay(from), to: isoOfDay(to) });
 
+/** An address may give one end alone. */
+function datesText({ from, to }: Dates): string {
+  if (from && to) return formatDateRange(from, to);
+  return t(from ? 'common.from' : 'common.to', { date: formatDate(from ?? to ?? '') });
+}
+
 const DateFilterChip = ({ from, to, onChoose }: Props): ReactElement => {
-  const { t } = useTranslation();
   const today = useToday();
   const [dialog, setDialog] = useState<'spans' | 'calendar' | null>(null);
   const thisYear = periodOf(today, 'year');
@@ -32,11 +37,7 @@ const DateFilterChip = ({ from, to, onChoose }: Props): ReactElement => {
   return (
     <>
       <BarChip
-        label={
-          !span && range
-            ? formatDateRange(range.from, range.to)
-            : t(`rides.spans.${span ?? 'custom'}`)
-        }
+        label={span ? t(`rides.spans.${span}`) : datesText({ from, to })}
         icon="calendar-range-outline"
         isActive={span !== 'all'}
         onPress={() => setDialog('spans')}

@@ -1,11 +1,11 @@
 // TSS and IF side by side with NP and FTP beneath, then work, variability and W/kg.
 import type { RideDetail, ThresholdKind } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../../format/dates';
 import { UNKNOWN } from '../../../format/figures';
 import { useUnits } from '../../../format/useUnits';
+import { t } from '../../../i18n';
 import FormulaDialog from './FormulaDialog';
 import LoadCard from './LoadCard';
 import TappableFigure from './TappableFigure';
@@ -13,8 +13,14 @@ import { loadFiguresOf, type LoadFigure } from './workings';
 
 type Props = { ride: RideDetail; onEditSetting?: (kind: ThresholdKind) => void };
 
+function ftpLabel({ ftp, localDate }: RideDetail): string {
+  if (!ftp) return t('detail.load.no-ftp');
+  // The first entry also covers earlier rides, on which its date would only puzzle.
+  if (ftp.from > localDate) return t('thresholds.ftpW.title');
+  return t('detail.load.ftp-of', { date: formatDate(ftp.from) });
+}
+
 const LoadFigures = ({ ride, onEditSetting }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { power } = useUnits();
   const [explained, explain] = useState<LoadFigure | null>(null);
   const figures = loadFiguresOf(ride);
@@ -48,11 +54,7 @@ const LoadFigures = ({ ride, onEditSetting }: Props): ReactElement => {
           'ifactor',
           <TappableFigure
             value={power.text(ride.ftp?.value)}
-            label={
-              ride.ftp
-                ? t('detail.load.ftp-of', { date: formatDate(ride.ftp.from) })
-                : t('detail.load.no-ftp')
-            }
+            label={ftpLabel(ride)}
             onPress={editFtp}
           />,
         )}

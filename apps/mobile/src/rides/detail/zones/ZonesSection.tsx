@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { formatStopwatch } from '../../../format/durations';
 import ChoiceToggle from '../../../ui/ChoiceToggle';
 import PillAction from '../../../ui/PillAction';
-import Absence from '../Absence';
+import EmptyBanner from '../../../ui/EmptyBanner';
 import Note from '../Note';
 import Part from '../Part';
 import { peerGroupOf, usualSharesOf } from '../peers';
@@ -57,7 +57,8 @@ const ZonesSection = (props: Props): ReactElement => {
     if (isLacking) return <SensorAbsence sensor={kind} />;
     if (!floors) {
       return (
-        <Absence
+        <EmptyBanner
+          isInset
           icon="tune-variant"
           title={t(`detail.zones.needs-${kind}`)}
           action={

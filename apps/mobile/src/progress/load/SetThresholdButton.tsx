@@ -1,21 +1,22 @@
-// Leads a rider whose rides have power to the one setting that their load still needs.
+// Leads a rider to the one setting that a card still needs.
 import { useNavigation } from '@react-navigation/native';
+import type { ThresholdKind } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../api/useViewer';
 import ActionButton from '../../ui/ActionButton';
 
-const SetFtpButton = (): ReactElement | null => {
+type Props = { kind: ThresholdKind };
+
+const SetThresholdButton = ({ kind }: Props): ReactElement | null => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useViewer().isRider) return null;
   return (
-    <ActionButton
-      mode="contained"
-      onPress={() => navigation.navigate('Thresholds', { kind: 'ftpW' })}>
-      {t('progress.load.set-ftp')}
+    <ActionButton mode="contained" onPress={() => navigation.navigate('Thresholds', { kind })}>
+      {t(`thresholds.${kind}.set`)}
     </ActionButton>
   );
 };
 
-export default SetFtpButton;
+export default SetThresholdButton;
