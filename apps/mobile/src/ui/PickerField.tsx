@@ -21,7 +21,7 @@ const PickerField = <Value extends string>(props: Props<Value>): ReactElement =>
       <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>{label}</Text>
       <View style={[styles.outline, { borderColor: colors.outline }]}>
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           mode="dropdown"
           selectedValue={value}
           dropdownIconColor={color}

@@ -10,7 +10,8 @@ import { trendText } from '../../tiers/trendText';
 type Listed = Pick<
   Ride,
   'localDate' | 'kind' | 'tier' | 'distanceM' | 'movingS' | 'climbM' | 'avgSpeedMs'
-> & { name?: string | null };
+> &
+  Partial<Pick<Ride, 'name' | 'avgPowerW' | 'avgHr'>>;
 
 interface RideText {
   date: string;
@@ -41,6 +42,8 @@ export function useRideText(ride: Listed, trend?: Trend | null): RideText {
     extent,
     ride.climbM !== null && `${t('rides.climb')} ${climb}`,
     ride.avgSpeedMs !== null && `${t('rides.speed')} ${speed}`,
+    ride.avgPowerW && units.power.text(ride.avgPowerW),
+    ride.avgHr && units.heartRate.text(ride.avgHr),
     trend && t('rides.against-tier', { trend: trendText(trend) }),
   ];
   return { date, extent, climb, speed, kind, spoken: spoken.filter(Boolean).join(', ') };

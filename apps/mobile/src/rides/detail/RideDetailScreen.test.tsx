@@ -76,7 +76,9 @@ test('sets a ride against the rider’s other outdoor rides in its tier', async 
       'A hard ride: more training stress than 2 of the 3 other very hilly rides.',
     ),
   ).toBeTruthy();
-  expect(screen.getByLabelText('Zone 2, Endurance, 138–187 W, 3:20, 33%, usual 75%')).toBeTruthy();
+  expect(
+    await screen.findByLabelText('Zone 2, Endurance, 138–187 W, 3:20, 33%, usual 75%'),
+  ).toBeTruthy();
   expect(screen.getByLabelText(/^Zone 1, .* 17%, usual 0%, including 1:00 coasting$/)).toBeTruthy();
 });
 
