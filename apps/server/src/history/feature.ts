@@ -18,7 +18,7 @@ export function historyFeature(services: Services): Feature {
     ttlAutopurge: true,
     ignoreFetchAbort: true,
     fetchMethod: async (_tag, _stale, { context }) =>
-      promisify(gzip)(JSON.stringify(await readHistory(services, context.viewer)), { level: 3 }),
+      promisify(gzip)(JSON.stringify(await readHistory(services, context.viewer)), { level: 1 }),
   });
 
   return {

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { type HistoryRide, packHistory } from '@terrain/analytics';
+import { type HistoryColumns, packHistory, unpackHistory } from '@terrain/analytics';
 import { type History, sourceId } from '@terrain/contract';
 import { sql } from 'kysely';
 import type { Services } from '../platform/services.ts';
@@ -7,7 +7,24 @@ import type { Viewer } from '../platform/viewer.ts';
 import { VERSION } from '../release.ts';
 import { listBikes } from '../rides/bikes/garage.ts';
 import { creditsFor } from '../rides/present.ts';
-import { ridesVisibleTo } from '../rides/sight.ts';
+import { type RideQuery, ridesVisibleTo } from '../rides/sight.ts';
+
+const STORED_FIELDS = [
+  'id',
+  'kind',
+  'tier',
+  'bikeId',
+  'distanceM',
+  'movingS',
+  'climbM',
+  'avgPowerW',
+  'npW',
+  'avgHr',
+  'tss',
+  'ifactor',
+  'powerZoneS',
+  'hrZoneS',
+] as const;
 
 /** Changes whenever this viewer's history does. */
 export async function historyTag({ db, sources }: Services, viewer: Viewer): Promise<string> {
@@ -21,18 +38,24 @@ export async function historyTag({ db, sources }: Services, viewer: Viewer): Pro
   return `W/"${createHash('sha256').update(inputs.join()).digest('base64url')}"`;
 }
 
+/** One JSON array for each field leaves the database three times as fast as an object per ride. */
+function readColumns({ db }: Services, rides: RideQuery): Promise<HistoryColumns> {
+  const inOrder = rides
+    .select(STORED_FIELDS)
+    .select(sql`local_date - date '1970-01-01'`.as('day'))
+    .orderBy('startAt');
+  const arrayOf = (field: keyof HistoryColumns) =>
+    sql`coalesce(json_agg(${sql.ref(field)}), '[]')`.as(field);
+  return db
+    .selectFrom(inOrder.as('inOrder'))
+    .select([arrayOf('day'), ...STORED_FIELDS.map(arrayOf)])
+    .$castTo<HistoryColumns>()
+    .executeTakeFirstOrThrow();
+}
+
 export async function readHistory(services: Services, viewer: Viewer): Promise<History> {
   const rides = ridesVisibleTo(services, viewer).where('rides.userId', '=', viewer.userId);
-  // One JSON value crosses from the database about twice as fast as thousands of rows.
-  const { history } = await rides
-    .select(
-      sql<HistoryRide[] | null>`json_agg(json_build_object(
-        'id', id, 'day', local_date - date '1970-01-01', 'kind', kind, 'tier', tier,
-        'bikeId', bike_id, 'distanceM', distance_m, 'movingS', moving_s, 'climbM', climb_m,
-        'avgPowerW', avg_power_w, 'npW', np_w, 'avgHr', avg_hr, 'tss', tss, 'ifactor', ifactor,
-        'powerZoneS', power_zone_s, 'hrZoneS', hr_zone_s) order by start_at)`.as('history'),
-    )
-    .executeTakeFirstOrThrow();
+  const columns = await readColumns(services, rides);
   const origins = await rides
     .select(['sources', 'deviceName'])
     .select(({ fn }) =>
@@ -41,7 +64,7 @@ export async function readHistory(services: Services, viewer: Viewer): Promise<H
     .groupBy(['sources', 'deviceName'])
     .execute();
   return {
-    rides: packHistory(history ?? []),
+    rides: packHistory(unpackHistory(columns)),
     bikes: await listBikes(services.db, viewer.userId),
     credits: creditsFor(services.sources, origins),
     pendingRides: origins.reduce((sum, origin) => sum + origin.pending, 0),

@@ -13,7 +13,11 @@ export async function cachedDataFolder(
   name: string,
   fill: (folder: string) => Promise<void>,
 ): Promise<string> {
-  const format = JSON.stringify([MIGRATIONS, manifest.dependencies]);
+  const format = JSON.stringify([
+    MIGRATIONS,
+    manifest.dependencies['@electric-sql/pglite'],
+    manifest.dependencies['pg-boss'],
+  ]);
   const hash = createHash('sha256').update(format).digest('hex').slice(0, 12);
   const folder = join(CACHE, `${name}-${hash}`);
   if (!existsSync(folder)) {
