@@ -6,7 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 import { formatStopwatch } from '../format/durations';
 import { indexAfterKey } from '../plots/trace/keys';
 import { useColors } from '../theme/tokens';
-import { useContainerWidth } from '../ui/useContainerWidth';
+import { useOwnSize } from '../ui/useOwnSize';
 import { profilePath } from './profilePath';
 import type { Playback } from './usePlayback';
 
@@ -20,7 +20,7 @@ const Scrubber = ({ playback, altM }: Props): ReactElement => {
   const { playTimes, lengthS, clockS, cursorIdx, seek } = playback;
   const { t } = useTranslation();
   const colors = useColors();
-  const [width, onLayout] = useContainerWidth();
+  const [{ width }, measured] = useOwnSize();
   // Screen readers hear where the rider put the slider, not every frame of playing.
   const [spokenS, setSpokenS] = useState(0);
   const path = useMemo(
@@ -46,7 +46,7 @@ const Scrubber = ({ playback, altM }: Props): ReactElement => {
   return (
     <View
       style={styles.slider}
-      onLayout={onLayout}
+      {...measured}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={(event) => seek(secondsUnder(event))}

@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useOwnSize } from '../ui/useOwnSize';
 import { toPosition } from './geometry';
 import { MAP_LOOK, ROUND_STROKE } from './look';
 import MapPin from './MapPin';
@@ -10,7 +11,7 @@ import type { RendererProps } from './rendererProps';
 
 /** The route alone, in SVG: it needs no tiles, no connection and no graphics card. */
 const PlainMap = ({ stream, scene, cursorIdx, onTap }: RendererProps): ReactElement => {
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, measured] = useOwnSize();
   const projection = useMemo(
     () => fitInto(scene.bounds, size, scene.padding),
     [scene.bounds, size, scene.padding],
@@ -31,7 +32,7 @@ const PlainMap = ({ stream, scene, cursorIdx, onTap }: RendererProps): ReactElem
     <View
       testID="plain-map"
       style={StyleSheet.absoluteFill}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      {...measured}
       onStartShouldSetResponder={() => onTap !== undefined}
       onResponderRelease={tap}>
       {size.width > 0 && (

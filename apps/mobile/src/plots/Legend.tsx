@@ -1,7 +1,7 @@
 // Names the series of a plot. An entry with `onToggle` is a chip that filters.
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { PRESSED, SIZES } from '../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import LegendChip from './LegendChip';
 import LegendFace from './LegendFace';
 import type { SeriesLook } from './series';
 import type { SwatchKind } from './Swatch';
@@ -24,14 +24,7 @@ const Legend = ({ kind, entries, align = 'center' }: Props): ReactElement => (
   <View style={[styles.legend, { justifyContent: align }]}>
     {entries.map(({ look, detail, isChosen = false, onToggle }) =>
       onToggle ? (
-        <Pressable
-          key={look.key}
-          role="checkbox"
-          aria-checked={isChosen}
-          onPress={onToggle}
-          style={({ pressed }) => [styles.target, pressed && PRESSED]}>
-          <LegendFace look={look} kind={kind} detail={detail} chip={isChosen ? 'on' : 'off'} />
-        </Pressable>
+        <LegendChip key={look.key} {...{ look, kind, detail, isChosen, onToggle }} />
       ) : (
         <LegendFace key={look.key} look={look} kind={kind} detail={detail} />
       ),
@@ -41,7 +34,6 @@ const Legend = ({ kind, entries, align = 'center' }: Props): ReactElement => (
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
-  target: { maxWidth: '100%', minHeight: SIZES.touch, justifyContent: 'center' },
 });
 
 export default Legend;

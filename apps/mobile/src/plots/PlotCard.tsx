@@ -1,8 +1,8 @@
 // A plot's card: a title, a switch between the plot and its table, and one line when it is empty.
-import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
+import { t } from '../i18n';
 import { TYPE, useColors } from '../theme/tokens';
 import ChoiceToggle from '../ui/ChoiceToggle';
 import SectionCard from '../ui/SectionCard';
@@ -10,17 +10,10 @@ import PlotTable, { type TableData } from './PlotTable';
 
 type Form = 'plot' | 'table';
 
-const FormToggle = memo(function FormToggle(props: {
-  value: Form;
-  onChange: (form: Form) => void;
-}) {
-  const { t } = useTranslation();
-  const choices = [
-    { value: 'plot', label: t('progress.plot.chart'), icon: 'chart-bar' },
-    { value: 'table', label: t('progress.plot.table'), icon: 'table' },
-  ] as const;
-  return <ChoiceToggle iconsOnly label={t('progress.plot.show-as')} choices={choices} {...props} />;
-});
+const FORMS = [
+  { value: 'plot', label: t('progress.plot.chart'), icon: 'chart-bar' },
+  { value: 'table', label: t('progress.plot.table'), icon: 'table' },
+] as const;
 
 type Props = {
   title: string;
@@ -48,7 +41,18 @@ const PlotCard = (props: Props): ReactElement => {
       aria-label={title}
       title={title}
       subtitle={subtitle}
-      corner={table && !emptyText && <FormToggle value={form} onChange={setForm} />}
+      corner={
+        table &&
+        !emptyText && (
+          <ChoiceToggle
+            iconsOnly
+            label={t('progress.plot.show-as')}
+            choices={FORMS}
+            value={form}
+            onChange={setForm}
+          />
+        )
+      }
       style={styles.card}>
       {controls}
       {emptyText ? (

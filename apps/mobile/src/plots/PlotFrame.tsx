@@ -3,7 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
-import { useContainerWidth } from '../ui/useContainerWidth';
+import { useOwnSize } from '../ui/useOwnSize';
 import { LABEL_HEIGHT } from './labels';
 import { LABEL_GAP, layOutPlot, type PlotArea, type PlotSpace } from './layout';
 import PlotLabel from './PlotLabel';
@@ -26,7 +26,7 @@ const TICK_LENGTH = 4;
 const PlotFrame = (props: Props): ReactElement => {
   const { height, x, y, gutter, endGutter, hidesGrid, label, children, overlay, onTouch } = props;
   const { colors } = useTheme();
-  const [width, onLayout] = useContainerWidth();
+  const [{ width }, measured] = useOwnSize();
   const layout = useMemo(
     () => (width ? layOutPlot({ width, height, x, y, gutter, endGutter }) : null),
     [width, height, x, y, gutter, endGutter],
@@ -54,7 +54,7 @@ const PlotFrame = (props: Props): ReactElement => {
   }, [layout, hidesGrid, colors.outlineVariant]);
 
   return (
-    <View style={{ height }} onLayout={onLayout}>
+    <View style={{ height }} {...measured}>
       <View accessible role="img" aria-label={label} style={{ height }}>
         {layout && (
           <Svg width={width} height={height} style={{ position: 'absolute' }}>

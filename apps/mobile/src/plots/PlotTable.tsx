@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
 import IconAction from '../ui/IconAction';
-import { useContainerWidth } from '../ui/useContainerWidth';
+import { useOwnSize } from '../ui/useOwnSize';
 
 export interface TableData {
   headings: string[];
@@ -33,7 +33,7 @@ const COLUMN_WIDTH = 66;
 const PlotTable = ({ label, headings, rowCount, rowAt }: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
-  const [width, onLayout] = useContainerWidth();
+  const [{ width }, measured] = useOwnSize();
   const [wantedPage, setPage] = useState(0);
   const lastPage = Math.max(0, Math.ceil(rowCount / PAGE_ROWS) - 1);
   const page = Math.min(wantedPage, lastPage);
@@ -44,7 +44,7 @@ const PlotTable = ({ label, headings, rowCount, rowAt }: Props): ReactElement =>
   const minWidth = FIRST_COLUMN_WIDTH + COLUMN_WIDTH * (headings.length - 1);
 
   return (
-    <View onLayout={onLayout}>
+    <View {...measured}>
       <ScrollView
         horizontal
         tabIndex={0}

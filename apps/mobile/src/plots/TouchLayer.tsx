@@ -2,6 +2,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { memoControl } from '../ui/memoControl';
 
 type Props = { onTouch: (x: number, y: number) => void };
 
@@ -18,4 +19,4 @@ const TouchLayer = ({ onTouch }: Props): ReactElement => {
   );
 };
 
-export default TouchLayer;
+export default memoControl(TouchLayer);

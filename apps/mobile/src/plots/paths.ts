@@ -3,6 +3,13 @@ import type { PlotArea } from './layout';
 /** Tenths of a pixel keep long paths short. */
 const px = (value: number) => Math.round(value * 10) / 10;
 
+/** The same mapping in plain arithmetic, for thousands of points. */
+function quickScale(scale: PlotArea['x']): (value: number) => number {
+  const origin = scale(0);
+  const slope = scale(1) - origin;
+  return (value) => origin + slope * value;
+}
+
 /**
  * A line through points in order of x, broken where y is NaN. Of the points in one pixel column
  * only the lowest and the highest are kept, so a long series is cheap and loses no peak.
@@ -12,10 +19,11 @@ export function linePath(
   ys: ArrayLike<number>,
   area: Pick<PlotArea, 'x' | 'y'>,
 ): string {
+  const [toX, toY] = [quickScale(area.x), quickScale(area.y)];
   let path = '';
   let isPenDown = false;
   const drawTo = (i: number) => {
-    const point = `${px(area.x(xs[i]))} ${px(area.y(ys[i]))}`;
+    const point = `${px(toX(xs[i]))} ${px(toY(ys[i]))}`;
     // The empty stroke lets a round cap show a point that has no neighbour.
     path += isPenDown ? `L${point}` : `M${point}h0`;
     isPenDown = true;
@@ -26,10 +34,10 @@ export function linePath(
       i++;
       continue;
     }
-    const columnEnd = area.x.invert(Math.floor(area.x(xs[i])) + 1);
+    const columnEnd = Math.floor(toX(xs[i])) + 1;
     let low = i;
     let high = i;
-    for (i++; i < ys.length && xs[i] < columnEnd && !Number.isNaN(ys[i]); i++) {
+    for (i++; i < ys.length && toX(xs[i]) < columnEnd && !Number.isNaN(ys[i]); i++) {
       if (ys[i] < ys[low]) low = i;
       if (ys[i] > ys[high]) high = i;
     }

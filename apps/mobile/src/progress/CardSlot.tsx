@@ -1,7 +1,8 @@
 // A card in sight follows the controls at once; one out of sight catches up when there is time.
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../theme/tokens';
+import { useLagging } from '../ui/useLagging';
 import type { ProgressView } from './controls/useProgressView';
 import type { Card } from './sections';
 
@@ -17,8 +18,7 @@ type Props = {
 export const USUAL_CARD_HEIGHT = 400;
 
 const CardSlot = ({ Card, view, index, isInSight, onHeight }: Props): ReactElement => {
-  const lagging = useDeferredValue<ProgressView | null>(view, null);
-  const shown = isInSight ? view : lagging;
+  const shown = useLagging<ProgressView | null>(view, null, isInSight ? 0 : undefined);
   const card = useMemo(() => shown && <Card view={shown} />, [Card, shown]);
   return (
     <View

@@ -7,7 +7,7 @@ import { useToday } from '../format/useToday';
 import { clamp } from '../plots/labels';
 import { SIZES } from '../theme/tokens';
 import TopBar from '../ui/TopBar';
-import { useContainerWidth } from '../ui/useContainerWidth';
+import { useOwnSize } from '../ui/useOwnSize';
 import ControlChips from './controls/ControlChips';
 import { useProgressView } from './controls/useProgressView';
 import { ViewContext } from './controls/viewContext';
@@ -21,7 +21,7 @@ const SMALL_PHONE_WIDTH = 360;
 
 const ProgressScreen = ({ history, isLoading, onRefresh }: Props): ReactElement => {
   const { t } = useTranslation();
-  const [width, onLayout] = useContainerWidth();
+  const [{ width }, measured] = useOwnSize();
   const [index, setIndex] = useState(0);
   const view = useProgressView(history, useToday(), clamp(width, SMALL_PHONE_WIDTH, SIZES.column));
   const hasControls = history.rides.length > 0 && !SECTIONS[index].standsAlone;
@@ -39,7 +39,7 @@ const ProgressScreen = ({ history, isLoading, onRefresh }: Props): ReactElement 
   );
 
   return (
-    <View style={styles.screen} onLayout={onLayout}>
+    <View style={styles.screen} {...measured}>
       <ViewContext value={view}>
         {bar}
         <SectionTabs

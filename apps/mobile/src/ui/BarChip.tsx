@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
+import { memoControl } from './memoControl';
 
 type Props = {
   label: string;
@@ -53,4 +54,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, fontSize: 13, lineHeight: 16, fontWeight: '500' },
 });
 
-export default BarChip;
+export default memoControl(BarChip);

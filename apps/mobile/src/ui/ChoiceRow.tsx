@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
+import { memoControl } from './memoControl';
 
 const ICONS = {
   radio: ['radiobox-blank', 'radiobox-marked'],
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
   texts: { flexShrink: 1 },
 });
 
-export default ChoiceRow;
+export default memoControl(ChoiceRow);

@@ -1,5 +1,5 @@
 import type { Credit } from '@terrain/contract';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Linking, Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
@@ -48,4 +48,4 @@ const styles = StyleSheet.create({
   link: { textDecorationLine: 'underline' },
 });
 
-export default CreditsLine;
+export default memo(CreditsLine);

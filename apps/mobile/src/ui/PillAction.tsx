@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { PRESSED, SIZES, useColors } from '../theme/tokens';
+import { memoControl } from './memoControl';
 
 type Props = {
   label: string;
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1, fontSize: 13, fontWeight: '500' },
 });
 
-export default PillAction;
+export default memoControl(PillAction);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
@@ -29,4 +29,4 @@ const styles = StyleSheet.create({
   note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 2 },
 });
 
-export default RuledFigure;
+export default memo(RuledFigure);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import PlotCard from '../../plots/PlotCard';
 import TrendBadge from '../../tiers/TrendBadge';
+import ChoiceToggle from '../../ui/ChoiceToggle';
 import { tierSeriesLook } from '../controls/groups';
 import type { ProgressView } from '../controls/useProgressView';
 import FigureRow from '../parts/FigureRow';
@@ -12,7 +13,6 @@ import { rangeText } from '../parts/periodText';
 import { useRideMeasure } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
 import { MEASURE_CHOICES } from '../parts/measureChoices';
-import StillToggle from '../parts/StillToggle';
 
 type Props = { view: ProgressView };
 
@@ -30,7 +30,7 @@ const LastYearCard = ({ view: { filtered, range } }: Props): ReactElement => {
       title={t('progress.last-year.title')}
       subtitle={rangeText(current)}
       controls={
-        <StillToggle
+        <ChoiceToggle
           label={t('progress.measure.title')}
           choices={MEASURE_CHOICES}
           value={measure}

@@ -16,9 +16,9 @@ import { fencedExtentOf } from '../../plots/scatter';
 import ScatterPlot from '../../plots/ScatterPlot';
 import { tierLook } from '../../theme/tierLooks';
 import { TYPE } from '../../theme/tokens';
+import ChoiceToggle from '../../ui/ChoiceToggle';
 import { filterEntries } from '../controls/filterEntries';
 import type { ProgressView } from '../controls/useProgressView';
-import StillToggle from '../parts/StillToggle';
 import { dayText } from '../parts/periodText';
 import { useRidesLink } from '../parts/useRidesLink';
 import { placeOf, scatterGroupsOf, type Against } from './scatterGroups';
@@ -102,7 +102,7 @@ const ScatterCard = ({ view }: Props): ReactElement => {
               <Text aria-hidden style={TYPE.caption}>
                 {t('progress.scatter.against')}
               </Text>
-              <StillToggle
+              <ChoiceToggle
                 label={t('progress.scatter.against')}
                 value={against}
                 choices={AXES}
@@ -113,7 +113,7 @@ const ScatterCard = ({ view }: Props): ReactElement => {
               <Text aria-hidden style={TYPE.caption}>
                 {t('progress.scatter.colour')}
               </Text>
-              <StillToggle
+              <ChoiceToggle
                 label={t('progress.scatter.colour')}
                 value={field}
                 choices={FIELDS}

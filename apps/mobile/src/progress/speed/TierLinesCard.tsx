@@ -16,6 +16,7 @@ import LinePlot from '../../plots/LinePlot';
 import PlotCard from '../../plots/PlotCard';
 import { newestFirst } from '../../plots/PlotTable';
 import Readout from '../../plots/Readout';
+import ChoiceToggle from '../../ui/ChoiceToggle';
 import { tierSeriesLook } from '../controls/groups';
 import { periodsOf, type ProgressView } from '../controls/useProgressView';
 import { bucketText } from '../parts/periodText';
@@ -23,7 +24,6 @@ import { useRideMeasure } from '../parts/useMeasures';
 import { usePickedBucket } from '../parts/usePickedBucket';
 import { useRidesLink } from '../parts/useRidesLink';
 import { MEASURE_CHOICES } from '../parts/measureChoices';
-import StillToggle from '../parts/StillToggle';
 
 type Props = { view: ProgressView };
 
@@ -82,7 +82,7 @@ const TierLinesCard = ({ view }: Props): ReactElement => {
       title={t('progress.tier-lines.title')}
       subtitle={`${t(`progress.by.${unit}`)}, ${shown.unit}`}
       controls={
-        <StillToggle
+        <ChoiceToggle
           label={t('progress.measure.title')}
           choices={MEASURE_CHOICES}
           value={measure}

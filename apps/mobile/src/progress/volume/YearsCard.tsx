@@ -20,8 +20,8 @@ import LinePlot from '../../plots/LinePlot';
 import PlotCard from '../../plots/PlotCard';
 import Readout from '../../plots/Readout';
 import { useColors } from '../../theme/tokens';
+import ChoiceToggle from '../../ui/ChoiceToggle';
 import type { ProgressView } from '../controls/useProgressView';
-import StillToggle from '../parts/StillToggle';
 import Headline from '../parts/Headline';
 import { dayText } from '../parts/periodText';
 import { useQuantityMeasure } from '../parts/useMeasures';
@@ -106,7 +106,7 @@ const YearsCard = ({ view }: Props): ReactElement => {
       title={t('progress.years.title')}
       subtitle={t('progress.years.subtitle', { unit: measure.unit })}
       controls={
-        <StillToggle
+        <ChoiceToggle
           label={t('progress.years.title')}
           value={quantity}
           choices={VOLUMES}

@@ -1,10 +1,11 @@
 // Joins the parts of a ride: they share one cursor, one selection and one lit zone.
 import { factsOf, figuresOfStretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useScrub } from '../../plots/trace/useScrub';
 import QueryView from '../../ui/QueryView';
 import Skeleton from '../../ui/Skeleton';
+import { useLagging } from '../../ui/useLagging';
 import ChartsSection from './charts/ChartsSection';
 import LoadSection from './load/LoadSection';
 import RideCards from './RideCards';
@@ -22,13 +23,16 @@ import ZonesSection from './zones/ZonesSection';
 
 type Props = { ride: RideDetail };
 
+/** Samples that take longer are on the network, and the rest of the page goes first. */
+const SAMPLES_WAIT_MS = 500;
+
 const RideBody = ({ ride }: Props): ReactElement => {
   const samplesQuery = useSamples(ride);
   const isRecorded = ride.streamState === 'ready';
   const samples = (isRecorded && samplesQuery.data) || null;
   // What starts below the fold is drawn after the map and the profile.
-  const isSettled = useDeferredValue(true, false);
-  const later = useDeferredValue(samples, null);
+  const isSettled = useLagging(true, false, samplesQuery.isLoading ? SAMPLES_WAIT_MS : undefined);
+  const later = useLagging(samples, null);
   const measured = useMemo(() => later && { ...later, facts: factsOf(later.stream) }, [later]);
   const peers = usePeers(ride);
   const mapHeight = useMapHeight();
@@ -54,7 +58,9 @@ const RideBody = ({ ride }: Props): ReactElement => {
   );
   const effort = (isFirst: boolean): ReactElement => (
     <>
-      <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />
+      {(isSettled || isFirst || !canWatch) && (
+        <LoadSection {...{ ride, peers, isFirst }} onEditSetting={editSetting} />
+      )}
       {isSettled && hasZones(ride) && (
         <ZonesSection
           samples={measured}

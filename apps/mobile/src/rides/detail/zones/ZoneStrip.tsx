@@ -1,6 +1,6 @@
 // The zones as one stacked bar.
 import { wholePercents, type ZoneTimes } from '@terrain/analytics';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -44,4 +44,4 @@ const styles = StyleSheet.create({
   number: { fontSize: 11, lineHeight: 14, fontWeight: 'bold' },
 });
 
-export default ZoneStrip;
+export default memo(ZoneStrip);
