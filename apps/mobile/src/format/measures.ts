@@ -26,6 +26,8 @@ function measure(unit: string, factor: number, decimals?: number, offset = 0): M
   };
 }
 
+export const TSS = measure(t('units.tss'), 1, 0);
+
 const MILE_M = 1609.344;
 const FOOT_M = 0.3048;
 const POUND_KG = 0.45359237;

@@ -10,7 +10,7 @@ import RowGroup from '../ui/RowGroup';
 const RideDataSection = (): ReactElement => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isRider, guardWrite } = useViewer();
+  const { isRider } = useViewer();
   const providers = useApiQuery('listProviders', {}, { enabled: isRider }).data?.providers;
   const bikes = useApiQuery('listBikes', {}).data?.bikes;
   const nameOf = ({ label, problem }: ProviderStatus): string =>
@@ -23,7 +23,7 @@ const RideDataSection = (): ReactElement => {
         title={t('settings.providers')}
         value={linked && (linked.map(nameOf).join(', ') || t('settings.no-providers'))}
         icon="link-variant"
-        onPress={() => guardWrite(() => navigation.navigate('Connect'))}
+        onPress={() => navigation.navigate('Connect')}
       />
       <ListRow
         title={t('settings.bikes')}

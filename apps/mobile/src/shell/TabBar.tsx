@@ -37,7 +37,7 @@ const TabBar = ({ tabs, current, onChoose }: Props): ReactElement => {
               <View style={[styles.pill, isOpen && { backgroundColor: colors.primaryContainer }]}>
                 <Icon source={ICONS[tab] + (isOpen ? '' : '-outline')} size={24} color={color} />
               </View>
-              <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={{ color }}>
+              <Text variant="labelMedium" maxFontSizeMultiplier={1.2} style={{ color }}>
                 {t(`shell.tabs.${tab}`)}
               </Text>
             </Pressable>

@@ -1,7 +1,7 @@
 import type { MeasureTrend, TierTrend } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import type { Measure } from '../format/measures';
 import { useUnits } from '../format/useUnits';
@@ -12,11 +12,16 @@ import { TREND_ICONS } from './trendText';
 
 type Props = { figures: TierTrend; hasPrior: boolean };
 
+const SPEED_WIDTH = 126;
+const OTHERS_WIDTH = 172;
+
 /** Speed as the big figure, with power and heart rate behind rules. */
 const TierFigures = ({ figures: { speed, power, hr }, hasPrior }: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
   const units = useUnits();
+  // Under large text the lesser figures wrap to a line of their own.
+  const { fontScale } = useWindowDimensions();
   const quiet = [TYPE.caption, { color: colors.onSurfaceVariant }];
   const was = ({ prior, trend }: MeasureTrend, measure: Measure): string | undefined =>
     trend ? t('home.was', { value: measure.figure(prior.value) }) : undefined;
@@ -24,7 +29,7 @@ const TierFigures = ({ figures: { speed, power, hr }, hasPrior }: Props): ReactE
 
   return (
     <View style={styles.row}>
-      <View style={styles.speed}>
+      <View style={[styles.speed, { flexBasis: SPEED_WIDTH * fontScale }]}>
         <Text style={TYPE.figure}>
           {units.speed.figure(speed.current.value)}
           <Text style={styles.unit}>{` ${units.speed.unit}`}</Text>
@@ -38,7 +43,7 @@ const TierFigures = ({ figures: { speed, power, hr }, hasPrior }: Props): ReactE
           <Text style={quiet}>{t(hasPrior ? 'trend.not-enough' : 'home.speed')}</Text>
         )}
       </View>
-      <View style={styles.others}>
+      <View style={[styles.others, { flexBasis: OTHERS_WIDTH * fontScale }]}>
         <View style={styles.other}>
           <RuledFigure
             value={units.power.text(power.current.value)}
@@ -63,10 +68,10 @@ const TierFigures = ({ figures: { speed, power, hr }, hasPrior }: Props): ReactE
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 10 },
-  speed: { flexGrow: 3, flexBasis: 126, gap: 2 },
+  speed: { flexGrow: 3, gap: 2 },
   unit: { fontSize: 14, fontWeight: '600' },
   trend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 5 },
-  others: { flexGrow: 4, flexBasis: 172, flexDirection: 'row' },
+  others: { flexGrow: 4, flexDirection: 'row' },
   other: { flex: 1 },
 });
 

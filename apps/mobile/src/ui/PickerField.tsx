@@ -43,7 +43,8 @@ const styles = StyleSheet.create({
   picker: Platform.select({
     web: {
       minHeight: 48,
-      marginHorizontal: 10,
+      paddingHorizontal: 10,
+      outlineOffset: -2,
       borderWidth: 0,
       backgroundColor: 'transparent',
       fontFamily: 'System',

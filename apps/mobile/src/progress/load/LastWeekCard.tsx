@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatDuration } from '../../format/durations';
 import { formatPercent } from '../../format/figures';
+import { TSS } from '../../format/measures';
 import PlotCard from '../../plots/PlotCard';
 import { SIZES, TYPE } from '../../theme/tokens';
 import PillAction from '../../ui/PillAction';
@@ -13,7 +14,6 @@ import RuledFigure from '../../ui/RuledFigure';
 import type { ProgressView } from '../controls/useProgressView';
 import Headline from '../parts/Headline';
 import { rangeText } from '../parts/periodText';
-import { TSS } from '../parts/useMeasures';
 import { useRidesLink } from '../parts/useRidesLink';
 import { coverageText, lacksFtp } from './loadTexts';
 

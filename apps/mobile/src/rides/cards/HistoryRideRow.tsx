@@ -3,6 +3,7 @@ import { isoOfDay, speedOf, type HistoryRide, type Trend } from '@terrain/analyt
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { TSS } from '../../format/measures';
 import { tierLook } from '../../theme/tierLooks';
 import TierScope from '../../theme/TierScope';
 import { PRESSED, TYPE } from '../../theme/tokens';
@@ -18,12 +19,13 @@ const HistoryRideRow = ({ ride, trend }: Props): ReactElement => {
   const navigation = useNavigation();
   const listed = { ...ride, localDate: isoOfDay(ride.day), avgSpeedMs: speedOf(ride) };
   const text = useRideText(listed, trend);
-  const terrain = [tierLook(ride.tier).name, ride.climbM !== null && text.climb, text.kind];
+  const load = ride.tss !== null && TSS.text(ride.tss);
+  const facts = [tierLook(ride.tier).name, ride.climbM !== null && text.climb, load, text.kind];
   return (
     <TierScope tier={ride.tier}>
       <Pressable
         role="button"
-        aria-label={text.spoken}
+        aria-label={load ? `${text.spoken}, ${load}` : text.spoken}
         onPress={() => navigation.navigate('RideDetail', { rideId: ride.id })}
         style={({ pressed }) => pressed && PRESSED}>
         <SectionCard style={styles.card}>
@@ -31,7 +33,7 @@ const HistoryRideRow = ({ ride, trend }: Props): ReactElement => {
           <View style={styles.texts}>
             <Text style={styles.strong}>{text.date}</Text>
             <Text style={TYPE.line}>{text.extent}</Text>
-            <Text style={TYPE.caption}>{terrain.filter(Boolean).join(' · ')}</Text>
+            <Text style={TYPE.caption}>{facts.filter(Boolean).join(' · ')}</Text>
           </View>
           <View style={styles.speed}>
             {listed.avgSpeedMs !== null && <Text style={styles.strong}>{text.speed}</Text>}

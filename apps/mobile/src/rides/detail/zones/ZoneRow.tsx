@@ -1,7 +1,7 @@
 // One zone: its disc, name and range, its time and share, and its bar against the usual share.
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { formatStopwatch } from '../../../format/durations';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
@@ -28,6 +28,8 @@ const ZoneRow = (props: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
   const faint = [TYPE.caption, { color: colors.onSurfaceVariant }];
+  // One width for every row, at any text size, keeps the bars on one scale.
+  const usualWidth = 64 * useWindowDimensions().fontScale;
   const time = formatStopwatch(seconds);
   const usual = usualPercent !== null && t('detail.zones.usual', { percent: usualPercent });
   const coasting =
@@ -62,7 +64,7 @@ const ZoneRow = (props: Props): ReactElement => {
         </View>
         <View style={styles.line}>
           {bar}
-          {usual && <Text style={[faint, styles.usual]}>{usual}</Text>}
+          {usual && <Text style={[faint, styles.usual, { minWidth: usualWidth }]}>{usual}</Text>}
         </View>
         {coasting && <Text style={faint}>{coasting}</Text>}
       </View>
@@ -91,7 +93,7 @@ const styles = StyleSheet.create({
   name: { ...TYPE.body, fontWeight: '600' },
   time: { ...TYPE.line, fontVariant: ['tabular-nums'] },
   percent: { ...TYPE.body, minWidth: 36, fontWeight: 'bold', textAlign: 'right' },
-  usual: { minWidth: 64, textAlign: 'right' },
+  usual: { textAlign: 'right' },
 });
 
 export default ZoneRow;
