@@ -182,3 +182,14 @@ test('deleting the account deauthorizes every provider, also one that is down', 
   for (const { controls, key } of [strava, wahoo])
     expect(await controls.isAuthorized(key)).toBe(false);
 });
+
+test('a deauthorization that is still retrying spares a newer link', async () => {
+  const wahoo = await imported('wahoo', [plan(1)]);
+  await wahoo.controls.fail({ answer: 503, path: 'permissions', times: 100 });
+  await disconnect(wahoo, 'delete');
+  await server.drainJobs();
+  await wahoo.link();
+  await wahoo.controls.reset();
+  await server.runDeferredJobs();
+  expect(await wahoo.controls.isAuthorized(wahoo.key)).toBe(true);
+});

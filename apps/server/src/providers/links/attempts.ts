@@ -183,9 +183,8 @@ export async function dropExpiredAttempts(engine: Engine): Promise<void> {
       const grant = grantEnc && openGrant(engine, grantEnc);
       // With no athlete named, the grant may be one that a link uses.
       if (!grant || !grant.athleteId) continue;
-      const [link] = await linksOfAthletes(trx, provider, [grant.athleteId]);
-      if (link?.tokensEnc) continue;
-      await queueDeauthorization(engine, trx, provider, sealTokens(engine, grant.tokens));
+      const granted = { provider, athleteId: grant.athleteId };
+      await queueDeauthorization(engine, trx, granted, sealTokens(engine, grant.tokens));
     }
   });
 }

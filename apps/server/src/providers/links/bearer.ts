@@ -64,7 +64,7 @@ async function refresh(engine: Engine, link: Link, spentEnc: string): Promise<st
   if (await whileUnchanged.set(columns).executeTakeFirst()) return columns.tokensEnc;
   // A link that ended meanwhile queued its deauthorization with the tokens just spent.
   if (!(await findLink(engine.db, link.id))) {
-    await queueDeauthorization(engine, engine.db, link.provider, columns.tokensEnc);
+    await queueDeauthorization(engine, engine.db, link, columns.tokensEnc);
   }
   throw new Wait(engine.clock.now());
 }

@@ -5,11 +5,14 @@ import type { Services } from '../../platform/services.ts';
 import { isFault, unless } from '../adapter/fault.ts';
 import type { Engine } from '../engine.ts';
 import { refreshTokens, withdrawGrant } from '../http/grantCalls.ts';
+import type { Link } from '../tables.ts';
+import { linksOfAthletes } from './queries.ts';
 import { isDueForRefresh, openTokens, sealTokens } from './sealing.ts';
 
-/** It names no rider and no athlete, as it outlives a deleted account. */
+/** It outlives a deleted account, so it names no rider, and the athlete only under seal. */
 interface Deauthorization {
   provider: ProviderId;
+  athleteEnc: string | null;
   tokensEnc: string;
   isRefreshed?: true;
 }
@@ -18,17 +21,25 @@ interface Deauthorization {
 export const deauthorizeJob: Job<Deauthorization> = { name: 'deauthorize', retryLimit: 700 };
 
 export async function queueDeauthorization(
-  { jobs }: Services,
+  { jobs, secrets }: Services,
   trx: Db,
-  provider: ProviderId,
+  { provider, athleteId }: Pick<Link, 'provider' | 'athleteId'>,
   tokensEnc: string | null,
 ): Promise<void> {
-  if (tokensEnc) await jobs.send(deauthorizeJob, { provider, tokensEnc }, { trx });
+  const athleteEnc = athleteId && secrets.seal(athleteId);
+  if (tokensEnc) await jobs.send(deauthorizeJob, { provider, athleteEnc, tokensEnc }, { trx });
+}
+
+/** Providers end all of an athlete's grants at once, so a late retry would end the newer link. */
+async function isLinkedAgain({ db, secrets }: Services, job: Deauthorization): Promise<boolean> {
+  if (!job.athleteEnc) return false;
+  const [link] = await linksOfAthletes(db, job.provider, [secrets.open(job.athleteEnc)]);
+  return Boolean(link?.tokensEnc);
 }
 
 export async function deauthorize(engine: Engine, job: Deauthorization): Promise<void> {
   const provider = engine.providers[job.provider];
-  if (provider.mode === 'unavailable') return;
+  if (provider.mode === 'unavailable' || (await isLinkedAgain(engine, job))) return;
   const tokens = openTokens(engine, job.tokensEnc);
   if (!isDueForRefresh(engine, tokens)) {
     try {

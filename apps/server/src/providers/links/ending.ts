@@ -27,7 +27,7 @@ async function deleteLink(trx: Db, { id }: Link): Promise<string | null> {
 
 /** Forgets the link and gives its grant back. Its rides stay. */
 export async function endLink(services: Services, trx: Db, link: Link): Promise<void> {
-  await queueDeauthorization(services, trx, link.provider, await deleteLink(trx, link));
+  await queueDeauthorization(services, trx, link, await deleteLink(trx, link));
   await abandonStreams(services, trx, link.userId, link.provider);
 }
 
@@ -81,7 +81,7 @@ export async function disconnect(
   await inRiderTransaction(engine.db, userId, async (trx) => {
     const link = await linkTo(trx, userId, provider);
     if (rides === 'delete') {
-      if (link) await queueDeauthorization(engine, trx, provider, await deleteLink(trx, link));
+      if (link) await queueDeauthorization(engine, trx, link, await deleteLink(trx, link));
       await removeRides(engine, trx, { userId, provider });
     } else if (link && !link.closesAt) {
       await close(engine, trx, link);
@@ -92,7 +92,7 @@ export async function disconnect(
 /** For an account that is being deleted. The caller holds the rider's lock. */
 export async function endAllLinks(services: Services, trx: Db, userId: string): Promise<void> {
   for (const link of await linksOf(trx, userId)) {
-    await queueDeauthorization(services, trx, link.provider, await deleteLink(trx, link));
+    await queueDeauthorization(services, trx, link, await deleteLink(trx, link));
   }
 }
 
@@ -100,7 +100,7 @@ export async function endAllLinks(services: Services, trx: Db, userId: string): 
 export async function stopImports(services: Services, trx: Db, userId: string): Promise<void> {
   for (const link of await linksOf(trx, userId)) {
     if (link.closesAt) {
-      await queueDeauthorization(services, trx, link.provider, await deleteLink(trx, link));
+      await queueDeauthorization(services, trx, link, await deleteLink(trx, link));
       continue;
     }
     await changeLink(trx, link, {
