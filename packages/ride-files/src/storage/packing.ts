@@ -39,8 +39,10 @@ class Varints {
   }
 
   read(): number {
-    let value = 0;
-    for (let weight = 1; ; weight *= 128) {
+    let value = this.bytes[this.offset++];
+    if (!(value & 128)) return value;
+    value &= 127;
+    for (let weight = 128; ; weight *= 128) {
       const byte = this.bytes[this.offset++];
       value += (byte & 127) * weight;
       if (!(byte & 128)) return value;
@@ -81,7 +83,9 @@ function readColumn(input: Varints, length: number): Float64Array | null {
       column[i] = NaN;
       continue;
     }
-    const change = trend + (code & 1 ? (code - 1) / 2 : -code / 2);
+    // Odd codes rise and even ones fall. A branch here would be mispredicted half the time.
+    const odd = code & 1;
+    const change = trend + (code - odd) * (odd - 0.5);
     if (order === 2) trend = change;
     last += change;
     column[i] = last / scale;
@@ -106,7 +110,7 @@ export function packStream(stream: RideStream): Uint8Array {
 
 export function unpackStream(bytes: Uint8Array): RideStream {
   if (bytes[0] !== FORMAT) throw new Error(`Stream format ${bytes[0]} needs a newer release`);
-  const input = new Varints(inflateRawSync(bytes.subarray(1)));
+  const input = new Varints(inflateRawSync(bytes.subarray(1), { chunkSize: 2 ** 17 }));
   const length = input.read();
   return Object.fromEntries(COLUMNS.map((name) => [name, readColumn(input, length)])) as RideStream;
 }

@@ -1,5 +1,4 @@
 import type { Server } from 'node:http';
-import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -83,9 +82,10 @@ export async function buildApp(
 
   if (config.role !== 'worker') {
     await app.register(compress, {
-      encodings: ['br', 'gzip'],
+      // Brotli saves little on these replies, and costs more to start than they cost to make.
+      encodings: ['gzip'],
       globalDecompression: false,
-      brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } },
+      zlibOptions: { level: 3 },
     });
     await describeApi(app);
     await app.register((scope) => serveContract(scope, services, features));
