@@ -14,6 +14,9 @@ export default defineConfig(({ mode }) => {
       globalSetup: isOnPostgres ? 'apps/server/src/testing/onPostgres.ts' : [],
       // Each file's embedded database is too short-lived to repay the optimising compiler.
       execArgv: ['--liftoff-only'],
+      // Loading the server's modules anew for each file would take a third of the run.
+      isolate: false,
+      unstubEnvs: true,
       maxWorkers: isSoak ? 1 : '100%',
       testTimeout: isSoak ? 1_800_000 : 120_000,
       hookTimeout: isSoak ? 1_800_000 : 180_000,
