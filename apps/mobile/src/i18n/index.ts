@@ -1,36 +1,6 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import apple from './en/apple.json';
-import community from './en/community.json';
-import core from './en/core.json';
-import demo from './en/demo.json';
-import detail from './en/detail.json';
-import flyover from './en/flyover.json';
-import goals from './en/goals.json';
-import map from './en/map.json';
-import progress from './en/progress.json';
-import providers from './en/providers.json';
-import segments from './en/segments.json';
-import sharing from './en/sharing.json';
-import thresholds from './en/thresholds.json';
-import weather from './en/weather.json';
-
-const translation = {
-  ...core,
-  providers,
-  detail,
-  thresholds,
-  progress,
-  goals,
-  segments,
-  flyover,
-  map,
-  weather,
-  community,
-  sharing,
-  demo,
-  apple,
-};
+import translation from './en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
