@@ -26,8 +26,9 @@ function toJsonValues(samples: Float64Array | null): (number | null)[] | null {
 
 function fromJsonValues(values: (number | null)[] | null): Float64Array | null {
   if (!values) return null;
-  const samples = new Float64Array(values.length);
-  for (let i = 0; i < values.length; i++) samples[i] = values[i] ?? NaN;
+  const samples = new Float64Array(values as number[]);
+  // The copy is quick, but turns each null into 0.
+  for (let i = values.indexOf(null); i >= 0; i = values.indexOf(null, i + 1)) samples[i] = NaN;
   return samples;
 }
 

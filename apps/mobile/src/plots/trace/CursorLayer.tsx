@@ -42,8 +42,11 @@ const CursorLayer = ({ area, ruler, scrub }: Props): ReactElement => {
 /** Lets a browser move it without painting the plot beneath again. */
 const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } });
 
+/** Spares it the layers of plots that are out of sight. */
+const ONLY_IN_SIGHT = Platform.select({ web: { contentVisibility: 'auto' } });
+
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
+  frame: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none', ...ONLY_IN_SIGHT },
   veil: { position: 'absolute', top: 0, bottom: 0, ...OWN_LAYER },
   fill: { flex: 1, opacity: 0.65 },
   cursor: { position: 'absolute', top: 0, bottom: 0, left: -1, width: 2, ...OWN_LAYER },

@@ -10,6 +10,7 @@ const WALLED: CSSProperties = {
   display: 'block',
   height: '1lh',
   contain: 'strict',
+  contentVisibility: 'auto',
   willChange: 'transform',
 };
 
