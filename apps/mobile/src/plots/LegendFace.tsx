@@ -2,6 +2,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
+import { shallow } from 'zustand/shallow';
 import { TYPE, useColors } from '../theme/tokens';
 import type { SeriesLook } from './series';
 import Swatch, { type SwatchKind } from './Swatch';
@@ -32,4 +33,8 @@ const styles = StyleSheet.create({
   detail: { fontWeight: 'bold' },
 });
 
-export default memo(LegendFace);
+// Plots make their looks anew with their data, though few of them change.
+export default memo(
+  LegendFace,
+  ({ look: oldLook, ...old }, { look, ...props }) => shallow(old, props) && shallow(oldLook, look),
+);

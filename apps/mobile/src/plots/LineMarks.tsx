@@ -1,4 +1,5 @@
 // Lines, each with its markers if they have room, and its name at its end if it asks for that.
+import { groups } from 'd3-array';
 import { Fragment, memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { LABEL_HEIGHT } from './labels';
@@ -38,22 +39,29 @@ function endNamesOf(lines: readonly Line[], area: PlotArea): { name: string; y: 
   return names;
 }
 
+/** Lines that look alike share one path. */
+const strokeOf = ({ look }: Line): string =>
+  [look.color, look.lineWidth, look.dash, look.marker].join();
+
 const LineMarks = ({ area, lines }: Props): ReactElement => (
   <>
-    {lines.map((line) => (
-      <Fragment key={line.look.key}>
-        <Path
-          d={linePath(line.xs, line.ys, area)}
-          fill="none"
-          stroke={line.look.color}
-          strokeWidth={line.look.lineWidth ?? 2}
-          strokeDasharray={line.look.dash}
-          strokeLinecap={line.look.dash ? 'butt' : 'round'}
-          strokeLinejoin="round"
-        />
-        {line.look.marker && <Path d={markersOf(line, area)} fill={line.look.color} />}
-      </Fragment>
-    ))}
+    {groups(lines, strokeOf).map(([stroke, alike]) => {
+      const { color, lineWidth = 2, dash, marker } = alike[0].look;
+      return (
+        <Fragment key={stroke}>
+          <Path
+            d={alike.map(({ xs, ys }) => linePath(xs, ys, area)).join('')}
+            fill="none"
+            stroke={color}
+            strokeWidth={lineWidth}
+            strokeDasharray={dash}
+            strokeLinecap={dash ? 'butt' : 'round'}
+            strokeLinejoin="round"
+          />
+          {marker && <Path d={alike.map((line) => markersOf(line, area)).join('')} fill={color} />}
+        </Fragment>
+      );
+    })}
     {endNamesOf(lines, area).map(({ name, y }) => (
       <PlotLabel key={name} x={area.right + LABEL_GAP} y={y} text={name} anchor="start" />
     ))}
