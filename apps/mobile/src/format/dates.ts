@@ -28,7 +28,12 @@ export function formatDateRange(from: string, to: string): string {
   });
 }
 
-/** The time on the rider's clock, where the ride took place, `afterS` seconds into it. */
+const DAY_S = 86_400;
+
+/**
+ * The time on the rider's clock, where the ride took place, `afterS` seconds into it. A day or more
+ * later it has its date, or the end could seem to come before the start.
+ */
 export const formatRideClock = (
   ride: { startAt: string; utcOffsetS: number },
   afterS = 0,
@@ -36,7 +41,7 @@ export const formatRideClock = (
   DateTime.fromMillis(
     Date.parse(ride.startAt) + (ride.utcOffsetS + afterS) * 1000,
     AS_WRITTEN,
-  ).toFormat('HH:mm');
+  ).toFormat(afterS < DAY_S ? 'HH:mm' : `${PATTERNS.dayMonth}, HH:mm`);
 
 /** An instant that belongs to no ride, such as a comment's, in the phone's zone. */
 export const formatInstant = (iso: string, style: DateStyle | 'time' | 'dateTime'): string =>
