@@ -4,6 +4,7 @@ import { queueDepths } from '../platform/jobs/queueTable.ts';
 import type { Services } from '../platform/services.ts';
 import { startServer, type ServerOptions } from '../server.ts';
 import { clientOf, signIn, type Client, type Rider } from './client.ts';
+import { testClock } from './clock.ts';
 import { createStorage } from './storage.ts';
 
 export interface TestServerOptions extends ServerOptions {
@@ -27,7 +28,9 @@ export interface TestServer {
 }
 
 /** The whole server in this process, on a real port, with a database of its own. */
-export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+export async function startTestServer(given: TestServerOptions = {}): Promise<TestServer> {
+  // With a clock of its own the server keeps the stand-ins in this thread, which starts sooner.
+  const options = { clock: testClock(), ...given };
   const storage = await createStorage(process.env.TEST_DATABASE_URL, async (dataDir) => {
     const empty = await startServer({ PORT: '0', DATA_DIR: dataDir }, { features: [] });
     await empty.stop();
