@@ -113,7 +113,7 @@ test('notes power that covers under 80% of the ride, and an FTP that looks too l
 
 test('a ride known only by its totals shows them, and is not said to lack power', async () => {
   const { calls } = await open({ streamState: 'none', npW: null, tss: null, powerZoneS: null });
-  expect(screen.getByText('Totals only')).toBeTruthy();
+  expect(await screen.findByText('Totals only')).toBeTruthy();
   expect(screen.getByLabelText('Avg power, 180 W')).toBeTruthy();
   expect(screen.queryByText('No power data')).toBeNull();
   expect(calls.map((call) => call.name)).not.toContain('getStream');
@@ -122,7 +122,7 @@ test('a ride known only by its totals shows them, and is not said to lack power'
 test('keeps the load when the samples cannot be fetched, and offers a retry', async () => {
   const getStream = jest.fn(() => stream).mockRejectedValueOnce(new ApiError('unreachable'));
   await open({}, { replies: { getStream } });
-  expect(screen.getByLabelText('TSS, 102')).toBeTruthy();
+  expect(await screen.findByLabelText('TSS, 102')).toBeTruthy();
   fireEvent.press(await screen.findByText('Try again'));
   expect(await screen.findByText('Charts')).toBeTruthy();
 });
@@ -130,7 +130,7 @@ test('keeps the load when the samples cannot be fetched, and offers a retry', as
 test('a failed save of the FTP says so and keeps what was typed', async () => {
   const addThreshold = () => Promise.reject(new ApiError('unreachable'));
   await open({ ftp: null, tss: null, ifactor: null }, { replies: { addThreshold } });
-  fireEvent.press(screen.getByLabelText('TSS, Set FTP'));
+  fireEvent.press(await screen.findByLabelText('TSS, Set FTP'));
   fireEvent.changeText(screen.getByLabelText('FTP'), '265');
   fireEvent.press(screen.getByText('Save'));
   expect(await screen.findByText(/^No connection/)).toBeTruthy();
@@ -139,6 +139,6 @@ test('a failed save of the FTP says so and keeps what was typed', async () => {
 
 test('the demo asks for a sign-in in place of the editor', async () => {
   await open({}, { viewer: 'demo' });
-  fireEvent.press(screen.getByLabelText('W/kg, Set mass'));
+  fireEvent.press(await screen.findByLabelText('W/kg, Set mass'));
   expect(await screen.findByText('Sign in to do that')).toBeTruthy();
 });
