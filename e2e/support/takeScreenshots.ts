@@ -32,6 +32,7 @@ async function walkDemo(page: Page): Promise<void> {
     .first()
     .click();
   await button(page, /^Load and zones/).click();
+  await expect(page.getByRole('checkbox', { name: /^Zone 3, / })).toBeInViewport();
   await save(page, 'ride');
 
   await button(page, 'Fly').click();
