@@ -65,5 +65,6 @@ export function scrubGesture(scrub: Scrub, track: Track): ComposedGesture {
   const hover = Gesture.Hover().onUpdate(({ x, pointerType }) => {
     if (pointerType !== PointerType.TOUCH) cursorIdx.set(indexUnder(x));
   });
-  return Gesture.Simultaneous(hover, Gesture.Race(drag, tap));
+  // On the web each gesture measures the plot, which would force a layout after the drag's writes.
+  return Gesture.Simultaneous(hover, Gesture.Race(tap, drag));
 }
