@@ -37,6 +37,7 @@ export function consentPage(
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${provider} (sample data)</title>
+<link rel="icon" href="data:,">
 <style>${STYLE}</style>
 <header class="sample"><b>Sample data.</b> This page stands in for ${provider}. No real account is involved.</header>
 <main>
