@@ -55,17 +55,20 @@ function readColumns({ db }: Services, rides: RideQuery): Promise<HistoryColumns
 
 export async function readHistory(services: Services, viewer: Viewer): Promise<History> {
   const rides = ridesVisibleTo(services, viewer).where('rides.userId', '=', viewer.userId);
-  const columns = await readColumns(services, rides);
-  const origins = await rides
+  const byOrigin = rides
     .select(['sources', 'deviceName'])
     .select(({ fn }) =>
       fn.countAll<number>().filterWhere('streamState', '=', 'pending').as('pending'),
     )
-    .groupBy(['sources', 'deviceName'])
-    .execute();
+    .groupBy(['sources', 'deviceName']);
+  const [columns, origins, bikes] = await Promise.all([
+    readColumns(services, rides),
+    byOrigin.execute(),
+    listBikes(services.db, viewer.userId),
+  ]);
   return {
     rides: packHistory(unpackHistory(columns)),
-    bikes: await listBikes(services.db, viewer.userId),
+    bikes,
     credits: creditsFor(services.sources, origins),
     pendingRides: origins.reduce((sum, origin) => sum + origin.pending, 0),
   };
