@@ -12,7 +12,7 @@ type Props = { area: PlotArea; ruler: Ruler; scrub: Scrub };
 const CursorLayer = ({ area, ruler, scrub }: Props): ReactElement => {
   const colors = useColors();
   const { left, top, width, height } = area;
-  const { cursorIdx, band } = scrub;
+  const { cursorIdx, bandStartIdx, bandEndIdx } = scrub;
   const placedAt = (index: number) => {
     'worklet';
     const isShown = index >= 0 && index < ruler.length;
@@ -20,8 +20,8 @@ const CursorLayer = ({ area, ruler, scrub }: Props): ReactElement => {
     return { opacity: isShown ? 1 : 0, transform: [{ translateX }] };
   };
   const cursor = useAnimatedStyle(() => placedAt(cursorIdx.get()));
-  const before = useAnimatedStyle(() => placedAt(band.get()?.startIdx ?? -1));
-  const after = useAnimatedStyle(() => placedAt(band.get()?.endIdx ?? -1));
+  const before = useAnimatedStyle(() => placedAt(bandStartIdx.get()));
+  const after = useAnimatedStyle(() => placedAt(bandEndIdx.get()));
   const veil = [styles.veil, { width, borderColor: colors.primary }];
   const fill = <View style={[styles.fill, { backgroundColor: colors.elevation.level1 }]} />;
 

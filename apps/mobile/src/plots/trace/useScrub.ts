@@ -1,6 +1,11 @@
 import type { Stretch } from '@terrain/analytics';
 import { useCallback, useMemo, useState } from 'react';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import {
+  useDerivedValue,
+  useSharedValue,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 
 export const NO_CURSOR = -1;
 
@@ -9,12 +14,17 @@ export interface Scrub {
   cursorIdx: SharedValue<number>;
   /** The stretch being dragged out, or else the selection. */
   band: SharedValue<Stretch | null>;
+  /** Its ends apart, so that the one that a drag leaves alone is not drawn again. */
+  bandStartIdx: DerivedValue<number>;
+  bandEndIdx: DerivedValue<number>;
   select: (stretch: Stretch | null) => void;
 }
 
 export function useScrub(): { scrub: Scrub; selection: Stretch | null } {
   const cursorIdx = useSharedValue(NO_CURSOR);
   const band = useSharedValue<Stretch | null>(null);
+  const bandStartIdx = useDerivedValue(() => band.get()?.startIdx ?? NO_CURSOR);
+  const bandEndIdx = useDerivedValue(() => band.get()?.endIdx ?? NO_CURSOR);
   const [selection, setSelection] = useState<Stretch | null>(null);
   const select = useCallback(
     (stretch: Stretch | null) => {
@@ -23,6 +33,9 @@ export function useScrub(): { scrub: Scrub; selection: Stretch | null } {
     },
     [band],
   );
-  const scrub = useMemo(() => ({ cursorIdx, band, select }), [cursorIdx, band, select]);
+  const scrub = useMemo(
+    () => ({ cursorIdx, band, bandStartIdx, bandEndIdx, select }),
+    [cursorIdx, band, bandStartIdx, bandEndIdx, select],
+  );
   return { scrub, selection };
 }
