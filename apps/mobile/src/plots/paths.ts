@@ -4,7 +4,7 @@ import type { PlotArea } from './layout';
 const px = (value: number) => Math.round(value * 10) / 10;
 
 /** The same mapping in plain arithmetic, for thousands of points. */
-function quickScale(scale: PlotArea['x']): (value: number) => number {
+export function quickScale(scale: PlotArea['x']): (value: number) => number {
   const origin = scale(0);
   const slope = scale(1) - origin;
   return (value) => origin + slope * value;

@@ -1,6 +1,6 @@
 import { clamp } from './labels';
 import type { PlotArea } from './layout';
-import { markerStamp } from './paths';
+import { markerStamp, quickScale } from './paths';
 import type { PointSeries } from './series';
 
 const MIN_POINTS_TO_FENCE = 20;
@@ -18,7 +18,11 @@ export function fencedExtentOf(values: readonly number[]): [number, number] {
 }
 
 /** A point beyond the axes is pinned to the edge, where it can still be touched. */
-export const pixelOf = (area: PlotArea, x: number, y: number): [number, number] => [
+export const pixelOf = (
+  area: Omit<PlotArea, 'x' | 'y'> & Record<'x' | 'y', (value: number) => number>,
+  x: number,
+  y: number,
+): [number, number] => [
   clamp(area.x(x), area.left, area.right),
   clamp(area.y(y), area.top, area.bottom),
 ];
@@ -29,9 +33,10 @@ export function scatterPath({ look, xs, ys }: PointSeries, area: PlotArea, radiu
   const cell = Math.min(2, radius);
   const columns = Math.ceil(area.right / cell) + 1;
   const isTaken = new Uint8Array(columns * (Math.ceil(area.bottom / cell) + 1));
+  const quickArea = { ...area, x: quickScale(area.x), y: quickScale(area.y) };
   let path = '';
   for (let i = 0; i < xs.length; i++) {
-    const [x, y] = pixelOf(area, xs[i], ys[i]);
+    const [x, y] = pixelOf(quickArea, xs[i], ys[i]);
     const place = Math.floor(y / cell) * columns + Math.floor(x / cell);
     if (!isTaken[place]) path += stamp(x, y);
     isTaken[place] = 1;

@@ -9,6 +9,11 @@ import type { Colors } from '../../theme/tokens';
 /** A total stands at the end of its day. */
 export const YEAR_XS = numbers(MODEL_YEAR.from + 1, MODEL_YEAR.to + 2);
 
+const FINE_WIDTH = 0.6;
+/** Every fifth day, 31 December among them, looks the same as every day on so fine a line. */
+const isOnFineLine = (_: number, slot: number): boolean => slot % 5 === 0;
+const FINE_XS = YEAR_XS.filter(isOnFineLine);
+
 /** In order of drawing: earlier years fine and the biggest last, then the ones that stand out. */
 export function yearPlotLines(
   years: readonly YearLine[],
@@ -22,15 +27,19 @@ export function yearPlotLines(
     if (year === latest - 1) return { color: colors.secondary, lineWidth: 2.5, dash: '5 2' };
     return year === pickedYear
       ? { color: colors.inverseSurface, lineWidth: 2 }
-      : { color: colors.outline, lineWidth: 0.6 };
+      : { color: colors.outline, lineWidth: FINE_WIDTH };
   };
   return years
-    .map(({ year, totals }) => ({
-      look: { key: `${year}`, name: `${year}`, ...strokeOf(year) },
-      xs: YEAR_XS,
-      ys: totals.map(measure.convert),
-      isNamedAtEnd: totals.length === YEAR_XS.length,
-    }))
+    .map(({ year, totals }) => {
+      const stroke = strokeOf(year);
+      const isFine = stroke.lineWidth === FINE_WIDTH;
+      return {
+        look: { key: `${year}`, name: `${year}`, ...stroke },
+        xs: isFine ? FINE_XS : YEAR_XS,
+        ys: (isFine ? totals.filter(isOnFineLine) : totals).map(measure.convert),
+        isNamedAtEnd: totals.length === YEAR_XS.length,
+      };
+    })
     .sort(
       (a, b) =>
         a.look.lineWidth - b.look.lineWidth || a.ys[a.ys.length - 1] - b.ys[b.ys.length - 1],
