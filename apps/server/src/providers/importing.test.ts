@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { allRides } from '../testing/athlete.ts';
 import { standInsForThisFile } from '../testing/standInScene.ts';
+import { upkeepJob } from './sync/jobs.ts';
 
 const STREAMS = /streams$/;
 const COL = { id: 555, name: 'Col', fromM: 1000, toM: 2000 };
@@ -192,4 +193,21 @@ test('a deauthorization that is still retrying spares a newer link', async () =>
   await wahoo.controls.reset();
   await server.runDeferredJobs();
   expect(await wahoo.controls.isAuthorized(wahoo.key)).toBe(true);
+});
+
+test('an import whose job is lost goes on at the next upkeep', async () => {
+  const { db, jobs } = server.services;
+  const strava = await athleteWith('strava', [plan(1)]);
+  await strava.controls.fail({ answer: 429, path: 'activities' });
+  await strava.link();
+  await server.drainJobs();
+  await jobs.removeAllOf(strava.rider.id, db);
+  await db.updateTable('providerLinks').set({ resumesAt: null }).execute();
+  await strava.controls.reset();
+  clock.advance(16 * 60_000);
+  expect(await strava.status()).toMatchObject({ state: 'syncing' });
+
+  await jobs.send(upkeepJob, {});
+  await server.drainJobs();
+  expect(await strava.status()).toMatchObject({ state: 'linked', rideCount: 1 });
 });

@@ -5,6 +5,7 @@ import { dropExpiredAttempts } from './links/attempts.ts';
 import { endLink } from './links/ending.ts';
 import { findLink } from './links/queries.ts';
 import { beginCheck } from './sync/checks.ts';
+import { wake } from './sync/jobs.ts';
 import { removeRides } from './sync/saving.ts';
 import type { Link } from './tables.ts';
 
@@ -15,6 +16,18 @@ function isPastItsTerms(engine: Engine, { provider, problem, problemSince }: Lin
   if (!engine.providers[provider].descriptor.ownerOnly || problem !== 'access-revoked')
     return false;
   return problemSince !== null && problemSince < fromNow(engine, -RELINK_WITHIN_MS);
+}
+
+/** An import whose job has used up its retries would otherwise wait for the next routine check. */
+async function wakeImports(engine: Engine): Promise<void> {
+  const importing = await engine.db
+    .selectFrom('providerLinks')
+    .select(['id', 'userId', 'provider'])
+    .where('isImporting', '=', true)
+    .where('problem', 'is', null)
+    .where('resumesAt', 'is', null)
+    .execute();
+  for (const link of importing) await wake(engine, link, 'history');
 }
 
 export async function keepUp(engine: Engine): Promise<void> {
@@ -38,6 +51,7 @@ export async function keepUp(engine: Engine): Promise<void> {
       }
     });
   }
+  await wakeImports(engine);
   await dropExpiredAttempts(engine);
   await logQuotaUse(engine);
 }

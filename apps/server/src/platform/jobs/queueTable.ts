@@ -42,12 +42,15 @@ export async function deleteJobsIfRiderIsGone(db: Db, userId: string): Promise<v
       and not exists (select from users where id = ${userId}::uuid for key share)`.execute(db);
 }
 
-/** Only for a database that no other process uses: what is active was cut off. */
+/**
+ * Only for a database that no other process uses: what is active was cut off, which uses up no
+ * retry. A job that is cut off again and again may be the cause, so it then waits a while.
+ */
 export async function requeueActiveJobs(db: Db): Promise<void> {
   await sql`
     update pgboss.job_common
-    set state = (case when retry_count < retry_limit then 'retry' else 'failed' end)::pgboss.job_state,
-        completed_on = case when retry_count >= retry_limit then now() end
+    set state = 'retry', retry_limit = retry_limit + 1,
+        start_after = now() + make_interval(secs => case when retry_count < 10 then 0 else 30 end)
     where state = 'active'`.execute(db);
 }
 
