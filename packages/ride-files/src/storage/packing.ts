@@ -10,8 +10,17 @@ import { CHANNEL_SCALES, CHANNELS, type RideStream } from '@terrain/analytics';
 const FORMAT = 1;
 const MAX_VARINT_BYTES = 8;
 
-/** These change steadily, so the prediction is that the last change repeats; for others, none. */
-const STEADY: Column[] = ['lat', 'lon', 'distanceM'];
+/**
+ * Order 1 predicts that the last value repeats, and order 2 that the last change does. Where the
+ * better one depends on how a device smooths its readings, both are tried.
+ */
+const ORDERS: Partial<Record<Column, number[]>> = {
+  lat: [2],
+  lon: [2],
+  distanceM: [2],
+  altM: [1, 2],
+  speedMs: [1, 2],
+};
 const COLUMNS = ['t', ...CHANNELS] as const;
 type Column = (typeof COLUMNS)[number];
 const ABSENT = 0;
@@ -50,9 +59,8 @@ class Varints {
   }
 }
 
-function writeColumn(out: Varints, name: Column, column: Float64Array): void {
+function writeColumn(out: Varints, name: Column, column: Float64Array, order: number): void {
   const scale = name === 't' ? 1 : CHANNEL_SCALES[name];
-  const order = STEADY.includes(name) ? 2 : 1;
   let last = 0;
   let trend = 0;
   out.write(order);
@@ -100,10 +108,14 @@ export function packStream(stream: RideStream): Uint8Array {
   // A deflate block for each column gives it a code table of its own.
   const blocks = COLUMNS.map((name) => {
     const column = stream[name];
-    if (column) writeColumn(out, name, column);
-    else out.write(ABSENT);
     const finishFlush = name === COLUMNS.at(-1) ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
-    return deflateRawSync(out.take(), { strategy: constants.Z_RLE, finishFlush });
+    return (ORDERS[name] ?? [1])
+      .map((order) => {
+        if (column) writeColumn(out, name, column, order);
+        else out.write(ABSENT);
+        return deflateRawSync(out.take(), { strategy: constants.Z_RLE, finishFlush });
+      })
+      .reduce((shortest, block) => (block.length < shortest.length ? block : shortest));
   });
   return new Uint8Array(Buffer.concat([Uint8Array.of(FORMAT), ...blocks]));
 }
