@@ -6,5 +6,5 @@ export { writeFit } from './fit/write.ts';
 export { LIMITS, overLimit } from './limits.ts';
 export { readRideFile } from './read.ts';
 export type { Recording } from './recording.ts';
-export { unpackStream } from './storage/packing.ts';
+export { openStream, unpackStream } from './storage/packing.ts';
 export { prepareStream, type Bounds, type PreparedStream } from './storage/prepare.ts';

@@ -2,7 +2,6 @@ import { haversineM } from '../ride/geo.ts';
 import { MAX_SAMPLE_GAP_S } from '../ride/moving.ts';
 import { decodePolyline } from '../ride/polyline.ts';
 import type { Position, RideStream } from '../ride/types.ts';
-import { effortFiguresOf, type EffortFigures } from './efforts.ts';
 import {
   interpolate,
   MATCH_RADIUS_M,
@@ -27,7 +26,9 @@ export interface Course {
   checkpoints: Position[] | null;
 }
 
-export interface MatchedEffort extends EffortFigures {
+export interface MatchedEffort {
+  startIdx: number;
+  endIdx: number;
   elapsedS: number;
 }
 
@@ -109,16 +110,13 @@ function timeAt(t: Float64Array, track: Track, at: number, outOfPause: Math['rou
 /** Every lap of the course in a ride, in order. Pass the track when matching several courses. */
 export function effortsOn(
   course: Course,
-  stream: RideStream,
+  stream: Pick<RideStream, 't' | 'lat' | 'lon'>,
   track = trackOf(stream),
 ): MatchedEffort[] {
   return distinctLaps(possibleLaps(course, track), course.lengthM).map(({ from, to }) => {
     const elapsedS =
       timeAt(stream.t, track, to, Math.floor) - timeAt(stream.t, track, from, Math.ceil);
     const [startIdx, endIdx] = [from, to].map((at) => track.sampleIdx[Math.round(at)]);
-    return {
-      ...effortFiguresOf(stream, startIdx, endIdx),
-      elapsedS: Math.max(1, Math.round(elapsedS)),
-    };
+    return { startIdx, endIdx, elapsedS: Math.max(1, Math.round(elapsedS)) };
   });
 }

@@ -1,8 +1,8 @@
-import { CHANNELS, cleanStream } from '@terrain/analytics';
+import { CHANNELS, cleanStream, mapChannels } from '@terrain/analytics';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { steadyRide } from '../testing/files.ts';
-import { prepareStream, unpackStream } from '../index.ts';
+import { openStream, prepareStream, unpackStream } from '../index.ts';
 
 const reading = fc.oneof(fc.double({ min: -200, max: 200 }), fc.double({ min: 0, max: 1e8 }));
 const column = (length, value) =>
@@ -22,6 +22,21 @@ test('a stored stream is exactly the clean stream', () => {
       expect(unpackStream(prepareStream(raw).bytes)).toEqual(cleanStream(raw).stream);
     }),
     { seed: 11, numRuns: 150 },
+  );
+});
+
+test('a part of a stored stream is that part of the whole', () => {
+  fc.assert(
+    fc.property(rawStream, fc.subarray([...CHANNELS]), fc.nat(45), (raw, channels, count) => {
+      const { stream } = cleanStream(raw);
+      const partOf = (name) => (channels.includes(name) && stream[name]?.slice(0, count)) || null;
+
+      expect(openStream(prepareStream(raw).bytes)(channels, count)).toEqual({
+        t: stream.t.slice(0, count),
+        ...mapChannels(partOf),
+      });
+    }),
+    { seed: 12, numRuns: 150 },
   );
 });
 

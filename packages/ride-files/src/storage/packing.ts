@@ -1,5 +1,5 @@
 import { constants, deflateRawSync, inflateRawSync } from 'node:zlib';
-import { CHANNEL_SCALES, CHANNELS, type RideStream } from '@terrain/analytics';
+import { CHANNEL_SCALES, CHANNELS, type Channel, type RideStream } from '@terrain/analytics';
 
 /*
  * A packed stream is a format byte, then deflated varints: the sample count and, for `t` and each
@@ -57,6 +57,14 @@ class Varints {
       if (!(byte & 128)) return value;
     }
   }
+
+  skip(count: number): void {
+    const { bytes } = this;
+    let { offset } = this;
+    // Each varint ends in its one byte below 128.
+    for (let left = count; left > 0; offset++) left -= 1 - (bytes[offset] >> 7);
+    this.offset = offset;
+  }
 }
 
 function writeColumn(out: Varints, name: Column, column: Float64Array, order: number): void {
@@ -78,14 +86,11 @@ function writeColumn(out: Varints, name: Column, column: Float64Array, order: nu
   }
 }
 
-function readColumn(input: Varints, length: number): Float64Array | null {
-  const order = input.read();
-  if (order === ABSENT) return null;
-  const scale = input.read();
-  const column = new Float64Array(length);
+function readSamples(input: Varints, order: number, scale: number, count: number): Float64Array {
+  const column = new Float64Array(count);
   let last = 0;
   let trend = 0;
-  for (let i = 0; i < length; i++) {
+  for (let i = 0; i < count; i++) {
     const code = input.read();
     if (code === 0) {
       column[i] = NaN;
@@ -120,9 +125,29 @@ export function packStream(stream: RideStream): Uint8Array {
   return new Uint8Array(Buffer.concat([Uint8Array.of(FORMAT), ...blocks]));
 }
 
-export function unpackStream(bytes: Uint8Array): RideStream {
+/** Gives the first `count` samples of `t` and some channels. The other channels are null. */
+export type StreamReader = (channels: readonly Channel[], count?: number) => RideStream;
+
+/** For work that needs only a part of each of many streams. */
+export function openStream(bytes: Uint8Array): StreamReader {
   if (bytes[0] !== FORMAT) throw new Error(`Stream format ${bytes[0]} needs a newer release`);
-  const input = new Varints(inflateRawSync(bytes.subarray(1), { chunkSize: 2 ** 17 }));
-  const length = input.read();
-  return Object.fromEntries(COLUMNS.map((name) => [name, readColumn(input, length)])) as RideStream;
+  const varints = inflateRawSync(bytes.subarray(1), { chunkSize: 2 ** 17 });
+  return (channels, count = Infinity) => {
+    const input = new Varints(varints);
+    const length = input.read();
+    const wanted = new Set<Column>(['t', ...channels]);
+    const readColumn = (name: Column): Float64Array | null => {
+      if (wanted.size === 0) return null;
+      const isWanted = wanted.delete(name);
+      const order = input.read();
+      if (order === ABSENT) return null;
+      const scale = input.read();
+      const column = isWanted ? readSamples(input, order, scale, Math.min(count, length)) : null;
+      input.skip(length - (column?.length ?? 0));
+      return column;
+    };
+    return Object.fromEntries(COLUMNS.map((name) => [name, readColumn(name)])) as RideStream;
+  };
 }
+
+export const unpackStream = (bytes: Uint8Array): RideStream => openStream(bytes)(CHANNELS);
