@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import type { Feature } from '../platform/feature.ts';
 import type { Services } from '../platform/services.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { historyTag, readHistory } from './readHistory.ts';
+import { historyTag, readHistoryJson } from './readHistory.ts';
 
 const CACHE_BYTES = 32 * 2 ** 20;
 const CACHE_MS = 15 * 60_000;
@@ -18,7 +18,7 @@ export function historyFeature(services: Services): Feature {
     ttlAutopurge: true,
     ignoreFetchAbort: true,
     fetchMethod: async (_tag, _stale, { context }) =>
-      promisify(gzip)(JSON.stringify(await readHistory(services, context.viewer)), { level: 1 }),
+      promisify(gzip)(await readHistoryJson(services, context.viewer), { level: 1 }),
   });
 
   return {

@@ -1,7 +1,7 @@
 import { dayOfIso, unpackHistory } from '@terrain/analytics';
 import { history } from '@terrain/contract';
 import { expect, test } from 'vitest';
-import { copyOf, giveCopies } from '../testing/copies.ts';
+import { copyOf, giveCopies, steadyStream } from '../testing/copies.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
 
 const server = await serverForThisFile();
@@ -18,6 +18,29 @@ test('holds every ride, oldest first, as the contract says', async () => {
     { day: dayOfIso('2026-06-01'), tier: 'veryHilly', tss: null },
     { day: dayOfIso('2026-06-02'), tier: 'flat', tss: 64 },
   ]);
+});
+
+test('a rider with no rides has empty columns', async () => {
+  const rider = await server.signIn();
+  const { rides } = history.parse(await rider.call('getHistory'));
+  expect(Object.values(rides).flat()).toEqual([]);
+});
+
+test('gives zones as lists, missing figures as null, and no decimals finer than a screen shows', async () => {
+  const rider = await server.signIn();
+  await rider.call('updateMe', { body: { ftpW: 240 } });
+  const stream = steadyStream({ powerW: 200 });
+  const summary = copyOf({ startAt: '2026-06-02T09:00:00Z', distanceM: 30_000.26, climbM: null });
+  await giveCopies(server, rider, copyOf({ stream }), summary);
+
+  expect(history.parse(await rider.call('getHistory')).rides).toMatchObject({
+    distanceM: [30_000, 30_000.3],
+    climbM: [100, null],
+    tier: ['flat', null],
+    tss: [69.44, null],
+    ifactor: [0.833, null],
+    powerZoneS: [[0, 0, 3600, 0, 0, 0, 0], null],
+  });
 });
 
 test('answers 304 until anything in it changes', async () => {

@@ -1,30 +1,12 @@
 import { createHash } from 'node:crypto';
-import { type HistoryColumns, packHistory, unpackHistory } from '@terrain/analytics';
 import { type History, sourceId } from '@terrain/contract';
-import { sql } from 'kysely';
 import type { Services } from '../platform/services.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { VERSION } from '../release.ts';
 import { listBikes } from '../rides/bikes/garage.ts';
 import { creditsFor } from '../rides/present.ts';
-import { type RideQuery, ridesVisibleTo } from '../rides/sight.ts';
-
-const STORED_FIELDS = [
-  'id',
-  'kind',
-  'tier',
-  'bikeId',
-  'distanceM',
-  'movingS',
-  'climbM',
-  'avgPowerW',
-  'npW',
-  'avgHr',
-  'tss',
-  'ifactor',
-  'powerZoneS',
-  'hrZoneS',
-] as const;
+import { ridesVisibleTo } from '../rides/sight.ts';
+import { readColumns } from './columns.ts';
 
 /** Changes whenever this viewer's history does. */
 export async function historyTag({ db, sources }: Services, viewer: Viewer): Promise<string> {
@@ -38,38 +20,13 @@ export async function historyTag({ db, sources }: Services, viewer: Viewer): Pro
   return `W/"${createHash('sha256').update(inputs.join()).digest('base64url')}"`;
 }
 
-/** One JSON array for each field leaves the database three times as fast as an object per ride. */
-function readColumns({ db }: Services, rides: RideQuery): Promise<HistoryColumns> {
-  const inOrder = rides
-    .select(STORED_FIELDS)
-    .select(sql`local_date - date '1970-01-01'`.as('day'))
-    .orderBy('startAt');
-  const arrayOf = (field: keyof HistoryColumns) =>
-    sql`coalesce(json_agg(${sql.ref(field)}), '[]')`.as(field);
-  return db
-    .selectFrom(inOrder.as('inOrder'))
-    .select([arrayOf('day'), ...STORED_FIELDS.map(arrayOf)])
-    .$castTo<HistoryColumns>()
-    .executeTakeFirstOrThrow();
-}
-
-export async function readHistory(services: Services, viewer: Viewer): Promise<History> {
+export async function readHistoryJson(services: Services, viewer: Viewer): Promise<string> {
   const rides = ridesVisibleTo(services, viewer).where('rides.userId', '=', viewer.userId);
-  const byOrigin = rides
-    .select(['sources', 'deviceName'])
-    .select(({ fn }) =>
-      fn.countAll<number>().filterWhere('streamState', '=', 'pending').as('pending'),
-    )
-    .groupBy(['sources', 'deviceName']);
-  const [columns, origins, bikes] = await Promise.all([
-    readColumns(services, rides),
-    byOrigin.execute(),
+  const [{ columnsJson, origins, pendingRides }, bikes] = await Promise.all([
+    readColumns(services.db, rides),
     listBikes(services.db, viewer.userId),
   ]);
-  return {
-    rides: packHistory(unpackHistory(columns)),
-    bikes,
-    credits: creditsFor(services.sources, origins),
-    pendingRides: origins.reduce((sum, origin) => sum + origin.pending, 0),
-  };
+  const credits = creditsFor(services.sources, origins);
+  const rest: Omit<History, 'rides'> = { bikes, credits, pendingRides };
+  return `{"rides":${columnsJson},${JSON.stringify(rest).slice(1)}`;
 }

@@ -1,9 +1,6 @@
 import type { HistoryColumns, HistoryRide } from './types.ts';
 
-const rounded = (value: number | null, perUnit: number): number | null =>
-  value === null ? null : Math.round(value * perUnit) / perUnit;
-
-/** Sorts the rides oldest first and drops decimals finer than any screen shows. */
+/** Sorts the rides oldest first. */
 export function packHistory(rides: readonly HistoryRide[]): HistoryColumns {
   const sorted = [...rides].sort((a, b) => a.day - b.day);
   return {
@@ -12,16 +9,16 @@ export function packHistory(rides: readonly HistoryRide[]): HistoryColumns {
     kind: sorted.map((ride) => ride.kind),
     tier: sorted.map((ride) => ride.tier),
     bikeId: sorted.map((ride) => ride.bikeId),
-    distanceM: sorted.map((ride) => rounded(ride.distanceM, 10)),
-    movingS: sorted.map((ride) => rounded(ride.movingS, 1)),
-    climbM: sorted.map((ride) => rounded(ride.climbM, 10)),
-    avgPowerW: sorted.map((ride) => rounded(ride.avgPowerW, 10)),
-    npW: sorted.map((ride) => rounded(ride.npW, 10)),
-    avgHr: sorted.map((ride) => rounded(ride.avgHr, 10)),
-    tss: sorted.map((ride) => rounded(ride.tss, 100)),
-    ifactor: sorted.map((ride) => rounded(ride.ifactor, 1000)),
-    powerZoneS: sorted.map((ride) => ride.powerZoneS?.map(Math.round) ?? null),
-    hrZoneS: sorted.map((ride) => ride.hrZoneS?.map(Math.round) ?? null),
+    distanceM: sorted.map((ride) => ride.distanceM),
+    movingS: sorted.map((ride) => ride.movingS),
+    climbM: sorted.map((ride) => ride.climbM),
+    avgPowerW: sorted.map((ride) => ride.avgPowerW),
+    npW: sorted.map((ride) => ride.npW),
+    avgHr: sorted.map((ride) => ride.avgHr),
+    tss: sorted.map((ride) => ride.tss),
+    ifactor: sorted.map((ride) => ride.ifactor),
+    powerZoneS: sorted.map((ride) => ride.powerZoneS),
+    hrZoneS: sorted.map((ride) => ride.hrZoneS),
   };
 }
 
