@@ -8,14 +8,16 @@ import { riderLocalTime } from '../rides/localTime.ts';
 import { changeThresholds, clearThresholds, putThreshold } from '../thresholds/entries.ts';
 
 export async function readUser({ db, clock }: Services, userId: string): Promise<User> {
-  const { proExpiresAt, createdAt, ...user } = await db
+  const account = db
     .selectFrom('users')
     .select(['id', 'displayName', 'units', 'restHr', 'defaultVisibility'])
     .select(['proExpiresAt', 'createdAt'])
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow(() => notFound('rider'));
-  const settings = await readDatedSettings(db, userId);
-  const { localDate: today } = await riderLocalTime(db, userId, clock.now());
+    .where('id', '=', userId);
+  const [{ proExpiresAt, createdAt, ...user }, settings, { localDate: today }] = await Promise.all([
+    account.executeTakeFirstOrThrow(() => notFound('rider')),
+    readDatedSettings(db, userId),
+    riderLocalTime(db, userId, clock.now()),
+  ]);
   return {
     ...user,
     ftpW: valueOn(settings.ftpW, today),

@@ -30,11 +30,15 @@ export async function readFeed(
   );
   const rideIds = sights.map(({ ride }) => ride.id);
   const reactions = await readReactions(services.db, viewer.userId, rideIds);
-  const rides = sights.map((sight) => ({
-    ...presentRide(services.sources, sight),
-    ...(reactions.get(sight.ride.id) ?? NO_REACTIONS),
-    riderName: sight.rider.displayName,
-    isSample: sight.rider.isSample,
-  }));
+  const rides = sights.map((sight) =>
+    Object.assign(
+      presentRide(services.sources, sight),
+      reactions.get(sight.ride.id) ?? NO_REACTIONS,
+      {
+        riderName: sight.rider.displayName,
+        isSample: sight.rider.isSample,
+      },
+    ),
+  );
   return { rides, nextCursor };
 }

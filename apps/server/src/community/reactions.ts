@@ -74,10 +74,11 @@ export async function listComments(
 ): Promise<RouteReply<'listComments'>> {
   const { db } = services;
   await seeRide(services, viewer, rideId);
-  return {
-    ...(await reactionsOn(db, viewer.userId, rideId)),
-    comments: await readComments(db, sql`ride_id = ${rideId} and ${isShownTo(viewer.userId)}`),
-  };
+  const [reactions, comments] = await Promise.all([
+    reactionsOn(db, viewer.userId, rideId),
+    readComments(db, sql`ride_id = ${rideId} and ${isShownTo(viewer.userId)}`),
+  ]);
+  return { ...reactions, comments };
 }
 
 export async function addComment(

@@ -83,6 +83,6 @@ test('a small field is read afresh, and a large one is kept', async () => {
   const before = await small();
   await large();
   await riderWith(...ridesAt(20));
-  expect(await small()).toHaveLength(before.length + 1);
-  expect(await large()).toHaveLength(before.length);
+  expect((await small()).riderCount).toBe(before.riderCount + 1);
+  expect((await large()).riderCount).toBe(before.riderCount);
 });

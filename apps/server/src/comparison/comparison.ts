@@ -1,17 +1,11 @@
-import { MIN_COMPARED_RIDES, standingAmong, TIERS } from '@terrain/analytics';
+import { standingAmong, TIERS } from '@terrain/analytics';
 import type { TierComparison } from '@terrain/contract';
-import type { RiderSpeed } from './speeds.ts';
+import type { Field, RiderSpeed } from './speeds.ts';
 
-export function compareRider(
-  userId: string,
-  own: RiderSpeed[],
-  field: RiderSpeed[],
-): TierComparison[] {
+export function compareRider(userId: string, own: RiderSpeed[], field: Field): TierComparison[] {
   return TIERS.map((tier) => {
     const { rideCount = 0, speedMs = null } = own.find((row) => row.tier === tier) ?? {};
-    const others = field.filter(
-      (row) => row.tier === tier && row.userId !== userId && row.rideCount >= MIN_COMPARED_RIDES,
-    );
+    const others = field.byTier[tier].filter((row) => row.userId !== userId);
     return {
       tier,
       rideCount,

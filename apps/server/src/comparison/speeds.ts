@@ -1,4 +1,11 @@
-import { COMPARISON_DAYS, dayOfIso, isoOfDay, type Tier } from '@terrain/analytics';
+import {
+  COMPARISON_DAYS,
+  dayOfIso,
+  isoOfDay,
+  MIN_COMPARED_RIDES,
+  TIERS,
+  type Tier,
+} from '@terrain/analytics';
 import { sql, type RawBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../platform/services.ts';
@@ -45,24 +52,40 @@ async function readSpeeds(
 export const readOwnSpeeds = (services: Services, userId: string): Promise<RiderSpeed[]> =>
   readSpeeds(services, sql`id = ${userId}`);
 
-/** Reads the speeds of the riders that everyone is compared with. Calls at once share one query. */
+/** The riders that everyone is compared with. */
+export interface Field {
+  riderCount: number;
+  /** Those with enough rides in the tier. */
+  byTier: Record<Tier, RiderSpeed[]>;
+}
+
+async function readField(services: Services): Promise<Field> {
+  const speeds = await readSpeeds(
+    services,
+    sql`exists (select ${countedRides(services)}) order by id limit ${MAX_FIELD_RIDERS}`,
+  );
+  const compared = speeds.filter(({ rideCount }) => rideCount >= MIN_COMPARED_RIDES);
+  const tiers = TIERS.map((tier) => [tier, compared.filter((row) => row.tier === tier)]);
+  return {
+    riderCount: new Set(speeds.map(({ userId }) => userId)).size,
+    byTier: Object.fromEntries(tiers) as Field['byTier'],
+  };
+}
+
+/** Calls at once share one query. */
 export function fieldReader(
   services: Services,
   minKeptRiders = MIN_KEPT_RIDERS,
-): () => Promise<RiderSpeed[]> {
-  const kept = new LRUCache<'field', RiderSpeed[]>({
+): () => Promise<Field> {
+  const kept = new LRUCache<'field', Field>({
     max: 1,
     ttl: KEPT_MS,
     ignoreFetchAbort: true,
-    fetchMethod: () =>
-      readSpeeds(
-        services,
-        sql`exists (select ${countedRides(services)}) order by id limit ${MAX_FIELD_RIDERS}`,
-      ),
+    fetchMethod: () => readField(services),
   });
   return async () => {
     const field = await kept.forceFetch('field');
-    if (new Set(field.map((row) => row.userId)).size < minKeptRiders) kept.delete('field');
+    if (field.riderCount < minKeptRiders) kept.delete('field');
     return field;
   };
 }

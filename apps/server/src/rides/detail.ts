@@ -36,14 +36,18 @@ export async function readRideDetail(
     await jobs.announce('stream-wanted', { userId: ride.userId, rideId });
   }
 
-  const settings = await readDatedSettings(db, ride.userId);
-  const { facts, secondsAtWatt, bikeName } = await db
+  const measured = db
     .selectFrom('rides')
     .leftJoin('streams', 'streams.id', 'rides.streamId')
     .leftJoin('bikes', 'bikes.id', 'rides.bikeId')
-    .select(['facts', 'secondsAtWatt', 'bikes.name as bikeName'])
-    .where('rides.id', '=', rideId)
-    .executeTakeFirstOrThrow(() => notFound('ride'));
+    .select(['facts', 'secondsAtWatt', 'powerZoneS', 'hrZoneS', 'bikes.name as bikeName'])
+    .where('rides.id', '=', rideId);
+  const [{ facts, secondsAtWatt, powerZoneS, hrZoneS, bikeName }, settings, copies] =
+    await Promise.all([
+      measured.executeTakeFirstOrThrow(() => notFound('ride')),
+      readDatedSettings(db, ride.userId),
+      sourcesOf(services, sight),
+    ]);
   const isOwnerOnly = ride.sources.every((source) => sources[source].ownerOnly);
   const isFollower = viewer.userId !== ride.userId;
 
@@ -53,8 +57,8 @@ export async function readRideDetail(
     isOwn,
     isRouteHidden: !showsRoute && ride.polyline !== null,
     bikeName,
-    powerZoneS: ride.powerZoneS,
-    hrZoneS: ride.hrZoneS,
+    powerZoneS,
+    hrZoneS,
     coastingS: unpackHistogram(secondsAtWatt)?.[0] ?? null,
     workKj: facts?.workKj ?? null,
     powerCoverage: facts?.powerS ? facts.powerS / facts.movingS : null,
@@ -62,7 +66,7 @@ export async function readRideDetail(
     ftp: entryOn(settings.ftpW, ride.localDate),
     maxHr: entryOn(settings.maxHr, ride.localDate),
     mass: isFollower ? null : entryOn(settings.massKg, ride.localDate),
-    sources: await sourcesOf(services, sight),
+    sources: copies,
     ownerOnlyBecauseOf: isOwnerOnly ? sources[ride.provider].label : null,
   };
 }

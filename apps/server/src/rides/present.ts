@@ -1,4 +1,4 @@
-import { climbPerKmOf, decodePolyline, encodePolyline, type RideStream } from '@terrain/analytics';
+import { climbPerKmOf, type RideStream } from '@terrain/analytics';
 import type { Credit, Ride } from '@terrain/contract';
 import type { Sources } from '../providers/sources.ts';
 import { rounded } from './combine.ts';
@@ -13,21 +13,6 @@ export function creditsFor(
     ride.sources.flatMap((source) => sources[source].credits(ride.deviceName)),
   );
   return [...new Map(credits.map((credit) => [credit.text, credit])).values()];
-}
-
-function shownRoute({
-  ride,
-  isOwn,
-  hides,
-}: Sight): Pick<Ride, 'polyline' | 'startLat' | 'startLon'> {
-  const { polyline, startLat, startLon } = ride;
-  if (isOwn) return { polyline, startLat, startLon };
-  const shown = decodePolyline(polyline ?? '').filter((position) => !hides(position));
-  return {
-    polyline: shown.length > 1 ? encodePolyline(shown) : null,
-    startLat: null,
-    startLon: null,
-  };
 }
 
 export function presentRide(sources: Sources, sight: Sight): Ride {
@@ -57,7 +42,9 @@ export function presentRide(sources: Sources, sight: Sight): Ride {
     tss: ride.tss,
     ifactor: ride.ifactor,
     bikeId: ride.bikeId,
-    ...shownRoute(sight),
+    polyline: sight.outline(),
+    startLat: isOwn ? ride.startLat : null,
+    startLon: isOwn ? ride.startLon : null,
     visibility: ride.visibility,
     streamState: ride.streamState,
     credits: creditsFor(sources, [ride]),

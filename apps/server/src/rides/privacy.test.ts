@@ -6,7 +6,7 @@ import { testClock } from '../testing/clock.ts';
 import { copyOf, giveCopies, HOME, steadyStream } from '../testing/copies.ts';
 import { importSampleHistory, subscribe } from '../testing/riderSteps.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
-import { hiddenCirclesRound } from './hiddenCircles.ts';
+import { outsideHiddenCircles } from './hiddenCircles.ts';
 
 const clock = testClock();
 const server = await serverForThisFile({ clock, env: { SAMPLE_RIDES: '6' } });
@@ -91,7 +91,7 @@ test('the hidden circle covers 500 m round an end anywhere on Earth, for any sec
   fc.assert(
     fc.property(end, degrees(0.005), degrees(0.02), fc.uuid(), (at, north, east, secret) => {
       const near = { lat: at.lat + north, lon: at.lon + east };
-      const hides = hiddenCirclesRound([at], secret);
+      const { hides } = outsideHiddenCircles({ polyline: null, ends: [at] }, secret);
       if (haversineM(at, near) <= 500) expect(hides(near)).toBe(true);
       expect(hides({ ...at, lat: at.lat + 0.01 })).toBe(false);
     }),

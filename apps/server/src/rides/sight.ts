@@ -1,24 +1,58 @@
-import type { Position } from '@terrain/analytics';
 import { sourceId } from '@terrain/contract';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { notFound } from '../platform/refusal.ts';
 import type { Database } from '../platform/schema.ts';
 import type { Services } from '../platform/services.ts';
 import type { Viewer } from '../platform/viewer.ts';
-import { hiddenCirclesRound } from './hiddenCircles.ts';
+import { outsideHiddenCircles, type RouteSight } from './hiddenCircles.ts';
 import type { RideRow } from './tables.ts';
 
 export type RideQuery<Row = object> = SelectQueryBuilder<Database, 'rides', Row>;
 
+const SEEN_COLUMNS = [
+  'id',
+  'userId',
+  'provider',
+  'externalId',
+  'sources',
+  'name',
+  'kind',
+  'bikeId',
+  'visibility',
+  'startAt',
+  'timezone',
+  'utcOffsetS',
+  'localDate',
+  'distanceM',
+  'movingS',
+  'elapsedS',
+  'climbM',
+  'tier',
+  'avgPowerW',
+  'npW',
+  'avgHr',
+  'avgCadence',
+  'deviceName',
+  'tss',
+  'ifactor',
+  'streamId',
+  'streamState',
+  'polyline',
+  'startLat',
+  'startLon',
+  'ends',
+] as const;
+
 /** A ride as one viewer may see it. */
-export interface Sight {
-  ride: RideRow;
+export interface Sight extends RouteSight {
+  ride: Pick<RideRow, (typeof SEEN_COLUMNS)[number]>;
   rider: { displayName: string; isSample: boolean };
   isOwn: boolean;
   /** Whether the name, the route and the segments show. */
   showsRoute: boolean;
-  hides: (position: Position) => boolean;
 }
+
+const NO_ROUTE: RouteSight = { hides: () => true, outline: () => null };
 
 /** False for a ride known only from sources whose terms show it to its owner alone. */
 export function mayLeaveOwner(sources: Services['sources']): RawBuilder<boolean> {
@@ -51,18 +85,24 @@ export async function seeRides(
 ): Promise<Sight[]> {
   const rows = await narrow(ridesVisibleTo(services, viewer))
     .innerJoin('users', 'users.id', 'rides.userId')
-    .selectAll('rides')
+    .select(SEEN_COLUMNS.map((column) => `rides.${column}` as const))
     .select(['displayName', 'isSample', 'privacySecret'])
     .execute();
 
-  return rows.map(({ displayName, isSample, privacySecret, ...ride }) => {
+  return rows.map((ride) => {
+    const { displayName, isSample, privacySecret } = ride;
     const rider = { displayName, isSample };
     const isOwn = viewer.kind === 'rider' && viewer.userId === ride.userId;
-    if (isOwn) return { ride, rider, isOwn, showsRoute: true, hides: () => false };
     const showsRoute =
-      ride.visibility === 'followers' || (viewer.kind === 'link' && viewer.includesAllRoutes);
-    const hides = showsRoute ? hiddenCirclesRound(ride.ends, privacySecret) : () => true;
-    return { ride, rider, isOwn, showsRoute, hides };
+      isOwn ||
+      ride.visibility === 'followers' ||
+      (viewer.kind === 'link' && viewer.includesAllRoutes);
+    const { hides, outline } = isOwn
+      ? { hides: () => false, outline: () => ride.polyline }
+      : showsRoute
+        ? outsideHiddenCircles(ride, privacySecret)
+        : NO_ROUTE;
+    return { ride, rider, isOwn, showsRoute, hides, outline };
   });
 }
 

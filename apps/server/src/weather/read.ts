@@ -4,15 +4,18 @@ import { isSampleStream } from '@terrain/sample-rider';
 import type { Services } from '../platform/services.ts';
 import type { Viewer } from '../platform/viewer.ts';
 import { readDatedSettings } from '../rides/load.ts';
-import { seeRide } from '../rides/sight.ts';
+import { seeRide, type Sight } from '../rides/sight.ts';
 import { readStream } from '../rides/streams.ts';
-import type { RideRow } from '../rides/tables.ts';
 import { OUTDOOR_KINDS } from './fill.ts';
 import { FILL_WEATHER } from './jobs.ts';
 import type { WeatherService } from './settings.ts';
 
 /** A follower is not told the rider's mass, and could work it out from a cost that used it. */
-async function massFor({ db }: Services, viewer: Viewer, ride: RideRow): Promise<number | null> {
+async function massFor(
+  { db }: Services,
+  viewer: Viewer,
+  ride: Sight['ride'],
+): Promise<number | null> {
   if (viewer.userId !== ride.userId) return null;
   return valueOn((await readDatedSettings(db, ride.userId)).massKg, ride.localDate);
 }

@@ -1,8 +1,6 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../config.ts';
 import type { Log } from '../log.ts';
-import type { Database } from '../schema.ts';
 import { StartupRefusal } from '../startupRefusal.ts';
 import type { Backend } from './backend.ts';
 import { embeddedBackend } from './embedded.ts';
@@ -43,9 +41,3 @@ export async function connect(config: Config, log: Log): Promise<Backend> {
   });
   return backend;
 }
-
-export const queryBuilderOn = (pool: pg.Pool): Kysely<Database> =>
-  new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });

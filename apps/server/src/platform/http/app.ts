@@ -2,11 +2,7 @@ import type { Server } from 'node:http';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { VERSION, WEB_APP_DIR } from '../../release.ts';
 import type { Feature } from '../feature.ts';
 import { queueDepths } from '../jobs/queueTable.ts';
@@ -16,6 +12,7 @@ import { setBrowserPolicy } from './browserPolicy.ts';
 import { serveContract } from './contractRoutes.ts';
 import { sendError } from './errors.ts';
 import { guardLocalMode } from './localGuard.ts';
+import { replyWriterFor } from './replyWriter.ts';
 import { serveWebApp } from './webApp.ts';
 
 const hidden = { schema: { hide: true } };
@@ -62,7 +59,7 @@ export async function buildApp(
     routerOptions: { maxParamLength: 500 },
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(replyWriterFor);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw notFound('address');
@@ -85,7 +82,9 @@ export async function buildApp(
       // Brotli saves little on these replies, and costs more to start than they cost to make.
       encodings: ['gzip'],
       globalDecompression: false,
-      zlibOptions: { level: 3 },
+      zlibOptions: { level: 1 },
+      // For a page of rides, setting up a stream costs more than the compression does.
+      syncThreshold: 2 ** 16,
     });
     await describeApi(app);
     await app.register((scope) => serveContract(scope, services, features));

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Config } from '../config.ts';
 
 const MAPBOX = ['https://api.mapbox.com', 'https://*.tiles.mapbox.com'];
@@ -15,7 +15,8 @@ function sentryOrigins({ env }: Config): string[] {
 
 /** What browsers may do with the server's replies. */
 export async function setBrowserPolicy(app: FastifyInstance, config: Config): Promise<void> {
-  await app.register(helmet, {
+  // Helmet's Fastify plugin would work the policy out again for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -38,6 +39,9 @@ export async function setBrowserPolicy(app: FastifyInstance, config: Config): Pr
     strictTransportSecurity: config.publicUrl.startsWith('https:') && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 
   if (config.allowedOrigins.length > 0) {
     await app.register(cors, {
