@@ -1,5 +1,5 @@
 import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
+import { gunzip, gzip, gzipSync } from 'node:zlib';
 import { LRUCache } from 'lru-cache';
 import type { Feature } from '../platform/feature.ts';
 import type { Services } from '../platform/services.ts';
@@ -8,6 +8,12 @@ import { historyTag, readHistoryJson } from './readHistory.ts';
 
 const CACHE_BYTES = 32 * 2 ** 20;
 const CACHE_MS = 15 * 60_000;
+
+/** Packing this much takes about as long as handing it to another thread. */
+const PACKED_IN_PLACE_BYTES = 2 ** 17;
+
+const compress = (json: string): Buffer | Promise<Buffer> =>
+  (json.length < PACKED_IN_PLACE_BYTES ? gzipSync : promisify(gzip))(json, { level: 1 });
 
 export function historyFeature(services: Services): Feature {
   // Keyed by tag, so no process can serve a stale history and none has to tell another.
@@ -18,7 +24,7 @@ export function historyFeature(services: Services): Feature {
     ttlAutopurge: true,
     ignoreFetchAbort: true,
     fetchMethod: async (_tag, _stale, { context }) =>
-      promisify(gzip)(await readHistoryJson(services, context.viewer), { level: 1 }),
+      compress(await readHistoryJson(services, context.viewer)),
   });
 
   return {
