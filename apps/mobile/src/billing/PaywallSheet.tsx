@@ -2,12 +2,13 @@ import type { PlanId } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
 import DialogFrame from '../ui/DialogFrame';
 import QueryView from '../ui/QueryView';
 import Skeleton from '../ui/Skeleton';
+import Text from '../ui/Text';
 import PlanTile from './PlanTile';
 import { useCheckout } from './useCheckout';
 

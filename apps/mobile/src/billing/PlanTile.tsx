@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 import type { Plan } from './billing';
 
 type Props = { plan: Plan; isChosen: boolean; onPress: () => void };

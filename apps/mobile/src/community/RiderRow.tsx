@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar, Text } from 'react-native-paper';
+import { Avatar } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 
 type Props = { name: string; isSample?: boolean; detail?: string; children?: ReactNode };
 

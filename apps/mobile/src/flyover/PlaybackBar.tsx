@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatStopwatch } from '../format/durations';
 import CursorText from '../plots/trace/CursorText';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
 import ChoiceToggle from '../ui/ChoiceToggle';
 import Column from '../ui/Column';
+import Text from '../ui/Text';
 import Scrubber from './Scrubber';
 import { RATES, type Playback } from './usePlayback';
 

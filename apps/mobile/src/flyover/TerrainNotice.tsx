@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { TileState } from '../map/useTiles';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
+import Text from '../ui/Text';
 
 type Props = { state: TileState; onRetry: () => void; onSettled: () => void };
 

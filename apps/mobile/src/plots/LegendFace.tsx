@@ -1,9 +1,9 @@
 // One entry of a legend: swatch and name, plain or as a chip.
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { shallow } from 'zustand/shallow';
 import { TYPE, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 import type { SeriesLook } from './series';
 import Swatch, { type SwatchKind } from './Swatch';
 

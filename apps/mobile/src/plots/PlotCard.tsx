@@ -1,11 +1,11 @@
 // A plot's card: a title, a switch between the plot and its table, and one line when it is empty.
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { t } from '../i18n';
 import { TYPE, useColors } from '../theme/tokens';
 import ChoiceToggle from '../ui/ChoiceToggle';
 import SectionCard from '../ui/SectionCard';
+import Text from '../ui/Text';
 import PlotTable, { type TableData } from './PlotTable';
 
 type Form = 'plot' | 'table';

@@ -2,9 +2,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
 import IconAction from '../ui/IconAction';
+import Text from '../ui/Text';
 import { useOwnSize } from '../ui/useOwnSize';
 
 export interface TableData {

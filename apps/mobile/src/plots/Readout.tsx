@@ -2,9 +2,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
 import IconAction from '../ui/IconAction';
+import Text from '../ui/Text';
 
 type Props = {
   title: string;

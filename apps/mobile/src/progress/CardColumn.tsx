@@ -1,22 +1,23 @@
 // A scrolling column of cards that knows which of them are in sight.
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { useSheet } from '../stores/sheet';
 import { SIZES } from '../theme/tokens';
 import Column from '../ui/Column';
 import CardSlot, { USUAL_CARD_HEIGHT } from './CardSlot';
-import type { ProgressView } from './controls/useProgressView';
 import type { Card } from './sections';
 
-type Props = { cards: readonly Card[]; view: ProgressView; header: ReactNode; footer: ReactNode };
+type Props = { cards: readonly Card[]; header: ReactNode; footer: ReactNode };
 
-const CardColumn = ({ cards, view, header, footer }: Props): ReactElement => {
-  const measures = useRef({ offset: 0, height: 0, cardHeights: [] as number[] });
+const CardColumn = ({ cards, header, footer }: Props): ReactElement => {
+  const scroller = useRef<ScrollView>(null);
+  const measures = useRef({ top: 0, offset: 0, height: 0, cardHeights: [] as number[] });
   const [first, setFirst] = useState(0);
   const [last, setLast] = useState(1);
   const count = cards.length;
 
   const look = useCallback(() => {
-    const { offset, height, cardHeights } = measures.current;
+    const { top, offset, height, cardHeights } = measures.current;
     if (height === 0) return;
     const cardAt = (y: number): number => {
       let index = 0;
@@ -27,8 +28,9 @@ const CardColumn = ({ cards, view, header, footer }: Props): ReactElement => {
       return index;
     };
     setFirst(cardAt(offset));
-    setLast(cardAt(offset + height));
+    setLast(cardAt(offset + Math.min(height, useSheet.getState().hidesFromY - top)));
   }, [count]);
+  useEffect(() => useSheet.subscribe(look), [look]);
   const onHeight = useCallback(
     (index: number, height: number) => {
       measures.current.cardHeights[index] = height;
@@ -39,6 +41,7 @@ const CardColumn = ({ cards, view, header, footer }: Props): ReactElement => {
 
   return (
     <ScrollView
+      ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
@@ -48,6 +51,9 @@ const CardColumn = ({ cards, view, header, footer }: Props): ReactElement => {
       }}
       onLayout={({ nativeEvent }) => {
         measures.current.height = nativeEvent.layout.height;
+        scroller.current
+          ?.getNativeScrollRef()
+          ?.measureInWindow((_, top) => (measures.current.top = top));
         look();
       }}>
       <Column>
@@ -56,7 +62,6 @@ const CardColumn = ({ cards, view, header, footer }: Props): ReactElement => {
           <CardSlot
             key={index}
             Card={Card}
-            view={view}
             index={index}
             isInSight={index >= first && index <= last}
             onHeight={onHeight}

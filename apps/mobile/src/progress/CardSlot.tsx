@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../theme/tokens';
 import { useLagging } from '../ui/useLagging';
 import type { ProgressView } from './controls/useProgressView';
+import { useView } from './controls/viewContext';
 import type { Card } from './sections';
 
 type Props = {
   Card: Card;
-  view: ProgressView;
   index: number;
   isInSight: boolean;
   onHeight: (index: number, height: number) => void;
@@ -17,7 +17,8 @@ type Props = {
 /** What a card is taken to measure until it is drawn. */
 export const USUAL_CARD_HEIGHT = 400;
 
-const CardSlot = ({ Card, view, index, isInSight, onHeight }: Props): ReactElement => {
+const CardSlot = ({ Card, index, isInSight, onHeight }: Props): ReactElement => {
+  const view = useView();
   const shown = useLagging<ProgressView | null>(view, null, isInSight ? 0 : undefined);
   const card = useMemo(() => shown && <Card view={shown} />, [Card, shown]);
   return (

@@ -2,11 +2,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { useViewer } from '../api/useViewer';
 import ImportBanner from '../providers/ImportBanner';
 import { TYPE } from '../theme/tokens';
 import EmptyBanner from '../ui/EmptyBanner';
+import Text from '../ui/Text';
 
 type Props = { isEmpty: boolean; pendingRides: number };
 

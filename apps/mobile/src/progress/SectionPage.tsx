@@ -1,5 +1,5 @@
 // One section's cards under the overview strip, with what is still importing and whose data it is.
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import CreditsLine from '../ui/CreditsLine';
 import CardColumn from './CardColumn';
 import OverviewStrip from './controls/OverviewStrip';
@@ -13,15 +13,20 @@ const SectionPage = ({ section: { cards, standsAlone } }: Props): ReactElement =
   const view = useView();
   const { rides, pendingRides, credits } = view.history;
   const isEmpty = !standsAlone && rides.length === 0;
-  return (
-    <>
-      {!standsAlone && !isEmpty && <OverviewStrip view={view} />}
+  const column = useMemo(
+    () => (
       <CardColumn
         cards={isEmpty ? [] : cards}
-        view={view}
         header={<HistoryNotices isEmpty={isEmpty} pendingRides={standsAlone ? 0 : pendingRides} />}
         footer={<CreditsLine credits={credits} />}
       />
+    ),
+    [cards, isEmpty, standsAlone, pendingRides, credits],
+  );
+  return (
+    <>
+      {!standsAlone && !isEmpty && <OverviewStrip view={view} />}
+      {column}
     </>
   );
 };

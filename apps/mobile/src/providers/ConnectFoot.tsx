@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TYPE, useColors } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
 import Column from '../ui/Column';
+import Text from '../ui/Text';
 import { useBatch } from './files/batch';
 import { batchReport } from './files/report';
 

@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useRefresh } from '../api/queries';
 import { useHistory } from '../api/useHistory';
 import { useViewer } from '../api/useViewer';
@@ -14,6 +13,7 @@ import EmptyBanner from '../ui/EmptyBanner';
 import QueryView from '../ui/QueryView';
 import ScrollColumn from '../ui/ScrollColumn';
 import Skeleton from '../ui/Skeleton';
+import Text from '../ui/Text';
 import TopBar from '../ui/TopBar';
 import ConnectFoot from './ConnectFoot';
 import { useBatch } from './files/batch';

@@ -3,7 +3,6 @@ import type { Ride } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useApiMutation } from '../api/mutations';
 import { useApiQuery } from '../api/queries';
 import { formatDate, formatRideClock } from '../format/dates';
@@ -14,6 +13,7 @@ import { SIZES, TYPE } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
 import ListRow from '../ui/ListRow';
 import SectionCard from '../ui/SectionCard';
+import Text from '../ui/Text';
 
 /** Asks about two records that are probably one ride, a pair at a time. */
 const LikelyPairBanner = (): ReactElement | null => {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import DialogFrame from '../ui/DialogFrame';
+import Text from '../ui/Text';
 
 const PROMISES = [
   ['reads', 'eye-outline'],

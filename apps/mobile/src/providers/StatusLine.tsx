@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 import type { Tone } from './standing';
 import ThinBar from './ThinBar';
 import ToneIcon from './ToneIcon';

@@ -3,7 +3,6 @@ import type { Attempt } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatDate } from '../format/dates';
 import { formatStopwatch } from '../format/durations';
 import type { SeriesLook } from '../plots/series';
@@ -11,6 +10,7 @@ import Swatch from '../plots/Swatch';
 import { TYPE } from '../theme/tokens';
 import IconAction from '../ui/IconAction';
 import PillAction from '../ui/PillAction';
+import Text from '../ui/Text';
 import { stretchOf } from './stretch';
 
 type Props = { attempt: Attempt; look: SeriesLook };

@@ -2,13 +2,13 @@ import { MIN_SEGMENT_LENGTH_M } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnits } from '../format/useUnits';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
 import Column from '../ui/Column';
 import IconAction from '../ui/IconAction';
+import Text from '../ui/Text';
 import type { Drawing } from './useDrawing';
 import { useSegmentText } from './useSegmentText';
 

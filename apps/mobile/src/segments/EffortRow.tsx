@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { formatStopwatch } from '../format/durations';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 
 type Props = Pick<PressableProps, 'role' | 'aria-checked' | 'onPress'> & {
   rank: number | null;

@@ -1,13 +1,13 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatStopwatch } from '../format/durations';
 import { useUnits } from '../format/useUnits';
 import { numberAxis } from '../plots/axes';
 import LinePlot from '../plots/LinePlot';
 import type { SeriesLook } from '../plots/series';
 import { TYPE } from '../theme/tokens';
+import Text from '../ui/Text';
 import { SPLIT_COUNT } from './useAttemptSamples';
 
 type Props = {

@@ -3,11 +3,11 @@ import type { Segment } from '@terrain/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatStopwatch } from '../format/durations';
 import RouteSketch from '../map/RouteSketch';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
 import SectionCard from '../ui/SectionCard';
+import Text from '../ui/Text';
 import StarButton from './StarButton';
 import { useSegmentText } from './useSegmentText';
 

@@ -3,7 +3,6 @@ import { setStringAsync } from 'expo-clipboard';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { errorText } from '../api/errors';
 import { useApiMutation } from '../api/mutations';
 import { formatInstant } from '../format/dates';
@@ -12,6 +11,7 @@ import { TYPE, useColors } from '../theme/tokens';
 import ConfirmDialog from '../ui/ConfirmDialog';
 import PillAction from '../ui/PillAction';
 import SectionCard from '../ui/SectionCard';
+import Text from '../ui/Text';
 import { canSendLinks, sendLink } from './sendLink';
 
 type Props = { link: ShareLink };

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useApiQuery } from '../api/queries';
 import { useViewer } from '../api/useViewer';
@@ -9,6 +9,7 @@ import { useIsOnline } from '../stores/connection';
 import { exitDemo } from '../stores/session';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from '../ui/ActionButton';
+import Text from '../ui/Text';
 
 const PROBE_MS = 4000;
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PRESSED, SIZES, useColors } from '../theme/tokens';
+import { baseTheme, PRESSED, SIZES, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 import type { TabKey } from './routes';
 
 const ICONS: Record<TabKey, string> = {
@@ -37,7 +38,7 @@ const TabBar = ({ tabs, current, onChoose }: Props): ReactElement => {
               <View style={[styles.pill, isOpen && { backgroundColor: colors.primaryContainer }]}>
                 <Icon source={ICONS[tab] + (isOpen ? '' : '-outline')} size={24} color={color} />
               </View>
-              <Text variant="labelMedium" maxFontSizeMultiplier={1.2} style={{ color }}>
+              <Text maxFontSizeMultiplier={1.2} style={[baseTheme.fonts.labelMedium, { color }]}>
                 {t(`shell.tabs.${tab}`)}
               </Text>
             </Pressable>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { ActivityIndicator, Icon } from 'react-native-paper';
 import { PRESSED, TYPE, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 
 type Props = {
   icon: string;

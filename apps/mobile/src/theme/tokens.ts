@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { MD3LightTheme, useTheme } from 'react-native-paper';
 
 export const baseTheme = {
@@ -80,7 +81,7 @@ export const COLUMN = {
   gap: SIZES.gap,
 } as const;
 
-export const TYPE = {
+export const TYPE = StyleSheet.create({
   figure: { fontSize: 24, fontWeight: 'bold' },
   heading: { fontSize: 22, fontWeight: 'bold' },
   title: { fontSize: 16, fontWeight: '600' },
@@ -88,7 +89,7 @@ export const TYPE = {
   line: { fontSize: 13, lineHeight: 18 },
   caption: { fontSize: 12, lineHeight: 16 },
   subtitle: { fontSize: 13, fontStyle: 'italic' },
-} as const;
+} as const);
 
 export const PRESSED = { opacity: 0.6 } as const;
 

@@ -2,7 +2,6 @@
 import type { DatedValue } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { errorText } from '../api/errors';
 import { useApiMutation } from '../api/mutations';
 import { todayIso } from '../format/dates';
@@ -11,6 +10,7 @@ import { TYPE } from '../theme/tokens';
 import DateField from '../ui/DateField';
 import DialogFrame from '../ui/DialogFrame';
 import NumberField from '../ui/NumberField';
+import Text from '../ui/Text';
 import { coverageOf, isWhole, MEASURE_OF, readValue } from './entries';
 import FtpOffers from './FtpOffers';
 import type { ThresholdHistory } from './useThresholds';

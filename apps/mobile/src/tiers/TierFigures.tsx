@@ -2,11 +2,11 @@ import type { MeasureTrend, TierTrend } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Measure } from '../format/measures';
 import { useUnits } from '../format/useUnits';
 import { TYPE, useColors } from '../theme/tokens';
 import RuledFigure from '../ui/RuledFigure';
+import Text from '../ui/Text';
 import TrendBadge from './TrendBadge';
 import { TREND_ICONS } from './trendText';
 

@@ -3,7 +3,6 @@ import { isoOfDay, MIN_TIERED_DISTANCE_M, type Tier } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { UnpackedHistory } from '../api/useHistory';
 import { formatDateRange } from '../format/dates';
 import { formatFigure } from '../format/figures';
@@ -12,6 +11,7 @@ import { TYPE, useColors } from '../theme/tokens';
 import CreditsLine from '../ui/CreditsLine';
 import ListRow from '../ui/ListRow';
 import RowGroup from '../ui/RowGroup';
+import Text from '../ui/Text';
 import type { HomeFigures } from './homePeriods';
 import TierCard from './TierCard';
 

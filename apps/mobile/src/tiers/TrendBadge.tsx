@@ -1,9 +1,10 @@
 import type { Trend } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { formatChange } from '../format/figures';
 import { useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 import { TREND_ICONS, trendText } from './trendText';
 
 type Props = {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { PRESSED, SIZES, useColors } from '../theme/tokens';
 import { memoControl } from './memoControl';
+import Text from './Text';
 
 type Props<Value> = {
   /** The spoken name of the group. */

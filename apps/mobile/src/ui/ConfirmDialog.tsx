@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Text } from 'react-native-paper';
 import { TYPE } from '../theme/tokens';
 import DialogFrame, { type DialogAction } from './DialogFrame';
+import Text from './Text';
 
 type Props = ComponentProps<typeof DialogFrame> & { message: string; confirm: DialogAction };
 

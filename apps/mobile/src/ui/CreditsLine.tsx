@@ -1,8 +1,8 @@
 import type { Credit } from '@terrain/contract';
 import { memo, type ReactElement } from 'react';
 import { Linking, Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
+import Text from './Text';
 
 type Props = { credits: readonly Credit[] };
 

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { formatDate } from '../format/dates';
-import { PRESSED, TYPE, useColors } from '../theme/tokens';
+import { baseTheme, PRESSED, TYPE, useColors } from '../theme/tokens';
 import CalendarDialog from './CalendarDialog';
+import Text from './Text';
 
 type Props = {
   label: string;
@@ -25,7 +26,7 @@ const DateField = ({ label, value, latest, onChange }: Props): ReactElement => {
         style={({ pressed }) => [styles.box, { borderColor: colors.outline }, pressed && PRESSED]}>
         <View style={styles.texts}>
           <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>{label}</Text>
-          <Text variant="bodyLarge">{formatDate(value)}</Text>
+          <Text style={baseTheme.fonts.bodyLarge}>{formatDate(value)}</Text>
         </View>
         <Icon source="calendar-outline" size={24} color={colors.onSurfaceVariant} />
       </Pressable>

@@ -1,11 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheet } from '../stores/sheet';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from './ActionButton';
 import Overlay from './Overlay';
+import Text from './Text';
 
 export type DialogAction = {
   label: string;
@@ -27,6 +35,8 @@ type Props = {
   children?: ReactNode;
 };
 
+const RADIUS = 35;
+
 /**
  * Every dialog's frame; it is open while mounted. It scrolls, rises above the keyboard, and closes
  * on Android's back button. A stray tap outside closes it only when there is nothing to confirm.
@@ -36,6 +46,14 @@ const DialogFrame = (props: Props): ReactElement => {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const noteCover = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const isFullWidth = layout.x === 0;
+    useSheet.setState({ hidesFromY: isFullWidth ? insets.top + layout.y + RADIUS : Infinity });
+  };
+  useEffect(
+    () => (isSheet ? () => useSheet.setState({ hidesFromY: Infinity }) : undefined),
+    [isSheet],
+  );
   return (
     <Overlay label={title} onBack={onDismiss}>
       <KeyboardAvoidingView
@@ -51,6 +69,8 @@ const DialogFrame = (props: Props): ReactElement => {
             />
           )}
           <View
+            testID={isSheet ? 'sheet' : undefined}
+            onLayout={isSheet ? noteCover : undefined}
             style={[
               styles.dialog,
               { backgroundColor: colors.surface },
@@ -91,7 +111,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: 20 },
   sheetStage: { justifyContent: 'flex-end', paddingHorizontal: 0, paddingBottom: 0 },
-  dialog: { width: '100%', maxWidth: 440, flexShrink: 1, borderRadius: 35, overflow: 'hidden' },
+  dialog: { width: '100%', maxWidth: 440, flexShrink: 1, borderRadius: RADIUS, overflow: 'hidden' },
   sheet: { maxWidth: 520, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   content: { padding: 24, paddingBottom: 8, gap: SIZES.inset },
   title: { fontSize: 20, fontWeight: '600' },

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from './ActionButton';
 import SectionCard from './SectionCard';
+import Text from './Text';
 
 type Props = {
   icon: string;

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
+import Text from './Text';
 
 type Props = {
   title: string;

@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
+import Text from './Text';
 
 type Props<Value> = {
   label: string;

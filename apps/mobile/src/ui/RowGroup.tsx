@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import SectionCard from './SectionCard';
+import Text from './Text';
 
 type Props = { title?: string; children: ReactNode };
 

@@ -1,7 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
+import Text from './Text';
 
 type Props = { value: string; label: string; note?: string; noteIcon?: string; ruleColor?: string };
 

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Text } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
+import Text from './Text';
 
 type Props = ViewProps & {
   title?: string;

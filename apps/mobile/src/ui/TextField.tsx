@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text, TextInput, type TextInputProps } from 'react-native-paper';
+import { TextInput, type TextInputProps } from 'react-native-paper';
 import { TYPE, useColors } from '../theme/tokens';
+import Text from './Text';
 
 export type TextFieldProps = Omit<TextInputProps, 'error' | 'label'> & {
   label: string;

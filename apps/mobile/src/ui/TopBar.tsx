@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar, Text } from 'react-native-paper';
+import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../stores/session';
-import { SIZES, useColors } from '../theme/tokens';
+import { baseTheme, SIZES, useColors } from '../theme/tokens';
 import IconAction from './IconAction';
+import Text from './Text';
 
 type Props = {
   title?: string;
@@ -44,7 +45,7 @@ const TopBar = (props: Props): ReactElement => {
                 {title}
               </Text>
               {subtitle !== undefined && (
-                <Text variant="bodySmall" numberOfLines={1}>
+                <Text style={baseTheme.fonts.bodySmall} numberOfLines={1}>
                   {subtitle}
                 </Text>
               )}

@@ -3,9 +3,10 @@ import type { RideWeather } from '@terrain/contract';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { useUnits } from '../format/useUnits';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
+import Text from '../ui/Text';
 
 const COMPASS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 const CALM_MS = 0.3;

@@ -3,7 +3,6 @@ import type { RideWeather } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useRefresh } from '../api/queries';
 import { useViewer } from '../api/useViewer';
 import { useSubscriberAction } from '../billing/useSubscriberAction';
@@ -12,6 +11,7 @@ import { useUnits } from '../format/useUnits';
 import EmptyBanner from '../ui/EmptyBanner';
 import Note from '../rides/detail/Note';
 import { TYPE } from '../theme/tokens';
+import Text from '../ui/Text';
 
 /** Under ten minutes, the seconds still matter. */
 function formatCost(seconds: number): string {

@@ -17,8 +17,9 @@ export interface FitnessCurves {
 
 function exponentialMean(daily: Float64Array, timeConstantDays: number): Float64Array {
   const weight = 1 - Math.exp(-1 / timeConstantDays);
-  let mean = 0;
-  return daily.map((value) => (mean += (value - mean) * weight));
+  const means = new Float64Array(daily.length);
+  for (let i = 0, mean = 0; i < daily.length; i++) means[i] = mean += (daily[i] - mean) * weight;
+  return means;
 }
 
 /** The means run from the first ride, so that the range chosen changes no value. */

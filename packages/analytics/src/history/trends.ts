@@ -1,6 +1,7 @@
 import { TIERS, type Tier } from '../ride/tiers.ts';
 import { averageOf, isComparable, speedOf, type Average, type Measure } from './averages.ts';
-import { dateOfDay, dayOfDate, isWithin } from './days.ts';
+import { dateOfDay, dayOfDate } from './days.ts';
+import { ridesIn } from './filters.ts';
 import type { Day, DayRange, HistoryRide } from './types.ts';
 
 export const TREND_WINDOW_DAYS = 90;
@@ -35,8 +36,8 @@ function trendBetween(value: number | null, baseline: Average): Trend | null {
   return { direction: change > 0 ? 'up' : 'down', change };
 }
 
-const comparableRides = (rides: readonly HistoryRide[], tier: Tier | null, range: DayRange) =>
-  rides.filter((ride) => ride.tier === tier && isWithin(ride.day, range) && isComparable(ride));
+const comparableRides = (rides: readonly HistoryRide[], tier: Tier | null) =>
+  rides.filter((ride) => ride.tier === tier && isComparable(ride));
 
 /** Each of the five tiers, flat first, in one range against another. */
 export function tierTrendsBetween(
@@ -44,9 +45,10 @@ export function tierTrendsBetween(
   currentRange: DayRange,
   priorRange: DayRange,
 ): TierTrend[] {
+  const [inCurrent, inPrior] = [currentRange, priorRange].map((range) => ridesIn(rides, range));
   return TIERS.map((tier) => {
-    const currentRides = comparableRides(rides, tier, currentRange);
-    const priorRides = comparableRides(rides, tier, priorRange);
+    const currentRides = comparableRides(inCurrent, tier);
+    const priorRides = comparableRides(inPrior, tier);
     const trendOf = (measure: Measure): MeasureTrend => {
       const current = averageOf(currentRides, measure);
       const prior = averageOf(priorRides, measure);
@@ -95,5 +97,8 @@ export function rideTrend(
 ): Trend | null {
   if (!isComparable(ride)) return null;
   const before = { from: ride.day - TREND_WINDOW_DAYS, to: ride.day - 1 };
-  return trendBetween(speedOf(ride), averageOf(comparableRides(rides, ride.tier, before), 'speed'));
+  return trendBetween(
+    speedOf(ride),
+    averageOf(comparableRides(ridesIn(rides, before), ride.tier), 'speed'),
+  );
 }

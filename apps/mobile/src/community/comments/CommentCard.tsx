@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { Comment } from '@terrain/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { useApi } from '../../api/api';
 import { errorText } from '../../api/errors';
 import { useApiMutation } from '../../api/mutations';
@@ -13,6 +12,7 @@ import { TYPE } from '../../theme/tokens';
 import ConfirmDialog from '../../ui/ConfirmDialog';
 import IconAction from '../../ui/IconAction';
 import SectionCard from '../../ui/SectionCard';
+import Text from '../../ui/Text';
 import { reloadReactions } from '../outbox/deliver';
 import RiderRow from '../RiderRow';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { useMe } from '../../api/useMe';
 import { TYPE, useColors } from '../../theme/tokens';
 import IconAction from '../../ui/IconAction';
 import SectionCard from '../../ui/SectionCard';
+import Text from '../../ui/Text';
 import { dropReaction, markComment, type QueuedComment } from '../outbox/outbox';
 import RiderRow from '../RiderRow';
 

@@ -1,7 +1,6 @@
 import type { Rider } from '@terrain/contract';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { useApiQuery } from '../../api/queries';
 import { useViewer } from '../../api/useViewer';
 import { TYPE } from '../../theme/tokens';
@@ -11,6 +10,7 @@ import IconAction from '../../ui/IconAction';
 import PillAction from '../../ui/PillAction';
 import QueryView from '../../ui/QueryView';
 import ScrollColumn from '../../ui/ScrollColumn';
+import Text from '../../ui/Text';
 import TopBar from '../../ui/TopBar';
 import RidersCard from './RidersCard';
 import { useRelation } from './useRelation';

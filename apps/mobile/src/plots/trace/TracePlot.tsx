@@ -2,9 +2,9 @@
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { Measure } from '../../format/measures';
 import { TYPE, useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 import type { Axis } from '../axes';
 import PlotFrame from '../PlotFrame';
 import ReferenceLine from '../ReferenceLine';

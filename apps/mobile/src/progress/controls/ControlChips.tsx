@@ -4,9 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import BarChip from '../../ui/BarChip';
 import CalendarDialog from '../../ui/CalendarDialog';
-import DialogFrame from '../../ui/DialogFrame';
-import FilterChoices from './FilterChoices';
-import RangeChoices from './RangeChoices';
+import ChoicesSheet from './ChoicesSheet';
 import { useView } from './viewContext';
 
 const ControlChips = (): ReactElement => {
@@ -34,17 +32,11 @@ const ControlChips = (): ReactElement => {
         onPress={() => setOpen('filter')}
       />
       {(open === 'range' || open === 'filter') && (
-        <DialogFrame
-          isSheet
-          title={t(`progress.${open}.title`)}
-          dismissLabel={t('progress.done')}
-          onDismiss={() => setOpen(null)}>
-          {open === 'range' ? (
-            <RangeChoices view={view} onPickDates={() => setOpen('dates')} />
-          ) : (
-            <FilterChoices view={view} />
-          )}
-        </DialogFrame>
+        <ChoicesSheet
+          topic={open}
+          onPickDates={() => setOpen('dates')}
+          onDismiss={() => setOpen(null)}
+        />
       )}
       {open === 'dates' && (
         <CalendarDialog

@@ -3,17 +3,16 @@ import { isFiltering, NO_FILTER } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import Legend from '../../plots/Legend';
 import { TYPE } from '../../theme/tokens';
 import PillAction from '../../ui/PillAction';
+import Text from '../../ui/Text';
 import { filterEntries } from './filterEntries';
-import type { ProgressView } from './useProgressView';
+import { useView } from './viewContext';
 
-type Props = { view: ProgressView };
-
-const FilterChoices = ({ view }: Props): ReactElement => {
+const FilterChoices = (): ReactElement => {
   const { t } = useTranslation();
+  const view = useView();
   const { groups, choices, choose, filtered, history } = view;
   const parts = [
     {

@@ -2,23 +2,23 @@
 import { PERIOD_UNITS } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { t } from '../../i18n';
 import { TYPE } from '../../theme/tokens';
 import ChoiceRow from '../../ui/ChoiceRow';
 import ChoiceToggle from '../../ui/ChoiceToggle';
+import Text from '../../ui/Text';
 import { RANGE_PRESETS } from './choices';
-import type { ProgressView } from './useProgressView';
+import { useView } from './viewContext';
 
-type Props = { view: ProgressView; onPickDates: () => void };
+type Props = { onPickDates: () => void };
 
 const GROUPINGS = (['auto', ...PERIOD_UNITS] as const).map((value) => ({
   value,
   label: t(`progress.grouping.${value}`),
 }));
 
-const RangeChoices = ({ view, onPickDates }: Props): ReactElement => {
-  const { choices, choose, rangeLabel } = view;
+const RangeChoices = ({ onPickDates }: Props): ReactElement => {
+  const { choices, choose, rangeLabel } = useView();
   const isCustom = typeof choices.range !== 'string';
   return (
     <>

@@ -1,10 +1,10 @@
 // One tier or bike in a comparison: its marker, name and evidence, and the verdict on the right.
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import type { SeriesLook } from '../../plots/series';
 import Swatch from '../../plots/Swatch';
 import { PRESSED, SIZES, TYPE, useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 
 type Props = {
   look: SeriesLook;

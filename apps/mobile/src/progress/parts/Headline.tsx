@@ -1,8 +1,8 @@
 // What a card comes to: one big figure and a few words beside it.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { TYPE } from '../../theme/tokens';
+import Text from '../../ui/Text';
 
 type Props = { figure: string; caption?: string };
 

@@ -2,7 +2,6 @@
 import { MIN_COMPARED_RIDERS, MIN_COMPARED_RIDES } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text } from 'react-native-paper';
 import { useApiQuery } from '../../api/queries';
 import { useViewer } from '../../api/useViewer';
 import { useSubscriberAction } from '../../billing/useSubscriberAction';
@@ -10,6 +9,7 @@ import { TYPE, useColors } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
 import QueryView from '../../ui/QueryView';
 import SectionCard from '../../ui/SectionCard';
+import Text from '../../ui/Text';
 import ComparisonRow from './ComparisonRow';
 
 const ComparisonCard = (): ReactElement | null => {

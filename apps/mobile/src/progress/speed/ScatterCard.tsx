@@ -2,7 +2,6 @@
 import { climbPerKmOf, speedOf, type HistoryRide } from '@terrain/analytics';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatFigure } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
 import { t } from '../../i18n';
@@ -17,6 +16,7 @@ import ScatterPlot from '../../plots/ScatterPlot';
 import { tierLook } from '../../theme/tierLooks';
 import { TYPE } from '../../theme/tokens';
 import ChoiceToggle from '../../ui/ChoiceToggle';
+import Text from '../../ui/Text';
 import { filterEntries } from '../controls/filterEntries';
 import type { ProgressView } from '../controls/useProgressView';
 import { dayText } from '../parts/periodText';

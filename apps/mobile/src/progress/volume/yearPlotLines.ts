@@ -11,8 +11,8 @@ export const YEAR_XS = numbers(MODEL_YEAR.from + 1, MODEL_YEAR.to + 2);
 
 const FINE_WIDTH = 0.6;
 /** Every fifth day, 31 December among them, looks the same as every day on so fine a line. */
-const isOnFineLine = (_: number, slot: number): boolean => slot % 5 === 0;
-const FINE_XS = YEAR_XS.filter(isOnFineLine);
+const FINE_SLOTS = numbers(0, YEAR_XS.length, 5);
+const FINE_XS = FINE_SLOTS.map((slot) => YEAR_XS[slot]);
 
 /** In order of drawing: earlier years fine and the biggest last, then the ones that stand out. */
 export function yearPlotLines(
@@ -36,7 +36,9 @@ export function yearPlotLines(
       return {
         look: { key: `${year}`, name: `${year}`, ...stroke },
         xs: isFine ? FINE_XS : YEAR_XS,
-        ys: (isFine ? totals.filter(isOnFineLine) : totals).map(measure.convert),
+        ys: isFine
+          ? FINE_SLOTS.map((slot) => measure.convert(totals[slot]))
+          : totals.map(measure.convert),
         isNamedAtEnd: totals.length === YEAR_XS.length,
       };
     })

@@ -2,13 +2,13 @@ import type { ProviderStatus } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { errorText } from '../../api/errors';
 import { useApiMutation } from '../../api/mutations';
 import { showNotice } from '../../stores/notices';
 import { TYPE } from '../../theme/tokens';
 import ChoiceRow from '../../ui/ChoiceRow';
 import ConfirmDialog from '../../ui/ConfirmDialog';
+import Text from '../../ui/Text';
 
 const CHOICES = ['keep', 'delete'] as const;
 

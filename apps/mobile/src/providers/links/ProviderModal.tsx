@@ -2,13 +2,13 @@ import type { ProviderStatus } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatInstant } from '../../format/dates';
 import { t as translate } from '../../i18n';
 import { TYPE, useColors } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
 import CreditsLine from '../../ui/CreditsLine';
 import DialogFrame from '../../ui/DialogFrame';
+import Text from '../../ui/Text';
 import Fact from '../Fact';
 import { needsRelink, reachText, standingOf, type Remedy } from '../standing';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 
 const SampleTag = (): ReactElement => {
   const { t } = useTranslation();

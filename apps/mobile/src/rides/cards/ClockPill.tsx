@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 
 type Props = { time: string; edge: 'top' | 'bottom' };
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { isoOfDay, speedOf, type HistoryRide, type Trend } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { TSS } from '../../format/measures';
 import { tierLook } from '../../theme/tierLooks';
 import TierScope from '../../theme/TierScope';
@@ -10,6 +9,7 @@ import { PRESSED, TYPE } from '../../theme/tokens';
 import TierDisc from '../../tiers/TierDisc';
 import TrendBadge from '../../tiers/TrendBadge';
 import SectionCard from '../../ui/SectionCard';
+import Text from '../../ui/Text';
 import { useRideText } from './useRideText';
 
 type Props = { ride: HistoryRide; trend: Trend | null };

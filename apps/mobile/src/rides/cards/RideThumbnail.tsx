@@ -1,10 +1,11 @@
 import type { Ride } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import RouteSketch from '../../map/RouteSketch';
 import { tierLook } from '../../theme/tierLooks';
 import { useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 
 type Props = { ride: Pick<Ride, 'polyline' | 'tier'>; kind: string | null };
 

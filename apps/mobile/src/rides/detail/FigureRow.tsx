@@ -1,8 +1,8 @@
 // A row of small figures, each over its name.
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { TYPE, useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 
 type Props = { figures: [label: string, value: string][] };
 

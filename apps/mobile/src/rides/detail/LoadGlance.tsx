@@ -3,8 +3,9 @@ import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { PRESSED, SIZES, TYPE, useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 import { loadFiguresOf } from './load/workings';
 import ZoneStrip from './zones/ZoneStrip';
 

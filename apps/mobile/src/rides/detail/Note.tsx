@@ -1,7 +1,7 @@
 // A caveat or a hint, in small type.
 import type { ReactElement } from 'react';
-import { Text } from 'react-native-paper';
 import { TYPE, useColors } from '../../theme/tokens';
+import Text from '../../ui/Text';
 
 type Props = { children: string };
 

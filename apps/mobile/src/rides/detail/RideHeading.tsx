@@ -4,13 +4,14 @@ import type { RideDetail } from '@terrain/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { useViewer } from '../../api/useViewer';
 import { useSubscriberAction } from '../../billing/useSubscriberAction';
 import { useUnits } from '../../format/useUnits';
 import { tierLook } from '../../theme/tierLooks';
 import { TYPE } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
+import Text from '../../ui/Text';
 
 type Props = { ride: RideDetail; canWatch: boolean };
 

@@ -5,7 +5,6 @@ import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatStopwatch } from '../../format/durations';
 import { formatFigure } from '../../format/figures';
@@ -13,6 +12,7 @@ import { useUnits } from '../../format/useUnits';
 import { TYPE, useColors } from '../../theme/tokens';
 import Column from '../../ui/Column';
 import IconAction from '../../ui/IconAction';
+import Text from '../../ui/Text';
 import FigureRow from './FigureRow';
 import ZoneStrip from './zones/ZoneStrip';
 

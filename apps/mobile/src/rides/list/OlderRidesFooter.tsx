@@ -2,10 +2,10 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { errorText } from '../../api/errors';
 import { TYPE, useColors } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
+import Text from '../../ui/Text';
 
 type Props = { pages: UseInfiniteQueryResult };
 

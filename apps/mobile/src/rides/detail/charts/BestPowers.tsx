@@ -3,10 +3,10 @@ import type { BestPower, Stretch } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatDuration } from '../../../format/durations';
 import { useUnits } from '../../../format/useUnits';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
+import Text from '../../../ui/Text';
 import Note from '../Note';
 
 type Props = {

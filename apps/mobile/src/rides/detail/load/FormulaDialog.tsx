@@ -3,9 +3,9 @@ import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { SIZES, TYPE, useColors } from '../../../theme/tokens';
 import DialogFrame from '../../../ui/DialogFrame';
+import Text from '../../../ui/Text';
 import { loadFiguresOf, workingNumbersOf, type LoadFigure } from './workings';
 
 type Props = { ride: RideDetail; figure: LoadFigure; onDismiss: () => void };

@@ -1,9 +1,10 @@
 // TSS or IF: one big figure that opens its formula, over the figure that it rests on.
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Icon, Text } from 'react-native-paper';
+import { Icon } from 'react-native-paper';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
 import SectionCard from '../../../ui/SectionCard';
+import Text from '../../../ui/Text';
 
 type Props = {
   title: string;

@@ -2,10 +2,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { formatStopwatch } from '../../../format/durations';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
 import type { ZoneLook } from '../../../theme/zoneLooks';
+import Text from '../../../ui/Text';
 
 type Props = {
   number: number;

@@ -3,8 +3,8 @@ import { wholePercents, type ZoneTimes } from '@terrain/analytics';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 import { ZONE_LOOKS } from '../../../theme/zoneLooks';
+import Text from '../../../ui/Text';
 
 type Props = { times: ZoneTimes };
 
