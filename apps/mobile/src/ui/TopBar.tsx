@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSession } from '../stores/session';
 import { baseTheme, SIZES, useColors } from '../theme/tokens';
 import IconAction from './IconAction';
+import LoadingLine from './LoadingLine';
 import Text from './Text';
 
 type Props = {
@@ -63,11 +63,7 @@ const TopBar = (props: Props): ReactElement => {
           />
         )}
       </View>
-      {isLoading && (
-        <View style={styles.loading} aria-hidden>
-          <ProgressBar indeterminate style={styles.line} />
-        </View>
-      )}
+      {isLoading && <LoadingLine />}
     </View>
   );
 };
@@ -85,8 +81,6 @@ const styles = StyleSheet.create({
   tabMiddle: { paddingLeft: 8 },
   titles: { flexShrink: 1 },
   title: { fontSize: 17, fontWeight: '600' },
-  loading: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 2 },
-  line: { height: 2 },
 });
 
 export default TopBar;

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { PlotArea } from '../layout';
 import { extendSelection, indexAfterKey } from './keys';
-import { shareAt, type Ruler } from './ruler';
+import { indexAt, shareAt, type Ruler } from './ruler';
 import { scrubGesture } from './scrubGesture';
 import { NO_CURSOR, type Scrub } from './useScrub';
 
@@ -44,6 +44,8 @@ const ScrubLayer = ({ area, ruler, scrub, touchSelects, label, textAt }: Props):
       event.preventDefault();
     }
   };
+  const onMouseMove = ({ nativeEvent }: { nativeEvent: { offsetX: number } }): void =>
+    scrub.cursorIdx.set(indexAt(ruler, (nativeEvent.offsetX - left) / width));
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -62,7 +64,7 @@ const ScrubLayer = ({ area, ruler, scrub, touchSelects, label, textAt }: Props):
         onAccessibilityAction={({ nativeEvent }) =>
           press(nativeEvent.actionName === 'increment' ? 'PageUp' : 'PageDown')
         }
-        {...(Platform.OS === 'web' && { onKeyDown })}
+        {...(Platform.OS === 'web' && { onKeyDown, onMouseMove })}
       />
     </GestureDetector>
   );

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { Platform } from 'react-native';
-import { Gesture, PointerType, State, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, PointerType, State, type PanGesture } from 'react-native-gesture-handler';
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { indexAt, stretchBetween, type Ruler } from './ruler';
@@ -22,8 +22,11 @@ function tick(): void {
   if (Platform.OS !== 'web') selectionAsync().catch(() => undefined);
 }
 
-/** Runs on the UI thread. Upward drags are left to the page's scrolling. */
-export function scrubGesture(scrub: Scrub, track: Track): ComposedGesture {
+/**
+ * Runs on the UI thread. Upward drags are left to the page's scrolling. One gesture takes taps too,
+ * since on the web each gesture measures the plot at every move.
+ */
+export function scrubGesture(scrub: Scrub, track: Track): PanGesture {
   const { cursorIdx, band, select } = scrub;
   const { ruler, left, width, touchSelects } = track;
   const anchorIdx = makeMutable(0);
@@ -43,7 +46,7 @@ export function scrubGesture(scrub: Scrub, track: Track): ComposedGesture {
     detent.set(reached);
   };
 
-  const drag = Gesture.Pan()
+  return Gesture.Pan()
     .activeOffsetX([-6, 6])
     .failOffsetY([-12, 12])
     .onBegin(({ x, pointerType }) => {
@@ -55,16 +58,9 @@ export function scrubGesture(scrub: Scrub, track: Track): ComposedGesture {
     .onTouchesUp(({ state, changedTouches }) => {
       // On the web, the move that crosses the plot's edge gives no update.
       if (state === State.ACTIVE) dragTo(changedTouches[0].x);
+      else if (state === State.BEGAN) cursorIdx.set(indexUnder(changedTouches[0].x));
     })
     .onEnd(() => {
       if (isSelecting.get()) scheduleOnRN(select, band.get());
     });
-  const tap = Gesture.Tap()
-    .maxDistance(12)
-    .onStart(({ x }) => cursorIdx.set(indexUnder(x)));
-  const hover = Gesture.Hover().onUpdate(({ x, pointerType }) => {
-    if (pointerType !== PointerType.TOUCH) cursorIdx.set(indexUnder(x));
-  });
-  // On the web each gesture measures the plot, which would force a layout after the drag's writes.
-  return Gesture.Simultaneous(hover, Gesture.Race(tap, drag));
 }

@@ -3,6 +3,7 @@ import {
   filterRides,
   finestUnitFor,
   isComparable,
+  periodOf,
   ridesIn,
   spanOf,
   type Bucket,
@@ -48,15 +49,17 @@ export interface ProgressView {
 
 const PX_PER_BAR = 5;
 
+const barAxisOf = ({ from, to }: DayRange, barUnit: PeriodUnit): Axis =>
+  dayAxis({ from: periodOf(from, barUnit).from, to: periodOf(to, barUnit).to }, { barUnit });
+
 export function periodsOf(
   rides: HistoryRide[],
   range: DayRange,
   unit: PeriodUnit,
   today: Day,
+  axis = barAxisOf(range, unit),
 ): Periods {
-  const buckets = bucketRides(rides, range, unit, today);
-  const whole = { from: buckets[0].period.from, to: buckets[buckets.length - 1].period.to };
-  return { unit, buckets, axis: dayAxis(whole, { barUnit: unit }) };
+  return { unit, buckets: bucketRides(rides, range, unit, today), axis };
 }
 
 export function useProgressView(history: UnpackedHistory, today: Day, width: number): ProgressView {
@@ -78,9 +81,10 @@ export function useProgressView(history: UnpackedHistory, today: Day, width: num
   const comparable = useMemo(() => inRange.filter(isComparable), [inRange]);
   const unit =
     choices.grouping === 'auto' ? finestUnitFor(range, width / PX_PER_BAR) : choices.grouping;
+  const axis = useMemo(() => barAxisOf(range, unit), [range, unit]);
   const periods = useMemo(
-    () => periodsOf(filtered, range, unit, today),
-    [filtered, range, unit, today],
+    () => periodsOf(filtered, range, unit, today, axis),
+    [filtered, range, unit, today, axis],
   );
 
   return useMemo(
