@@ -12,7 +12,8 @@ type Props = { area: PlotArea; ruler: Ruler; scrub: Scrub };
 const CursorLayer = ({ area, ruler, scrub }: Props): ReactElement => {
   const colors = useColors();
   const { left, top, width, height } = area;
-  const { cursorIdx, bandStartIdx, bandEndIdx } = scrub;
+  const { cursorIdx } = scrub;
+  const { startIdx, endIdx } = scrub.band;
   const placedAt = (index: number) => {
     'worklet';
     const isShown = index >= 0 && index < ruler.length;
@@ -20,8 +21,8 @@ const CursorLayer = ({ area, ruler, scrub }: Props): ReactElement => {
     return { opacity: isShown ? 1 : 0, transform: [{ translateX }] };
   };
   const cursor = useAnimatedStyle(() => placedAt(cursorIdx.get()));
-  const before = useAnimatedStyle(() => placedAt(bandStartIdx.get()));
-  const after = useAnimatedStyle(() => placedAt(bandEndIdx.get()));
+  const before = useAnimatedStyle(() => placedAt(startIdx.get()));
+  const after = useAnimatedStyle(() => placedAt(endIdx.get()));
   const veil = [styles.veil, { width, borderColor: colors.primary }];
   const fill = <View style={[styles.fill, { backgroundColor: colors.elevation.level1 }]} />;
 

@@ -6,7 +6,7 @@ import type { PlotArea } from '../layout';
 import { extendSelection, indexAfterKey } from './keys';
 import { indexAt, shareAt, type Ruler } from './ruler';
 import { scrubGesture } from './scrubGesture';
-import { NO_CURSOR, type Scrub } from './useScrub';
+import { NO_CURSOR, stretchOf, type Scrub } from './useScrub';
 
 type Props = {
   area: PlotArea;
@@ -31,7 +31,7 @@ const ScrubLayer = ({ area, ruler, scrub, touchSelects, label, textAt }: Props):
     const fromIdx = Math.max(0, scrub.cursorIdx.get());
     const toIdx = indexAfterKey(ruler, fromIdx, key);
     if (toIdx === null) return false;
-    if (isExtending) scrub.select(extendSelection(scrub.band.get(), fromIdx, toIdx));
+    if (isExtending) scrub.select(extendSelection(stretchOf(scrub.band), fromIdx, toIdx));
     scrub.cursorIdx.set(toIdx);
     setSpokenIdx(toIdx);
     return true;

@@ -4,7 +4,7 @@ import { Gesture, PointerType, State, type PanGesture } from 'react-native-gestu
 import { makeMutable } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { indexAt, stretchBetween, type Ruler } from './ruler';
-import type { Scrub } from './useScrub';
+import { setBand, stretchOf, type Scrub } from './useScrub';
 
 interface Track {
   ruler: Ruler;
@@ -40,7 +40,7 @@ export function scrubGesture(scrub: Scrub, track: Track): PanGesture {
     'worklet';
     const index = indexUnder(x);
     cursorIdx.set(index);
-    if (isSelecting.get()) band.set(stretchBetween(anchorIdx.get(), index));
+    if (isSelecting.get()) setBand(band, stretchBetween(anchorIdx.get(), index));
     const reached = Math.floor(Math.max(0, Math.min(1, (x - left) / width)) * DETENTS);
     if (reached !== detent.get()) scheduleOnRN(tick);
     detent.set(reached);
@@ -61,6 +61,6 @@ export function scrubGesture(scrub: Scrub, track: Track): PanGesture {
       else if (state === State.BEGAN) cursorIdx.set(indexUnder(changedTouches[0].x));
     })
     .onEnd(() => {
-      if (isSelecting.get()) scheduleOnRN(select, band.get());
+      if (isSelecting.get()) scheduleOnRN(select, stretchOf(band));
     });
 }

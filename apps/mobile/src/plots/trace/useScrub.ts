@@ -1,41 +1,46 @@
 import type { Stretch } from '@terrain/analytics';
-import { useCallback, useMemo, useState } from 'react';
-import {
-  useDerivedValue,
-  useSharedValue,
-  type DerivedValue,
-  type SharedValue,
-} from 'react-native-reanimated';
+import { useMemo, useState } from 'react';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { stretchBetween } from './ruler';
 
 export const NO_CURSOR = -1;
 
 /** What the plots and the map of one ride share. Moving either value renders nothing. */
 export interface Scrub {
   cursorIdx: SharedValue<number>;
-  /** The stretch being dragged out, or else the selection. */
-  band: SharedValue<Stretch | null>;
-  /** Its ends apart, so that the one that a drag leaves alone is not drawn again. */
-  bandStartIdx: DerivedValue<number>;
-  bandEndIdx: DerivedValue<number>;
+  band: Band;
   select: (stretch: Stretch | null) => void;
+}
+
+/**
+ * The stretch being dragged out, or else the selection. Its ends are apart, so that the one that a
+ * drag leaves alone is not drawn again.
+ */
+type Band = Record<keyof Stretch, SharedValue<number>>;
+
+export function stretchOf({ startIdx, endIdx }: Band): Stretch | null {
+  'worklet';
+  return stretchBetween(startIdx.get(), endIdx.get());
+}
+
+export function setBand({ startIdx, endIdx }: Band, stretch: Stretch | null): void {
+  'worklet';
+  startIdx.set(stretch ? stretch.startIdx : NO_CURSOR);
+  endIdx.set(stretch ? stretch.endIdx : NO_CURSOR);
 }
 
 export function useScrub(): { scrub: Scrub; selection: Stretch | null } {
   const cursorIdx = useSharedValue(NO_CURSOR);
-  const band = useSharedValue<Stretch | null>(null);
-  const bandStartIdx = useDerivedValue(() => band.get()?.startIdx ?? NO_CURSOR);
-  const bandEndIdx = useDerivedValue(() => band.get()?.endIdx ?? NO_CURSOR);
+  const startIdx = useSharedValue(NO_CURSOR);
+  const endIdx = useSharedValue(NO_CURSOR);
   const [selection, setSelection] = useState<Stretch | null>(null);
-  const select = useCallback(
-    (stretch: Stretch | null) => {
-      band.set(stretch);
+  const scrub = useMemo((): Scrub => {
+    const band = { startIdx, endIdx };
+    const select = (stretch: Stretch | null): void => {
+      setBand(band, stretch);
       setSelection(stretch);
-    },
-    [band],
-  );
-  const scrub = useMemo(
-    () => ({ cursorIdx, band, bandStartIdx, bandEndIdx, select }),
-    [cursorIdx, band, bandStartIdx, bandEndIdx, select],
-  );
+    };
+    return { cursorIdx, band, select };
+  }, [cursorIdx, startIdx, endIdx]);
   return { scrub, selection };
 }
