@@ -1,5 +1,5 @@
 // What every plot stands on: it measures itself, draws the grid and labels, and gives the scales.
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Path } from 'react-native-svg';
@@ -27,6 +27,8 @@ const PlotFrame = (props: Props): ReactElement => {
   const { height, x, y, gutter, endGutter, hidesGrid, label, children, overlay, onTouch } = props;
   const { colors } = useTheme();
   const [{ width }, measured] = useOwnSize();
+  // Setting up gestures is slow, and none is needed before the plot has been seen.
+  const [isPainted, setPainted] = useState(false);
   const layout = useMemo(
     () => (width ? layOutPlot({ width, height, x, y, gutter, endGutter }) : null),
     [width, height, x, y, gutter, endGutter],
@@ -55,7 +57,12 @@ const PlotFrame = (props: Props): ReactElement => {
 
   return (
     <View style={{ height }} {...measured}>
-      <View accessible role="img" aria-label={label} style={{ height }}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        style={{ height }}
+        onLayout={() => setPainted(true)}>
         {layout && (
           <Svg width={width} height={height} style={{ position: 'absolute' }}>
             {axes}
@@ -63,8 +70,10 @@ const PlotFrame = (props: Props): ReactElement => {
           </Svg>
         )}
       </View>
-      {layout && overlay?.(layout.area)}
-      {layout && onTouch && <TouchLayer onTouch={(atX, atY) => onTouch(atX, atY, layout.area)} />}
+      {isPainted && layout && overlay?.(layout.area)}
+      {isPainted && layout && onTouch && (
+        <TouchLayer onTouch={(atX, atY) => onTouch(atX, atY, layout.area)} />
+      )}
     </View>
   );
 };

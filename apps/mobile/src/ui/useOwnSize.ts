@@ -1,10 +1,16 @@
 import { useCallback, useLayoutEffect, useRef, useState, type RefObject } from 'react';
-import type { LayoutChangeEvent, View } from 'react-native';
+import { Dimensions, type LayoutChangeEvent, type View } from 'react-native';
 
 type Size = { width: number; height: number };
 type Measured = { ref: RefObject<View | null>; onLayout: (event: LayoutChangeEvent) => void };
 
-/** A view's size, 0 until measured, and the props that measure it before it is first painted. */
+/** The window's foot is behind the tab bar, or shows too little of a view to matter. */
+const FOOT = 70;
+
+/**
+ * A view's size, 0 until measured, and the props that measure it. One in sight is measured before
+ * it is first painted; one below the window waits, so that it does not hold up that frame.
+ */
 export function useOwnSize(): [Size, Measured] {
   const ref = useRef<View>(null);
   const [size, setSize] = useState({ width: 0, height: 0 });
@@ -15,7 +21,10 @@ export function useOwnSize(): [Size, Measured] {
       setSize((was) => (was.width === width && was.height === height ? was : { width, height }));
   }, []);
   useLayoutEffect(() => {
-    if (ref.current) note({ width: ref.current.offsetWidth, height: ref.current.offsetHeight });
+    const view = ref.current;
+    if (view && view.getBoundingClientRect().top < Dimensions.get('window').height - FOOT) {
+      note({ width: view.offsetWidth, height: view.offsetHeight });
+    }
   }, [note]);
   const onLayout = useCallback(
     (event: LayoutChangeEvent) => note(event.nativeEvent.layout),

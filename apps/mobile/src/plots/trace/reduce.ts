@@ -13,11 +13,11 @@ export interface Column {
 export function reduceToColumns(ruler: Ruler, values: Float64Array, count: number): Column[] {
   const length = lengthOf(ruler);
   const columns: Column[] = [];
-  const columnOf = (i: number) => Math.min(count - 1, Math.floor((ruler[i] * count) / length));
   let i = 0;
   while (length > 0 && i < ruler.length) {
     const first = i;
-    const column = columnOf(i);
+    const nextColumn = Math.floor((ruler[i] * count) / length) + 1;
+    const end = nextColumn < count ? nextColumn : Infinity;
     let low = Infinity;
     let high = -Infinity;
     let sum = 0;
@@ -33,7 +33,7 @@ export function reduceToColumns(ruler: Ruler, values: Float64Array, count: numbe
         weights += weight;
       }
       i++;
-    } while (i < ruler.length && columnOf(i) === column);
+    } while (i < ruler.length && (ruler[i] * count) / length < end);
     const share = (ruler[first] + ruler[i - 1]) / 2 / length;
     columns.push(
       weights > 0

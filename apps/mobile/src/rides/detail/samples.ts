@@ -11,8 +11,14 @@ export interface Samples {
 
 export type MeasuredSamples = Samples & { facts: RideFacts };
 
-export const samplesOf = (stream: RideStream): Samples => ({
-  stream,
-  time: movingTimeRuler(stream),
-  hasRoute: stream.lat?.some(Number.isFinite) ?? false,
-});
+export function samplesOf(stream: RideStream): Samples {
+  let time: Ruler | undefined;
+  return {
+    stream,
+    // The first screen seldom needs it.
+    get time() {
+      return (time ??= movingTimeRuler(stream));
+    },
+    hasRoute: stream.lat?.some(Number.isFinite) ?? false,
+  };
+}
