@@ -132,6 +132,28 @@ test('zones, selections and the cursor work by touch, mouse and keyboard', async
     await expect(selection(page)).toHaveCount(0);
   });
 
+  await test.step('a tap and a hovering mouse place the cursor, and select nothing', async () => {
+    const { x, y, width } = await cursorOf(page, 'Elevation').boundingBox();
+    await page.touchscreen.tap(x + width * 0.3, y + 40);
+    await expect(page.getByTestId('cursor-text').nth(1)).toContainText('150 W');
+    await page.mouse.move(x + width * 0.55, y + 40);
+    await expect(page.getByTestId('cursor-text').nth(1)).toContainText('300 W');
+    await expect(selection(page)).toHaveCount(0);
+  });
+
+  await test.step('left alone, the page asks for no frames', async () => {
+    const framesAskedFor = () =>
+      page.evaluate(async () => {
+        const ask = window.requestAnimationFrame;
+        let count = 0;
+        window.requestAnimationFrame = (step) => (count++, ask(step));
+        await new Promise((resolve) => ask(() => ask(() => ask(resolve))));
+        window.requestAnimationFrame = ask;
+        return count;
+      });
+    await expect.poll(framesAskedFor).toBe(0);
+  });
+
   await test.step('a zone lights its stretches on the map, the profile and the four charts', async () => {
     await button(page, /^Load and zones/).click();
     await expect(zone(page, 1)).toBeInViewport();

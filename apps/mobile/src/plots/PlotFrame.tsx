@@ -56,13 +56,14 @@ const PlotFrame = (props: Props): ReactElement => {
   }, [layout, hidesGrid, colors.outlineVariant]);
 
   return (
-    <View style={{ height }} {...measured}>
-      <View
-        accessible
-        role="img"
-        aria-label={label}
-        style={{ height }}
-        onLayout={() => setPainted(true)}>
+    <View
+      style={{ height }}
+      {...measured}
+      onLayout={(event) => {
+        measured.onLayout(event);
+        setPainted(true);
+      }}>
+      <View accessible role="img" aria-label={label} style={{ height }}>
         {layout && (
           <Svg width={width} height={height} style={{ position: 'absolute' }}>
             {axes}

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { TYPE } from '../theme/tokens';
-import DialogFrame, { type DialogAction } from './DialogFrame';
+import type { DialogAction } from './DialogCard';
+import DialogFrame from './DialogFrame';
 import Text from './Text';
 
 type Props = ComponentProps<typeof DialogFrame> & { message: string; confirm: DialogAction };
