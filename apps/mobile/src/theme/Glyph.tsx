@@ -18,21 +18,21 @@ type Props = { name: string; size: number; color?: string; testID?: string };
 /** Draws every icon for Paper. Icons are decoration: the control around one carries its name. */
 const Glyph = ({ name, size, color, testID }: Props): ReactElement => {
   const skyline = SKYLINES[name];
-  return (
+  return skyline === undefined ? (
+    <MaterialDesignIcons
+      aria-hidden
+      testID={testID}
+      name={name as MaterialName}
+      size={size}
+      color={color}
+      selectable={false}
+      style={{ lineHeight: size }}
+    />
+  ) : (
     <View aria-hidden testID={testID}>
-      {skyline === undefined ? (
-        <MaterialDesignIcons
-          name={name as MaterialName}
-          size={size}
-          color={color}
-          selectable={false}
-          style={{ lineHeight: size }}
-        />
-      ) : (
-        <Svg width={size} height={size} viewBox="0 0 24 24">
-          <Path d={skyline} fill={color} fillRule="evenodd" />
-        </Svg>
-      )}
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path d={skyline} fill={color} fillRule="evenodd" />
+      </Svg>
     </View>
   );
 };
