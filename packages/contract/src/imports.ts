@@ -7,6 +7,7 @@ export const importFault = z.enum([
   'unrecognised',
   'cut-short',
   'damaged',
+  'ambiguous',
   'no-times',
   'no-activity',
   'encrypted',

@@ -3,6 +3,7 @@ export type FileFault =
   | 'unrecognised'
   | 'cut-short'
   | 'damaged'
+  | 'ambiguous'
   | 'no-times'
   | 'no-activity'
   | 'encrypted'

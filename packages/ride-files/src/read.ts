@@ -1,5 +1,5 @@
 import { gunzipSync } from 'node:zlib';
-import type { Listing } from './archive/listings.ts';
+import { bikeOf, type Listing } from './archive/listings.ts';
 import { credibleOffsetS } from './credible.ts';
 import { cutShort, damaged, RideFileError, unrecognised } from './errors.ts';
 import { readFit } from './fit/read.ts';
@@ -51,7 +51,7 @@ function toRecording(activity: Activity, listing: Listing | undefined): Recordin
         name: listing?.name ?? summary.name,
         distanceM: summary.distanceM || (listing?.distanceM ?? summary.distanceM),
         climbM: summary.climbM || (listing?.climbM ?? summary.climbM),
-        bike: listing?.bike ? { externalId: listing.bike, name: listing.bike } : null,
+        bike: bikeOf(listing),
       },
     },
   ];

@@ -12,6 +12,7 @@ import {
   zipOf,
 } from '@terrain/ride-files/testing';
 import { describe, expect, test, vi } from 'vitest';
+import { copyOf, giveCopies } from '../testing/copies.ts';
 import { until } from '../testing/index.ts';
 import { serverForThisFile } from '../testing/serverPerFile.ts';
 import { readUpload } from './readUpload.ts';
@@ -129,6 +130,51 @@ test('an export imports its rides, counts other sports, and names a bad file and
   expect(await rider.call('getRide', { params: { id } })).toMatchObject({
     name: 'Col & back',
     bikeName: 'Canyon',
+  });
+});
+
+describe('a ride that was entered by hand', () => {
+  const row = {
+    path: '',
+    name: 'No computer',
+    type: 'Ride',
+    distanceM: '40000.0',
+    climbM: '700.0',
+  };
+  const rows = [row, { ...row, type: 'Run' }, { ...row, name: 'Unsure', date: '06/08/2026 07:00' }];
+  const archive = zipOf({ 'activities.csv': [STRAVA_HEADINGS, ...rows.map(stravaRow)].join('\n') });
+  const startAt = '2026-06-08T07:00:00.000Z';
+  const fromLink = copyOf({
+    source: 'strava',
+    startAt,
+    distanceM: 40_000,
+    climbM: 700,
+    start: null,
+  });
+
+  test('imports with its totals, once', async () => {
+    const rider = await server.signIn();
+    expect(await upload(rider, 'export.zip', archive)).toMatchObject({
+      imported: 1,
+      skipped: 1,
+      failed: [{ file: 'Unsure', code: 'ambiguous' }],
+    });
+    expect(await upload(rider, 'again.zip', archive)).toMatchObject({ imported: 0, duplicates: 1 });
+    expect(await ridesOf(rider)).toMatchObject([
+      { name: 'No computer', startAt, kind: 'outdoor', tier: 'veryHilly', streamState: 'none' },
+    ]);
+  });
+
+  test("is one ride with the link's copy, whichever comes first", async () => {
+    const [linksFirst, uploadsFirst] = [await server.signIn(), await server.signIn()];
+    await giveCopies(server, linksFirst, fromLink);
+    expect(await upload(linksFirst, 'export.zip', archive)).toMatchObject({ duplicates: 1 });
+    await upload(uploadsFirst, 'export.zip', archive);
+    await giveCopies(server, uploadsFirst, fromLink);
+
+    for (const rider of [linksFirst, uploadsFirst]) {
+      expect(await ridesOf(rider)).toMatchObject([{ provider: 'strava', distanceM: 40_000 }]);
+    }
   });
 });
 

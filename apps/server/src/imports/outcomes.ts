@@ -22,6 +22,9 @@ function copyOf({ summary, stream }: DecodedRide): IncomingCopy {
   return { source: 'file', externalId: digest.digest('hex').slice(0, 32), summary, stream };
 }
 
+const ridesOutcome = (rides: DecodedRide[]): Outcome =>
+  rides.length > 0 ? { copies: rides.map(copyOf) } : { isOtherSport: true };
+
 export const serverFault = (file: string): FailedFile => ({
   file,
   code: 'internal',
@@ -29,12 +32,12 @@ export const serverFault = (file: string): FailedFile => ({
 });
 
 async function outcomeOf({ decoder, log }: Services, file: UploadedFile): Promise<Outcome> {
-  const { name, content, listing } = file;
+  const { name, content, listing, handEntered } = file;
+  if (handEntered) return ridesOutcome(handEntered.map((summary) => ({ summary, stream: 'none' })));
   if (content === null) return {};
   try {
     if (content instanceof RideFileError) throw content;
-    const rides = await decoder.readFile(content, listing);
-    return rides.length > 0 ? { copies: rides.map(copyOf) } : { isOtherSport: true };
+    return ridesOutcome(await decoder.readFile(content, listing));
   } catch (err) {
     if (err instanceof RideFileError) {
       const failure = { file: name, code: err.code, reason: err.message };

@@ -1,10 +1,12 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
+import type { RideSummary } from '@terrain/analytics';
 import { CsvError, parse } from 'csv-parse';
 import { damaged } from '../errors.ts';
 import { enforce } from '../limits.ts';
 import { oneLine, type Sport } from '../recording.ts';
 import { sportOfLabel } from '../sportLabels.ts';
+import { listedFigure } from './listedValues.ts';
 
 /** What a Strava export's activities.csv says of one activity. */
 export interface Listing {
@@ -17,12 +19,23 @@ export interface Listing {
   climbM: number | null;
 }
 
+/** A listing, with the cells that only an activity without a file depends on. */
+export interface ListedRow {
+  listing: Listing;
+  date: string;
+  /** Null when the list has no raw figures. */
+  totals: Record<'distanceM' | 'movingS' | 'elapsedS' | 'climbM', string> | null;
+}
+
+export const bikeOf = (listing: Listing | undefined): RideSummary['bike'] =>
+  listing?.bike ? { externalId: listing.bike, name: listing.bike } : null;
+
 /*
  * Strava translates the headings and has added columns over the years, so the file column is found
  * by its content and the others by their place.
  */
-const COLUMN = { name: 2, type: 3, displayDistance: 6 };
-const FROM_FILE_COLUMN = { gear: -1, distanceM: 5, climbM: 8 };
+const COLUMN = { date: 1, name: 2, type: 3, elapsedS: 5, displayDistance: 6 };
+const FROM_FILE_COLUMN = { gear: -1, elapsedS: 3, movingS: 4, distanceM: 5, climbM: 8 };
 const ACTIVITY_PATH = /^activities\/[^/\s]+\.(fit|gpx|tcx)(\.gz)?$/i;
 
 /** Strava writes commas; a spreadsheet that saves the file again may not. */
@@ -63,35 +76,57 @@ const isPath = (cell: string): boolean => ACTIVITY_PATH.test(cell);
 const isActivity = (row: string[]): boolean =>
   /^\d[\d.,E+]*$/.test(row[0]) && /\p{L}/u.test(row[COLUMN.type] ?? '');
 
-/** A total in any other form is left for the ride's own samples to give. */
-const metresOf = (cell = ''): number | null => (cell && Number(cell) >= 0 ? Number(cell) : null);
+/** A total in doubt is left for the ride's own samples to give. */
+function metresOf(cell?: string): number | null {
+  const metres = listedFigure(cell);
+  return Number.isNaN(metres) ? null : metres;
+}
 
-function listingsOf(table: string[][]): Listing[] | null {
+/** The distance comes twice: first in the rider's units, then in metres among the raw figures. */
+function fileColumnByHeadings(headings: string[]): number {
+  const repeatOf = (column: number): number =>
+    headings[column] ? headings.indexOf(headings[column], column + 1) : -1;
+  const file = repeatOf(COLUMN.displayDistance) - FROM_FILE_COLUMN.distanceM;
+  return file > 0 && repeatOf(COLUMN.elapsedS) === file + FROM_FILE_COLUMN.elapsedS ? file : -1;
+}
+
+function listedRowsOf(table: string[][]): ListedRow[] | null {
   const rows = table.filter(isActivity);
-  const file = rows.find((row) => row.some(isPath))?.findIndex(isPath) ?? 0;
+  const headed = fileColumnByHeadings(table[table.indexOf(rows[0]) - 1] ?? []);
+  const file = rows.find((row) => row.some(isPath))?.findIndex(isPath) ?? headed;
   if (file <= COLUMN.type) return null;
-  // The distance comes twice: first in the rider's units, then in metres among the raw figures.
-  const headings = table[table.indexOf(rows[0]) - 1] ?? [];
-  const metresHeading = headings[file + FROM_FILE_COLUMN.distanceM];
-  const hasRawFigures = !!metresHeading && metresHeading === headings[COLUMN.displayDistance];
   const hasGear = file + FROM_FILE_COLUMN.gear > COLUMN.type;
-  return rows.map((row) => ({
-    path: row[file] ?? '',
-    name: oneLine(row[COLUMN.name]),
-    sport: sportOfLabel(row[COLUMN.type] ?? ''),
-    bike: hasGear ? oneLine(row[file + FROM_FILE_COLUMN.gear]) : null,
-    distanceM: hasRawFigures ? metresOf(row[file + FROM_FILE_COLUMN.distanceM]) : null,
-    climbM: hasRawFigures ? metresOf(row[file + FROM_FILE_COLUMN.climbM]) : null,
-  }));
+  return rows.map((row) => {
+    const cell = (name: keyof typeof FROM_FILE_COLUMN): string =>
+      row[file + FROM_FILE_COLUMN[name]] ?? '';
+    const hasRawFigures = file === headed && row.length > file + FROM_FILE_COLUMN.distanceM;
+    const totals = hasRawFigures
+      ? {
+          distanceM: cell('distanceM'),
+          movingS: cell('movingS'),
+          elapsedS: cell('elapsedS') || row[COLUMN.elapsedS],
+          climbM: cell('climbM'),
+        }
+      : null;
+    const listing = {
+      path: row[file] ?? '',
+      name: oneLine(row[COLUMN.name]),
+      sport: sportOfLabel(row[COLUMN.type]),
+      bike: hasGear ? oneLine(cell('gear')) : null,
+      distanceM: metresOf(totals?.distanceM),
+      climbM: metresOf(totals?.climbM),
+    };
+    return { listing, date: row[COLUMN.date], totals };
+  });
 }
 
 /** Empty when the table is not Strava's. */
-export async function readListings(csv: Buffer): Promise<Listing[]> {
-  if (!csv.includes('activities/')) return [];
+export async function readListedRows(csv: Buffer): Promise<ListedRow[]> {
   for (const delimiter of DELIMITERS) {
-    const listings = listingsOf(await rowsOf(csv, delimiter));
-    if (listings) return listings;
+    const rows = listedRowsOf(await rowsOf(csv, delimiter));
+    if (rows) return rows;
   }
+  if (!csv.includes('activities/')) return [];
   throw damaged(
     'list of activities',
     'its columns are not as Strava writes them, so the rides have no names, types or bikes from it.',

@@ -1,9 +1,8 @@
 import type { FileHandle } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
-import { asFault, RideFileError } from '../errors.ts';
+import { asFault, type RideFileError } from '../errors.ts';
 import { enforce } from '../limits.ts';
-import { isRide } from '../recording.ts';
-import { readListings, type Listing } from './listings.ts';
+import { readListedRows, type ListedRow, type Listing } from './listings.ts';
 import { entriesOf, type ZipEntry } from './zip.ts';
 
 const LISTING_NAME = /(^|\/)activities\.csv$/i;
@@ -24,6 +23,8 @@ export interface Survey {
   fileCount: number;
   /** By the file's path in lower case. */
   listings: Map<string, Listing>;
+  /** Activities that the list alone tells of. */
+  handEntered: { name: string; row: ListedRow }[];
   /** Strava's planned routes, which a rider does not expect among their rides. */
   routeFolders: string[];
   faults: { name: string; fault: RideFileError }[];
@@ -31,26 +32,26 @@ export interface Survey {
 
 export const isFile = ({ path }: ZipEntry): boolean => !FOLDER_OR_MAC_METADATA.test(path);
 
-const enteredByHand = new RideFileError(
-  'no-activity',
-  'This ride was entered by hand, so the export has no file of it. Link Strava to get it.',
-);
-
 async function addListings(survey: Survey, entry: ZipEntry): Promise<void> {
   const folder = entry.path.replace(LISTING_NAME, '$1').toLowerCase();
-  const listings = await readListings(await buffer(entry.content()));
-  if (listings.length > 0) survey.routeFolders.push(`${folder}routes/`);
-  for (const listing of listings) {
-    if (listing.path) survey.listings.set(folder + listing.path.toLowerCase(), listing);
-    else if (isRide(listing.sport)) {
-      survey.faults.push({ name: listing.name ?? entry.path, fault: enteredByHand });
-    }
+  const rows = await readListedRows(await buffer(entry.content()));
+  if (rows.length > 0) survey.routeFolders.push(`${folder}routes/`);
+  for (const row of rows) {
+    const { path, name } = row.listing;
+    if (path) survey.listings.set(folder + path.toLowerCase(), row.listing);
+    else survey.handEntered.push({ name: name ?? entry.path, row });
   }
 }
 
 /** Reads an archive's directory, and refuses it there if it is past a limit. */
 export async function surveyArchive(file: FileHandle, totals: Totals): Promise<Survey> {
-  const survey: Survey = { fileCount: 0, listings: new Map(), routeFolders: [], faults: [] };
+  const survey: Survey = {
+    fileCount: 0,
+    listings: new Map(),
+    handEntered: [],
+    routeFolders: [],
+    faults: [],
+  };
   const countEntries = (count: number) => enforce('archiveEntries', (totals.entries += count));
   for await (const entry of entriesOf(file, countEntries)) {
     totals.unpackedBytes += entry.size;

@@ -27,7 +27,7 @@ describe.each([
   ['zipped again', STRAVA_HEADINGS, 'Export 7/', ['Ride', 'E-Bike Ride', 'Run', 'Badminton']],
 ])('a Strava export %s', (_, headings, folder, [ride, ebike, run, unknown]) => {
   const rows = [
-    { path: '', name: 'Forgot my computer', type: ride },
+    { path: '', name: 'Forgot my computer', type: ride, distanceM: '480.0' },
     { path: '', name: 'Treadmill', type: run },
     {
       path: 'activities/1.fit.gz',
@@ -62,13 +62,18 @@ describe.each([
     const { rides, skipped, failed } = await readUpload(archive);
 
     expect(rides.map(({ summary }) => summary)).toMatchObject([
+      { name: 'Forgot my computer', kind: 'outdoor', distanceM: 480 },
       { name: 'Über, den Berg', kind: 'outdoor', bike: { name: 'Canyon' }, climbM: 6 },
       { name: 'Shops', kind: 'ebike', bike: null },
       { name: 'Phone', distanceM: 490.5, climbM: 7 },
       { name: 'Turbo', kind: 'indoor' },
     ]);
-    expect(skipped).toEqual([`${folder}activities/4.fit.gz`, `${folder}activities/5.gpx`]);
-    expect(failed).toEqual({ 'Forgot my computer': expect.stringContaining('entered by hand') });
+    expect(skipped).toEqual([
+      'Treadmill',
+      `${folder}activities/4.fit.gz`,
+      `${folder}activities/5.gpx`,
+    ]);
+    expect(failed).toEqual({});
   });
 });
 

@@ -1,7 +1,9 @@
 import type { FileHandle } from 'node:fs/promises';
+import type { RideSummary } from '@terrain/analytics';
 import { asFault, type RideFileError } from '../errors.ts';
 import { formatOf, HEAD_BYTES } from '../format.ts';
 import { enforce } from '../limits.ts';
+import { handEnteredRides } from './handEntered.ts';
 import type { Listing } from './listings.ts';
 import { scratchFile } from './scratch.ts';
 import { isFile, surveyArchive, type Totals } from './survey.ts';
@@ -12,6 +14,8 @@ export interface UploadedFile {
   /** Null for an entry that is plainly no ride, such as a photo. */
   content: Uint8Array | RideFileError | null;
   listing?: Listing;
+  /** In place of content, for an activity that was entered by hand. Empty for another sport. */
+  handEntered?: RideSummary[];
   /** It is one of an archive's entries, most of which may be no rides. */
   isEntry?: boolean;
 }
@@ -75,8 +79,15 @@ export class Upload {
   /** `parents` names the entries that lead to this archive. */
   private async *archive(file: FileHandle, parents: string[]): AsyncGenerator<UploadedFile> {
     const survey = await surveyArchive(file, this.totals);
-    this.fileCount += survey.fileCount + survey.faults.length - 1;
+    this.fileCount += survey.fileCount + survey.faults.length + survey.handEntered.length - 1;
     for (const { name, fault } of survey.faults) yield { name, content: fault };
+    for (const { name, row } of survey.handEntered) {
+      try {
+        yield { name, content: null, handEntered: handEnteredRides(row) };
+      } catch (error) {
+        yield { name, content: asFault(error) };
+      }
+    }
     for await (const entry of entriesOf(file)) {
       if (!isFile(entry)) continue;
       const key = entry.path.toLowerCase();

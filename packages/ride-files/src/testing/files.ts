@@ -106,6 +106,7 @@ interface Row {
   path: string;
   name: string;
   type: string;
+  date?: string;
   bike?: string;
   distanceM?: string;
   climbM?: string;
@@ -115,11 +116,12 @@ export const stravaRow = ({
   path,
   name,
   type,
+  date = 'Jun 8, 2026, 7:00:00 AM',
   bike = '',
   distanceM = '',
   climbM = '',
 }: Row): string =>
-  `1,"Jun 8, 2026, 7:00:00 AM","${name}",${type},"Two\nlines",60,"0,48",,,false,,${bike},${path},,,60,60,${distanceM},,,${climbM}`;
+  `1,"${date}","${name}",${type},"Two\nlines",60,"0,48",,,false,,${bike},${path},,,60,60,${distanceM},,,${climbM}`;
 
 export function zipOf(files: Record<string, Uint8Array | string>): Buffer<ArrayBuffer> {
   const entries = Object.entries(files).map(([path, content]) => [path, Buffer.from(content)]);

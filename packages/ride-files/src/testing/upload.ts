@@ -1,10 +1,11 @@
 import { tmpdir } from 'node:os';
 import { Readable } from 'node:stream';
+import type { RideSummary } from '@terrain/analytics';
 import { asFault } from '../errors.ts';
 import { isWorthReporting, readRideFile, scratchFile, Upload, type Recording } from '../index.ts';
 
 interface Reading {
-  rides: Recording[];
+  rides: (Recording | { summary: RideSummary; stream?: undefined })[];
   skipped: string[];
   failed: Record<string, string>;
   fileCount: number;
@@ -18,7 +19,9 @@ export async function readUpload(bytes: Uint8Array): Promise<Reading> {
   for await (const file of upload.files(handle, 'upload')) {
     try {
       if (file.content instanceof Error) throw file.content;
-      const rides = file.content && readRideFile(file.content, file.listing);
+      const rides = file.content
+        ? readRideFile(file.content, file.listing)
+        : file.handEntered?.map((summary) => ({ summary }));
       if (rides?.length === 0) reading.skipped.push(file.name);
       reading.rides.push(...(rides ?? []));
     } catch (error) {
