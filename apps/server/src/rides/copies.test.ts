@@ -179,6 +179,17 @@ test('a stream is fetched only while no copy has one with power', async () => {
   expect(await waiting()).toHaveLength(1);
 });
 
+test('of two copies with power, the one with a stream shows; with two streams, the earlier source', async () => {
+  const rider = await server.signIn();
+  const strava = { source: 'strava', externalId: '1', avgPowerW: 190 };
+  await giveCopies(server, rider, copyOf({ ...strava, stream: 'pending' }));
+  await giveCopies(server, rider, withPower('2026-06-01T09:00:00Z', 30_000));
+  expect(await ridesOf(rider)).toMatchObject([{ provider: 'wahoo', avgPowerW: 200 }]);
+
+  await giveCopies(server, rider, copyOf({ ...strava, stream: steadyStream({ powerW: 190 }) }));
+  expect(await ridesOf(rider)).toMatchObject([{ provider: 'strava', avgPowerW: 190 }]);
+});
+
 test.each([
   ['unknown climb is untiered', { climbM: null }, { tier: null, kind: 'outdoor' }],
   ['an outdoor total of 0 is unknown', { climbM: 0 }, { tier: null, climbM: null }],
