@@ -1,14 +1,14 @@
 import { providerId } from '@terrain/contract';
-import { z } from 'zod';
 import type { Feature } from '../platform/feature.ts';
 import type { Services } from '../platform/services.ts';
 import type { Engine } from './engine.ts';
 import { openLedgers } from './http/quota.ts';
-import { beginLink, receiveRedirect } from './links/attempts.ts';
+import { beginLink } from './links/attempts.ts';
 import { confirmLink } from './links/confirm.ts';
 import { deauthorize, deauthorizeJob } from './links/deauthorization.ts';
 import { disconnect } from './links/ending.ts';
 import { linksOf } from './links/queries.ts';
+import { serveRedirects } from './links/redirects.ts';
 import { configureProviders } from './settings.ts';
 import { providerStatuses, providerStatusOf } from './status.ts';
 import { syncNow } from './sync/checks.ts';
@@ -17,9 +17,6 @@ import { runStep } from './sync/run.ts';
 import { hurryRide } from './sync/tasks.ts';
 import { keepUp } from './upkeep.ts';
 import { serveWebhooks } from './webhooks.ts';
-
-const field = z.string().optional().catch(undefined);
-const redirect = z.object({ state: field, code: field, scope: field, error: field });
 
 export function providersFeature(services: Services): Feature {
   const engine: Engine = { ...services, providers: configureProviders(services.config) };
@@ -44,12 +41,7 @@ export function providersFeature(services: Services): Feature {
     },
 
     outsideRoutes(app) {
-      for (const id of providerId.options) {
-        // The request log would show the authorization code.
-        app.get(`/providers/${id}/callback`, { logLevel: 'warn' }, async ({ query }, reply) =>
-          reply.redirect(await receiveRedirect(engine, id, redirect.parse(query))),
-        );
-      }
+      serveRedirects(app, engine);
       serveWebhooks(app, engine);
     },
 

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { readConfig } from '../platform/config.ts';
 import { allRides, athleteAt, consentAt, finishImports, ridePlan } from '../testing/athlete.ts';
 import { testClock, type Rider } from '../testing/index.ts';
@@ -71,6 +71,56 @@ test('a forwarded consent address links nobody, and its grant is given back', as
 test("a phone's browser returns to the app's own scheme", async () => {
   const back = await consentAt(await begin(await server.signIn(), 'phone'));
   expect(back.href).toMatch(/^cyclingterrain:\/\/linked\?provider=strava&ticket=/);
+});
+
+describe('at a provider that denies without the state', () => {
+  const linkFromPhone = async (rider: Rider) =>
+    (
+      await rider.call('linkProvider', {
+        params: { id: 'intervals' },
+        query: { returnTo: 'phone' },
+      })
+    ).authorizeUrl;
+
+  /** Follows redirects with their cookie, as a browser does, until one leaves for the phone app. */
+  async function browse(address: string) {
+    let [cookie, cookiePath] = ['', '/'];
+    while (address.startsWith('http:')) {
+      const headers = { cookie: new URL(address).pathname.startsWith(cookiePath) ? cookie : '' };
+      const reply = await fetch(address, { redirect: 'manual', headers });
+      for (const set of reply.headers.getSetCookie()) {
+        cookie = set.includes('Max-Age=0') ? '' : set.split(';')[0];
+        cookiePath = /Path=([^;]+)/.exec(set)![1];
+      }
+      address = reply.headers.get('location')!;
+    }
+    return { address, cookie };
+  }
+
+  test("a phone's refusal returns to the phone app, and leaves no cookie", async () => {
+    expect(await browse(`${await linkFromPhone(await server.signIn())}&deny=1`)).toEqual({
+      address: 'cyclingterrain://linked?provider=intervals&error=denied',
+      cookie: '',
+    });
+  });
+
+  test("a phone's consent links the rider", async () => {
+    const rider = await server.signIn();
+    const { address } = await browse(`${await linkFromPhone(rider)}&approve=1`);
+    const body = { ticket: new URL(address).searchParams.get('ticket')! };
+    expect(
+      await rider.call('confirmProvider', { params: { id: 'intervals' }, body }),
+    ).toMatchObject({ state: 'syncing' });
+  });
+
+  test("the way there asks consent for this server's app alone", async () => {
+    const given = new URL(await linkFromPhone(await server.signIn()));
+    const altered = new URL(given);
+    for (const name of ['client_id', 'redirect_uri', 'scope'])
+      altered.searchParams.set(name, 'other');
+    const { headers } = await fetch(altered, { redirect: 'manual' });
+    expect(new URL(headers.get('location')!).search).toBe(given.search);
+  });
 });
 
 test('a provider that takes no more athletes, or is down, says so', async () => {

@@ -77,6 +77,8 @@ export interface Identity {
 export interface OAuthCalls {
   scope?: string;
   usesPkce?: true;
+  /** A refused consent comes back with no `state`, and so names no attempt. */
+  deniesWithoutState?: true;
   exchange: (client: Credentials, consent: Consent) => GrantRequest;
   /** Left out when tokens never expire. */
   refresh?: (client: Credentials, refreshToken: string) => GrantRequest;

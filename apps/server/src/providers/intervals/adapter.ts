@@ -42,6 +42,7 @@ export const intervals = (): Adapter => ({
   descriptor,
   oauth: {
     scope: 'ACTIVITY:READ,SETTINGS:READ',
+    deniesWithoutState: true,
     exchange: (client, { code }) => ({ form: { ...clientFields(client), code } }),
     deauthorize: deauthorizeByDelete,
     async identify(_api, { tokenReply }) {

@@ -13,7 +13,7 @@ import { queueDeauthorization } from './deauthorization.ts';
 import { canReadRides, changeLink, linksOfAthletes } from './queries.ts';
 import { sealTokens, tokenColumns } from './sealing.ts';
 
-const CONSENT_MS = 30 * MINUTE_MS;
+export const CONSENT_MS = 30 * MINUTE_MS;
 const TICKET_MS = 10 * MINUTE_MS;
 const PHONE_RETURN = 'cyclingterrain://linked';
 
@@ -44,14 +44,30 @@ const openGrant = ({ secrets }: Engine, grantEnc: string): Grant =>
 export const redirectUriOf = (publicUrl: string, id: ProviderId): string =>
   `${publicUrl}/providers/${id}/callback`;
 
-/** Returns the address of the provider's consent page. */
+export const phoneDetourPath = (id: ProviderId): string => `/providers/${id}/phone`;
+
+/** The part of a consent address that is the same for every attempt. */
+export function consentTerms(
+  { config, providers }: Engine,
+  id: ProviderId,
+): Record<string, string> {
+  const { client, oauth } = providers[id];
+  return {
+    response_type: 'code',
+    client_id: client.clientId,
+    redirect_uri: redirectUriOf(config.publicUrl, id),
+    ...(oauth.scope && { scope: oauth.scope }),
+  };
+}
+
+/** Returns an address that leads to the provider's consent page. */
 export async function beginLink(
   engine: Engine,
   userId: string,
   id: ProviderId,
   returnTo: 'web' | 'phone',
 ): Promise<string> {
-  const { mode, descriptor, addresses, client, oauth } = engine.providers[id];
+  const { mode, descriptor, addresses, oauth } = engine.providers[id];
   if (mode === 'unavailable') {
     throw new Refusal('provider-unavailable', `This server is not set up for ${descriptor.label}`);
   }
@@ -68,12 +84,11 @@ export async function beginLink(
       expiresAt: fromNow(engine, CONSENT_MS),
     })
     .execute();
-  return withQuery(addresses.authorize, {
-    response_type: 'code',
-    client_id: client.clientId,
-    redirect_uri: redirectUriOf(engine.config.publicUrl, id),
+  const takesDetour = returnTo === 'phone' && oauth.deniesWithoutState;
+  const address = takesDetour ? engine.config.publicUrl + phoneDetourPath(id) : addresses.authorize;
+  return withQuery(address, {
+    ...consentTerms(engine, id),
     state,
-    ...(oauth.scope && { scope: oauth.scope }),
     ...(oauth.usesPkce && { code_challenge: hashOf(verifier), code_challenge_method: 'S256' }),
     ...(mode === 'sample' && {
       sample_rider: engine.secrets.derive(`sample rider ${userId}`).toString('hex', 0, 12),
@@ -109,6 +124,7 @@ export async function receiveRedirect(
   engine: Engine,
   id: ProviderId,
   { state = '', code, scope, error }: Redirect,
+  isMarkedAsPhone: boolean,
 ): Promise<string> {
   const { publicUrl } = engine.config;
   const attempt = await engine.db
@@ -118,7 +134,8 @@ export async function receiveRedirect(
     .where('provider', '=', id)
     .returningAll()
     .executeTakeFirst();
-  const app = attempt?.returnTo === 'phone' ? PHONE_RETURN : `${publicUrl}/app/linked`;
+  const isPhone = attempt ? attempt.returnTo === 'phone' : isMarkedAsPhone;
+  const app = isPhone ? PHONE_RETURN : `${publicUrl}/app/linked`;
   const failWith = (cause: LinkReturnError): string =>
     withQuery(app, { provider: id, error: cause });
 
