@@ -49,6 +49,9 @@ test.each([
   ['0.0', null],
   ['', null],
   ['"700,5"', 700.5],
+  ['"1,200.5"', 1200.5],
+  ['"1.200,5"', 1200.5],
+  ['1\u00a0200', 1200],
   ['700.2999877929688', 700.2999877929688],
 ])('a climb of "%s" is %s', async (climbM, expected) => {
   expect((await read({ climbM })).rides[0].summary.climbM).toBe(expected);

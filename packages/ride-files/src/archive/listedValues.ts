@@ -44,9 +44,14 @@ export function listedStart(cell: string): Date | null {
   return start.getUTCMonth() === month && isRealTime(+start / 1000) ? start : null;
 }
 
+const PLAIN = /^\d+([.,]\d+)?(e[+-]?\d+)?$/i;
+const GROUPED = /^[1-9]\d{0,2}(?<mark>[.,'’\s])\d{3}(\k<mark>\d{3})*((?!\k<mark>)[.,]\d+)?$/;
+
 /** Null for an empty cell, and NaN when unsure: 1.234 may be a thousand and more. */
 export function listedFigure(cell = ''): number | null {
   if (cell === '') return null;
-  const isSure = /^\d+([.,]\d+)?(e[+-]?\d+)?$/i.test(cell) && !/^[1-9]\d{0,2}[.,]\d{3}$/.test(cell);
-  return isSure ? Number(cell.replace(',', '.')) : NaN;
+  const mark = GROUPED.exec(cell)?.groups?.mark;
+  const isPlain = PLAIN.test(cell);
+  if (isPlain === Boolean(mark)) return NaN;
+  return Number((mark ? cell.replaceAll(mark, '') : cell).replace(',', '.'));
 }

@@ -82,19 +82,21 @@ function metresOf(cell?: string): number | null {
   return Number.isNaN(metres) ? null : metres;
 }
 
-/** The distance comes twice: first in the rider's units, then in metres among the raw figures. */
-function fileColumnByHeadings(headings: string[]): number {
-  const repeatOf = (column: number): number =>
-    headings[column] ? headings.indexOf(headings[column], column + 1) : -1;
-  const file = repeatOf(COLUMN.displayDistance) - FROM_FILE_COLUMN.distanceM;
-  return file > 0 && repeatOf(COLUMN.elapsedS) === file + FROM_FILE_COLUMN.elapsedS ? file : -1;
-}
+/** Where a column's heading comes a second time, or -1. */
+const repeatOf = (headings: string[], column: number): number =>
+  headings[column] ? headings.indexOf(headings[column], column + 1) : -1;
 
 function listedRowsOf(table: string[][]): ListedRow[] | null {
   const rows = table.filter(isActivity);
-  const headed = fileColumnByHeadings(table[table.indexOf(rows[0]) - 1] ?? []);
+  const headings =
+    table
+      .slice(0, table.indexOf(rows[0]))
+      .find((row) => row.filter(Boolean).length > COLUMN.displayDistance) ?? [];
+  // The time and the distance come twice: first in the rider's units, then as raw figures.
+  const hasLostColumn = repeatOf(headings, COLUMN.elapsedS - 1) >= 0;
+  const headed = repeatOf(headings, COLUMN.displayDistance) - FROM_FILE_COLUMN.distanceM;
   const file = rows.find((row) => row.some(isPath))?.findIndex(isPath) ?? headed;
-  if (file <= COLUMN.type) return null;
+  if (file <= COLUMN.type || hasLostColumn) return null;
   const hasGear = file + FROM_FILE_COLUMN.gear > COLUMN.type;
   return rows.map((row) => {
     const cell = (name: keyof typeof FROM_FILE_COLUMN): string =>

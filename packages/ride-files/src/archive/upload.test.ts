@@ -193,14 +193,18 @@ describe('a list of activities that a spreadsheet has saved again', () => {
   test.each([
     ['with semicolons', `sep=;\n${csv.replace(/,(?! )/g, ';').replaceAll('"', '')}`],
     ['with tabs', csv.replace(/,(?! )/g, '\t')],
+    ['with a row of units', csv.replace('\n', '\n,,,,,s,km\n')],
     ['under a title', `My rides\n\n${csv}`],
   ])('is read %s', async (_, list) => {
     const [{ summary }] = (await withList(list)).rides;
     expect(summary).toMatchObject({ name: 'Loop, long', bike: { name: 'Canyon' }, climbM: 7 });
   });
 
-  test('is named when its columns have moved, and the rides import without it', async () => {
-    const { rides, failed } = await withList('Filename,Activity Name\nactivities/1.gpx,Loop');
+  test.each([
+    ['moved', 'Filename,Activity Name\nactivities/1.gpx,Loop'],
+    ['lost one', csv.replace('Activity Name,', '').replace('"Loop, long",Ride,', 'Ride,Windy')],
+  ])('is named when its columns have %s, and the rides import without it', async (_, list) => {
+    const { rides, failed } = await withList(list);
 
     expect(rides).toMatchObject([{ summary: { name: 'Morning Ride' } }]);
     expect(failed).toEqual({ 'activities.csv': expect.stringContaining('not as Strava writes') });
