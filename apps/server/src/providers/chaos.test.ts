@@ -125,9 +125,16 @@ test('a server killed mid-import ends with the same rides, and shows a token now
   await until(() => isDone(clean));
 
   const athletes = await sixAthletes(url, cutOff);
-  // A call that hangs holds the import open until the kill.
-  await standIns.controls.hammerhead.fail({ answer: 'timeout', path: '/file' });
+  // A call that hangs holds the import open until the kill. The next process must not meet it.
+  const { hammerhead } = standIns.controls;
+  await hammerhead.fail({ answer: 'timeout', path: '/file' });
+  const earlierCalls = (await hammerhead.calls()).length;
   await Promise.all(athletes.map((athlete) => athlete.link()));
+  await until(
+    async () =>
+      (await hammerhead.calls()).slice(earlierCalls).some(({ path }) => path.endsWith('/file')),
+    10,
+  );
   expect(await isDone(cutOff)).toBe(false);
   await server.stop('SIGKILL');
   server = await spawnServer({ ...env, PORT: new URL(url).port });
