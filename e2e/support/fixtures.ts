@@ -28,6 +28,8 @@ interface WorkerFixtures {
 
 /** Refusals and a cut network are the business of the tests that cause them. */
 const FAILED_REQUEST = /^Failed to load resource/;
+/** Chromium's remarks on drawing WebGL without a graphics card. */
+const SOFTWARE_GL = /GL Driver Message .*Performance|fallback to software WebGL/;
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   serverEnv: [{}, { scope: 'worker', option: true }],
@@ -54,8 +56,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const linesBefore = server.output.length;
       context.on('weberror', (webError) => problems.push(`Uncaught ${webError.error().stack}`));
       context.on('console', (message) => {
-        const isProblem = message.type() === 'error' && !FAILED_REQUEST.test(message.text());
-        if (isProblem) problems.push(message.text());
+        const text = message.text();
+        const isComplaint = ['error', 'warning'].includes(message.type());
+        if (isComplaint && !FAILED_REQUEST.test(text) && !SOFTWARE_GL.test(text))
+          problems.push(text);
       });
       context.on('requestfailed', (request) => {
         const isOutside = request.failure()?.errorText.includes('NAME_NOT_RESOLVED');

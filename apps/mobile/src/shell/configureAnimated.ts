@@ -1,0 +1,2 @@
+// Phones have the native driver that Paper asks for, so there is nothing to set.
+export {};
