@@ -197,3 +197,11 @@ test('Touching a point, a day or a line shows what is behind it', async ({ page,
     await expect(readout).toHaveText(figures);
   }
 });
+
+test('A screen reader is told which section is open', async ({ page, openApp }) => {
+  await openApp('/progress');
+  const current = page.locator('[aria-current=true]');
+  await expect(current).toHaveAccessibleName('Volume');
+  await openSection(page, 'Goals');
+  await expect(current).toHaveAccessibleName('Goals');
+});

@@ -1,20 +1,28 @@
 // The icon sub-tabs, joined to the top bar. Only the open section is drawn.
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Tabs, TabScreen, TabsProvider } from 'react-native-paper-tabs';
 import { useColors } from '../theme/tokens';
+import { markOpenTab } from './markOpenTab';
 import SectionPage from './SectionPage';
 import { SECTIONS } from './sections';
 
 type Props = { index: number; margin: number; onChange: (index: number) => void };
 
+/** Five labels share the width, and the library has no prop that limits their growth. */
+const MAX_LABEL_SCALE = 1.2;
+
 const SectionTabs = ({ index, margin, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
   const style = { backgroundColor: useColors().elevation.level2, paddingHorizontal: margin };
+  const shrink = Math.min(1, MAX_LABEL_SCALE / useWindowDimensions().fontScale);
+  // The library fades the labels of the other tabs below a readable contrast.
+  const label = { opacity: 1, fontSize: 12 * shrink, lineHeight: 20 * shrink, marginTop: 2 };
+  useEffect(() => markOpenTab(index), [index]);
   return (
     <TabsProvider defaultIndex={0} onChangeIndex={onChange}>
-      <Tabs disableSwipe iconPosition="top" style={style} tabLabelStyle={styles.label}>
+      <Tabs disableSwipe iconPosition="top" style={style} tabLabelStyle={label}>
         {SECTIONS.map((section, i) => (
           <TabScreen
             key={section.name}
@@ -27,10 +35,5 @@ const SectionTabs = ({ index, margin, onChange }: Props): ReactElement => {
     </TabsProvider>
   );
 };
-
-const styles = StyleSheet.create({
-  // The library fades the labels of the other tabs below a readable contrast.
-  label: { opacity: 1, fontSize: 12, marginTop: 2 },
-});
 
 export default memo(SectionTabs);
