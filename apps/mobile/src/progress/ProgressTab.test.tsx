@@ -139,6 +139,14 @@ test('a long history is one tap from its weeks, and one tap back', async () => {
   expect(await screen.findByRole('button', { name: /^All time, / })).toBeOnTheScreen();
 });
 
+test('a year is not set against a date before the first ride', async () => {
+  await open('Volume', {
+    replies: { getHistory: aHistory([{ day: today - 364 }, { day: today }]) },
+  });
+  expect(await screen.findByText('Year against year')).toBeOnTheScreen();
+  expect(screen.queryByText(/(ahead of|behind|Level with) \d{4}/)).toBeNull();
+});
+
 test('last week is judged against the weeks before, with the share that had power', async () => {
   const rides = [
     { day: today - 21, tss: 200 },

@@ -79,7 +79,8 @@ const YearsCard = ({ view }: Props): ReactElement => {
 
   const leadText = (line: YearLine, at: number): string | undefined => {
     const before = years.find(({ year }) => year === line.year - 1);
-    if (!before) return undefined;
+    const hadBegun = line.year - 1 > dateOfDay(firstRideDay).year || at >= yearSlotOf(firstRideDay);
+    if (!before || !hadBegun) return undefined;
     const lead = leadOver(line, before, at);
     const standing = lead === 0 ? 'level' : lead > 0 ? 'ahead' : 'behind';
     return t(`progress.years.${standing}`, {
@@ -93,9 +94,10 @@ const YearsCard = ({ view }: Props): ReactElement => {
     date: dateText(at),
   });
   const end = lastSlotOf(latest);
-  const headline = leadText(latest, end) ?? measure.text(latest.totals[end]);
+  const latestLead = leadText(latest, end);
+  const headline = latestLead ?? measure.text(latest.totals[end]);
   const caption = t(
-    years.length > 1 ? 'progress.years.total-by' : 'progress.years.year-to',
+    latestLead ? 'progress.years.total-by' : 'progress.years.year-to',
     totalText(latest, end),
   );
   const pickedName = t('progress.years.year-to', totalText(picked, slot));
