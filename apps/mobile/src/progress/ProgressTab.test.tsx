@@ -101,7 +101,7 @@ test('the comparison gives a percentile, says when riders are too few, and label
     replies: { getComparison: { tiers: [standing, few] } },
   });
   expect(await screen.findByText('Faster than 75%')).toBeOnTheScreen();
-  expect(screen.getByText('Not enough riders yet: 4 riders')).toBeOnTheScreen();
+  expect(screen.getByText('Not enough riders yet: 4 of 10')).toBeOnTheScreen();
   expect(screen.getByText(/12 sample riders, not real people/)).toBeOnTheScreen();
 });
 

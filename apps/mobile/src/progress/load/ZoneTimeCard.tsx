@@ -30,6 +30,7 @@ const ZoneTimeCard = ({ view }: Props): ReactElement => {
     chosen ?? KINDS.find((one) => inRange.some((ride) => ride[`${one}ZoneS`])) ?? 'power';
   const field = `${kind}ZoneS` as const;
   const { sensed, threshold } = NEEDS[kind];
+  const coverage = timeShareWith(inRange, field);
 
   const { stacks, shares } = useMemo(() => {
     const looks = ZONE_SCALES[kind].names.map((name, zone) => ({
@@ -65,9 +66,11 @@ const ZoneTimeCard = ({ view }: Props): ReactElement => {
       emptyAction={
         inRange.some((ride) => ride[sensed] !== null) && <SetThresholdButton kind={threshold} />
       }
-      note={t('progress.load.zone-coverage', {
-        share: formatPercent(timeShareWith(inRange, field)),
-      })}
+      note={
+        coverage < 1
+          ? t('progress.load.zone-coverage', { share: formatPercent(Math.min(coverage, 0.99)) })
+          : undefined
+      }
       controls={
         <ChoiceToggle
           label={t('progress.load.zones')}

@@ -70,7 +70,7 @@ const PeriodBarsCard = (props: Props): ReactElement => {
   const parts = looks.flatMap(({ name, shortName = name }, i) => {
     const figure = measure.figure(amounts[index][i]);
     return isSplit && /[1-9]/.test(figure)
-      ? [`${shortName} ${figure}`.replace(/ /g, '\u00a0')]
+      ? [`${shortName} ${measure.text(amounts[index][i])}`.replace(/ /g, '\u00a0')]
       : [];
   });
   const pickedName = nameOf(index);

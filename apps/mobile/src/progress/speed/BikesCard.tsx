@@ -72,7 +72,7 @@ const BikesCard = ({ view }: Props): ReactElement => {
               rides.filter((ride) => ride.bikeId === bike.bikeId),
             )?.onPress
           }>
-          {bike.advantage !== null && (
+          {compared.length > 1 && bike.advantage !== null && (
             <SwingBar swing={bike.advantage / fullSwing} color={bike.look.color} />
           )}
         </FigureRow>

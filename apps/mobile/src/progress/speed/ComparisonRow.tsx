@@ -1,5 +1,5 @@
 // The rider's percentile in one tier, or why there is none yet.
-import { MIN_COMPARED_RIDES } from '@terrain/analytics';
+import { MIN_COMPARED_RIDERS, MIN_COMPARED_RIDES } from '@terrain/analytics';
 import type { TierComparison } from '@terrain/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,12 @@ const ComparisonRow = (props: TierComparison): ReactElement => {
     return (
       <FigureRow
         look={look}
-        detail={t(`progress.comparison.${lacking}`, { riders, rides: MIN_COMPARED_RIDES })}
+        detail={t(`progress.comparison.${lacking}`, {
+          riders,
+          riderCount,
+          needed: MIN_COMPARED_RIDERS,
+          rides: MIN_COMPARED_RIDES,
+        })}
       />
     );
   }
