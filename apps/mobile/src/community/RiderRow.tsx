@@ -17,6 +17,8 @@ const RiderRow = ({ name, isSample, detail, children }: Props): ReactElement => 
       <Avatar.Text
         aria-hidden
         size={34}
+        maxFontSizeMultiplier={1.3}
+        labelStyle={styles.initial}
         label={[...name][0].toUpperCase()}
         color={colors.onSurface}
         style={{ backgroundColor: colors.primaryContainer }}
@@ -36,6 +38,7 @@ const RiderRow = ({ name, isSample, detail, children }: Props): ReactElement => 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  initial: { lineHeight: 22 },
   texts: { flex: 1, alignItems: 'flex-start' },
   name: { ...TYPE.body, fontWeight: '600' },
 });

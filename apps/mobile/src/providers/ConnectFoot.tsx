@@ -11,6 +11,9 @@ import { batchReport } from './files/report';
 
 type Props = { rideCount: number | undefined; hasSeveralSources: boolean; onContinue: () => void };
 
+/** The foot is pinned, so whatever it grows is taken from the list. */
+const MAX_SCALE = 1.4;
+
 /** The running total or upload, and the way on, which nothing blocks. */
 const ConnectFoot = ({ rideCount: count, hasSeveralSources, onContinue }: Props): ReactElement => {
   const { t } = useTranslation();
@@ -21,8 +24,14 @@ const ConnectFoot = ({ rideCount: count, hasSeveralSources, onContinue }: Props)
     <View style={{ backgroundColor, paddingBottom: useSafeAreaInsets().bottom }}>
       <Column style={styles.row}>
         <View style={styles.texts}>
-          <Text style={styles.total}>{uploading ?? (count === undefined ? null : total)}</Text>
-          {hasSeveralSources && <Text style={TYPE.caption}>{t('providers.counted-once')}</Text>}
+          <Text maxFontSizeMultiplier={MAX_SCALE} style={styles.total}>
+            {uploading ?? (count === undefined ? null : total)}
+          </Text>
+          {hasSeveralSources && (
+            <Text maxFontSizeMultiplier={MAX_SCALE} style={TYPE.caption}>
+              {t('providers.counted-once')}
+            </Text>
+          )}
         </View>
         <ActionButton mode={count ? 'contained' : 'contained-tonal'} onPress={onContinue}>
           {t('common.continue')}

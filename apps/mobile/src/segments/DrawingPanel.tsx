@@ -1,7 +1,7 @@
 import { MIN_SEGMENT_LENGTH_M } from '@terrain/analytics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnits } from '../format/useUnits';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
@@ -19,6 +19,8 @@ const ENDS = [
   { end: 'endIdx', label: 'segments.draw.end' },
 ] as const;
 
+const BUTTON_WIDTH = 140;
+
 /** Says what to tap next. Its height never changes, so the map does not move under a finger. */
 const DrawingPanel = ({ drawing, onName }: Props): ReactElement => {
   const { ends, shape, problem, nudge, clear } = drawing;
@@ -26,6 +28,7 @@ const DrawingPanel = ({ drawing, onName }: Props): ReactElement => {
   const colors = useColors();
   const { climb } = useUnits();
   const text = useSegmentText();
+  const half = { flexGrow: 1, flexBasis: BUTTON_WIDTH * useWindowDimensions().fontScale };
   const hasStart = ends.startIdx !== undefined;
   const progress = shape
     ? text.shape(shape)
@@ -61,10 +64,10 @@ const DrawingPanel = ({ drawing, onName }: Props): ReactElement => {
           ))}
         </View>
         <View style={styles.row}>
-          <ActionButton mode="outlined" style={styles.half} disabled={!hasStart} onPress={clear}>
+          <ActionButton mode="outlined" style={half} disabled={!hasStart} onPress={clear}>
             {t('segments.draw.clear')}
           </ActionButton>
-          <ActionButton mode="contained" style={styles.half} disabled={!shape} onPress={onName}>
+          <ActionButton mode="contained" style={half} disabled={!shape} onPress={onName}>
             {t('segments.draw.name-it')}
           </ActionButton>
         </View>
@@ -77,8 +80,7 @@ const styles = StyleSheet.create({
   column: { gap: 8, paddingTop: 8 },
   status: { minHeight: 40, justifyContent: 'center' },
   centred: { textAlign: 'center' },
-  row: { flexDirection: 'row', gap: SIZES.inset },
-  half: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SIZES.inset },
   nudger: {
     flex: 1,
     flexDirection: 'row',

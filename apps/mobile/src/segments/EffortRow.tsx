@@ -46,7 +46,9 @@ const EffortRow = ({ rank, title, figures, elapsedS, note, ...pressable }: Props
             color={isBest ? colors.onPrimary : colors.primary}
           />
         ) : (
-          <Text style={styles.rank}>{t('segments.place', { rank })}</Text>
+          <Text maxFontSizeMultiplier={1.3} style={styles.rank}>
+            {t('segments.place', { rank })}
+          </Text>
         )}
       </View>
       <View style={styles.texts}>

@@ -38,7 +38,7 @@ const PickerField = <Value extends string>(props: Props<Value>): ReactElement =>
 };
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 120, gap: 4 },
+  field: { flexGrow: 1, flexBasis: 120, justifyContent: 'flex-end', gap: 4 },
   outline: { borderWidth: 1, borderRadius: 5, overflow: 'hidden' },
   picker: Platform.select({
     web: {
@@ -46,6 +46,9 @@ const styles = StyleSheet.create({
       paddingHorizontal: 10,
       outlineOffset: -2,
       borderWidth: 0,
+      // The browser's arrow ignores padding.
+      borderRightWidth: 8,
+      borderColor: 'transparent',
       backgroundColor: 'transparent',
       fontFamily: 'System',
       fontSize: 16,

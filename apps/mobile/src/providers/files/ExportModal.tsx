@@ -46,7 +46,12 @@ const ExportModal = ({ providers, onDismiss }: Props): ReactElement => {
       <Text style={TYPE.body}>{t('providers.export.why')}</Text>
       {STEPS.map((step, index) => (
         <View key={step} style={styles.step}>
-          <Avatar.Text size={24} label={String(index + 1)} />
+          <Avatar.Text
+            size={24}
+            maxFontSizeMultiplier={1.3}
+            labelStyle={styles.number}
+            label={String(index + 1)}
+          />
           <View style={styles.texts}>
             <Fact
               title={t(`providers.export.${step}`)}
@@ -62,6 +67,7 @@ const ExportModal = ({ providers, onDismiss }: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', gap: SIZES.inset },
+  number: { lineHeight: 16 },
   texts: { flex: 1 },
   pages: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
 });
