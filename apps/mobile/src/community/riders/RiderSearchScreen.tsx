@@ -49,6 +49,7 @@ const RiderSearchScreen = (): ReactElement => {
       <ScrollColumn>
         <TextField
           label={t('community.search.field')}
+          hint={t('community.search.hint')}
           value={typed}
           onChangeText={setTyped}
           maxLength={60}
