@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import CursorText from '../plots/trace/CursorText';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
+import { useTextShrink } from '../ui/useTextShrink';
 
 type Props = {
   name: string;
@@ -12,14 +13,21 @@ type Props = {
   icon: ReactNode;
 };
 
+/** Four pills share the width of the screen. */
+const MAX_SCALE = 1.3;
+
 /** One live figure over the map. */
 const ReadoutPill = ({ name, cursorIdx, figureAt, captionAt, icon }: Props): ReactElement => {
   const colors = useColors();
+  const shrink = useTextShrink(MAX_SCALE);
+  const figure = { ...styles.figure, fontSize: 20 * shrink };
+  const { fontSize, lineHeight } = TYPE.caption;
+  const caption = { ...centred, fontSize: fontSize * shrink, lineHeight: lineHeight * shrink };
   return (
     <View role="group" aria-label={name} style={[styles.pill, { backgroundColor: colors.veil }]}>
       {icon}
-      <CursorText cursorIdx={cursorIdx} textAt={figureAt} style={styles.figure} />
-      <CursorText cursorIdx={cursorIdx} textAt={captionAt} style={styles.caption} />
+      <CursorText cursorIdx={cursorIdx} textAt={figureAt} style={figure} />
+      <CursorText cursorIdx={cursorIdx} textAt={captionAt} style={caption} />
     </View>
   );
 };
@@ -34,8 +42,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: SIZES.cardRadius,
   },
-  figure: { ...centred, fontSize: 20, fontWeight: 'bold', fontVariant: ['tabular-nums'] },
-  caption: { ...centred, ...TYPE.caption },
+  figure: { ...centred, fontWeight: 'bold', fontVariant: ['tabular-nums'] },
 });
 
 export default ReadoutPill;

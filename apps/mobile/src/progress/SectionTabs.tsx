@@ -1,22 +1,23 @@
 // The icon sub-tabs, joined to the top bar. Only the open section is drawn.
 import { memo, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Tabs, TabScreen, TabsProvider } from 'react-native-paper-tabs';
 import { useColors } from '../theme/tokens';
+import { useTextShrink } from '../ui/useTextShrink';
 import { markOpenTab } from './markOpenTab';
 import SectionPage from './SectionPage';
 import { SECTIONS } from './sections';
 
 type Props = { index: number; margin: number; onChange: (index: number) => void };
 
-/** Five labels share the width, and the library has no prop that limits their growth. */
+/** Five labels share the width of the screen. */
 const MAX_LABEL_SCALE = 1.2;
 
 const SectionTabs = ({ index, margin, onChange }: Props): ReactElement => {
   const { t } = useTranslation();
   const style = { backgroundColor: useColors().elevation.level2, paddingHorizontal: margin };
-  const shrink = Math.min(1, MAX_LABEL_SCALE / useWindowDimensions().fontScale);
+  const shrink = useTextShrink(MAX_LABEL_SCALE);
   // The library fades the labels of the other tabs below a readable contrast.
   const label = { opacity: 1, fontSize: 12 * shrink, lineHeight: 20 * shrink, marginTop: 2 };
   useEffect(() => markOpenTab(index), [index]);

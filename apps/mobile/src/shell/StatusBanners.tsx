@@ -12,6 +12,7 @@ import ActionButton from '../ui/ActionButton';
 import Text from '../ui/Text';
 
 const PROBE_MS = 4000;
+const MAX_SCALE = 1.5;
 
 /** The demo or offline banner above every screen. It takes over the status bar's inset. */
 const StatusBanners = ({ children }: { children: ReactNode }): ReactElement => {
@@ -38,11 +39,16 @@ const StatusBanners = ({ children }: { children: ReactNode }): ReactElement => {
         <View role="status" style={{ paddingTop: insets.top, backgroundColor }}>
           <View style={styles.banner}>
             <Icon source={isDemo ? 'eye-outline' : 'cloud-off-outline'} size={18} color={color} />
-            <Text style={[styles.text, { color }]}>
+            <Text maxFontSizeMultiplier={MAX_SCALE} style={[styles.text, { color }]}>
               {t(isDemo ? 'shell.demo' : 'shell.offline')}
             </Text>
             {isDemo && (
-              <ActionButton compact textColor={color} labelStyle={styles.exit} onPress={exitDemo}>
+              <ActionButton
+                compact
+                maxFontSizeMultiplier={MAX_SCALE}
+                textColor={color}
+                labelStyle={styles.exit}
+                onPress={exitDemo}>
                 {t('shell.exit-demo')}
               </ActionButton>
             )}

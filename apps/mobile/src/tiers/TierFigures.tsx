@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   speed: { flexGrow: 3, gap: 2 },
   unit: { fontSize: 14, fontWeight: '600' },
   trend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 5 },
-  others: { flexGrow: 4, flexDirection: 'row' },
+  others: { flexGrow: 4, flexShrink: 1, flexDirection: 'row' },
   other: { flex: 1 },
 });
 

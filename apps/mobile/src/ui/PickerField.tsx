@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TYPE, useColors } from '../theme/tokens';
 import Text from './Text';
 
@@ -11,13 +11,16 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
+const LEAST_WIDTH = 120;
+
 /** The platform's own picker under a label: a wheel on iOS, a menu elsewhere. */
 const PickerField = <Value extends string>(props: Props<Value>): ReactElement => {
   const { label, value, choices, onChange } = props;
   const colors = useColors();
   const color = colors.onSurface;
+  const flexBasis = LEAST_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, { flexBasis }]}>
       <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>{label}</Text>
       <View style={[styles.outline, { borderColor: colors.outline }]}>
         <Picker
@@ -38,16 +41,16 @@ const PickerField = <Value extends string>(props: Props<Value>): ReactElement =>
 };
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 120, justifyContent: 'flex-end', gap: 4 },
+  field: { flexGrow: 1, flexShrink: 1, gap: 4 },
   outline: { borderWidth: 1, borderRadius: 5, overflow: 'hidden' },
   picker: Platform.select({
     web: {
       minHeight: 48,
-      paddingHorizontal: 10,
+      paddingLeft: 8,
       outlineOffset: -2,
       borderWidth: 0,
       // The browser's arrow ignores padding.
-      borderRightWidth: 8,
+      borderRightWidth: 6,
       borderColor: 'transparent',
       backgroundColor: 'transparent',
       fontFamily: 'System',

@@ -23,6 +23,9 @@ type Props = {
   maxWidth?: number;
 };
 
+/** Any larger, and a date no longer fits beside the buttons. */
+const MAX_SCALE = 1.5;
+
 const TopBar = (props: Props): ReactElement => {
   const { title, subtitle, isTab, isLoading, onRefresh, children, actions } = props;
   const { maxWidth = SIZES.column } = props;
@@ -41,11 +44,18 @@ const TopBar = (props: Props): ReactElement => {
         <View style={[styles.middle, isTab && styles.tabMiddle]}>
           {title !== undefined && (
             <View style={styles.titles}>
-              <Text role="heading" numberOfLines={1} style={styles.title}>
+              <Text
+                role="heading"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_SCALE}
+                style={styles.title}>
                 {title}
               </Text>
               {subtitle !== undefined && (
-                <Text style={baseTheme.fonts.bodySmall} numberOfLines={1}>
+                <Text
+                  style={baseTheme.fonts.bodySmall}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_SCALE}>
                   {subtitle}
                 </Text>
               )}

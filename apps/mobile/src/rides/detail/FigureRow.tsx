@@ -17,10 +17,10 @@ const FigureRow = ({ figures }: Props): ReactElement => {
           role="group"
           aria-label={`${label}, ${value}`}
           style={styles.cell}>
-          <Text maxFontSizeMultiplier={1.4} style={styles.value}>
+          <Text maxFontSizeMultiplier={1.25} style={styles.value}>
             {value}
           </Text>
-          <Text maxFontSizeMultiplier={1.4} style={[TYPE.caption, { color }]}>
+          <Text maxFontSizeMultiplier={1.25} style={[TYPE.caption, { color }]}>
             {label}
           </Text>
         </View>
