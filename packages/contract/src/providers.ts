@@ -87,11 +87,12 @@ export const providerStatus = z.object({
     }),
   ),
   reach: historyReach,
+  /** The provider's page where riders ask for their export, if it has one. */
+  exportUrl: z.url().nullable(),
   /** Set when an export archive would bring more history, or bring it much sooner. */
   archiveAdvice: z
     .object({
       reason: z.enum(['limited-history', 'slow-quota']),
-      /** The provider's page where riders ask for their export. */
       exportUrl: z.url(),
     })
     .nullable(),

@@ -32,6 +32,7 @@ const aStatus = (changes: Partial<ProviderStatus> = {}): ProviderStatus => ({
   failedCount: 0,
   failed: [],
   reach: { kind: 'whole' },
+  exportUrl: null,
   archiveAdvice: null,
   ownerOnly: false,
   keepOffered: true,
@@ -108,6 +109,7 @@ test('I6: a limited history states its limit and offers the archive', async () =
     aStatus({
       state: 'linked',
       reach: { kind: 'limited', since: '2026-06-04T12:00:00Z' },
+      exportUrl: 'https://provider.test/export',
       archiveAdvice: { reason: 'limited-history', exportUrl: 'https://provider.test/export' },
     }),
   );

@@ -143,6 +143,7 @@ async function statusOf(
     ...(imported ?? { progress: null, skipped: [], failed: [], failedCount: 0 }),
     rideCount: copyCounts.find(({ source }) => source === id)?.count ?? 0,
     reach,
+    exportUrl: descriptor.exportUrl ?? null,
     archiveAdvice: archiveAdviceOf(provider, reach, imported?.progress),
     ownerOnly: descriptor.ownerOnly ?? false,
     keepOffered: !descriptor.ownerOnly,

@@ -7,7 +7,7 @@ import { TYPE, useColors } from '../../theme/tokens';
 import Text from '../../ui/Text';
 import type { Axis } from '../axes';
 import PlotFrame from '../PlotFrame';
-import ReferenceLine from '../ReferenceLine';
+import ReferenceLine, { tagWidthOf } from '../ReferenceLine';
 import CursorLayer from './CursorLayer';
 import CursorText from './CursorText';
 import LitStretches, { type Lighting } from './LitStretches';
@@ -42,6 +42,8 @@ type Props = { trace: Trace; course: Course; scrub: Scrub; lighting: Lighting | 
 
 /** The same for every trace, so that stacked plots line up. */
 const GUTTER = 42;
+/** The average's tag stands here, where it hides none of the ride. */
+const END_GUTTER = tagWidthOf('88.8');
 
 const TracePlot = ({ trace, course, scrub, lighting }: Props): ReactElement | null => {
   const { t } = useTranslation();
@@ -65,13 +67,16 @@ const TracePlot = ({ trace, course, scrub, lighting }: Props): ReactElement | nu
       <View style={styles.head}>
         <Text style={styles.title}>{title}</Text>
         <Text style={[TYPE.caption, { color: colors.onSurfaceVariant }]}>
-          {t('detail.trace.peak', { high })}
+          {average === null
+            ? t('detail.trace.peak', { high })
+            : t('detail.trace.average-and-peak', { average: measure.figure(average), high })}
         </Text>
         <CursorText cursorIdx={scrub.cursorIdx} textAt={textAt} style={styles.readout} />
       </View>
       <PlotFrame
         height={height}
         gutter={GUTTER}
+        endGutter={END_GUTTER}
         x={course.axis}
         y={extent.axis}
         label={t('detail.trace.summary', { title, low, high })}
@@ -97,7 +102,8 @@ const TracePlot = ({ trace, course, scrub, lighting }: Props): ReactElement | nu
               <ReferenceLine
                 area={area}
                 value={measure.convert(average)}
-                tag={t('detail.trace.average', { value: measure.figure(average) })}
+                tag={measure.figure(average)}
+                isTagOutside
               />
             )}
           </>

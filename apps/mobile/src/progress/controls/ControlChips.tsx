@@ -2,6 +2,7 @@
 import { dayOfIso, isFiltering, isoOfDay } from '@terrain/analytics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatFigure } from '../../format/figures';
 import BarChip from '../../ui/BarChip';
 import CalendarDialog from '../../ui/CalendarDialog';
 import ChoicesSheet from './ChoicesSheet';
@@ -24,7 +25,9 @@ const ControlChips = (): ReactElement => {
         label={t('progress.filter.button')}
         detail={
           isFiltering(filter)
-            ? `${view.filtered.length}/${view.history.rides.length}`
+            ? [view.filtered, view.history.rides]
+                .map(({ length }) => formatFigure(length, 0))
+                .join('/')
             : t('progress.filter.off')
         }
         icon="filter-variant"

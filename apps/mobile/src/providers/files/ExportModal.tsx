@@ -21,14 +21,14 @@ const ExportModal = ({ providers, onDismiss }: Props): ReactElement => {
   const upload = useUpload();
   const isSending = useBatch(({ batch }) => !!batch?.sending);
   const exportPages = providers.map(
-    ({ provider, label, archiveAdvice }) =>
-      archiveAdvice && (
+    ({ provider, label, exportUrl }) =>
+      exportUrl && (
         <PillAction
           key={provider}
           icon="open-in-new"
           label={label}
           accessibilityLabel={t('providers.export.open', { label })}
-          onPress={() => void Linking.openURL(archiveAdvice.exportUrl)}
+          onPress={() => void Linking.openURL(exportUrl)}
         />
       ),
   );
