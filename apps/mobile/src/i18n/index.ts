@@ -17,5 +17,5 @@ void i18n.use(initReactI18next).init({
   interpolation: { escapeValue: false },
 });
 
-/** For code outside components, which use `useTranslation`. */
+/** For code outside components, and for charts and shared parts: it costs less than `useTranslation`. */
 export const t = i18n.t;

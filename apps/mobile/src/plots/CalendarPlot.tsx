@@ -8,7 +8,7 @@ import type { Axis } from './axes';
 import { dayAxis } from './dayAxis';
 import { clamp } from './labels';
 import type { PlotArea } from './layout';
-import { markerPath } from './paths';
+import { markerPath, markerStamp, quickScale } from './paths';
 import PlotFrame from './PlotFrame';
 import type { SeriesLook } from './series';
 
@@ -37,10 +37,10 @@ const WEEKDAYS: Axis = {
     })),
 };
 
-const centreOf = (day: Day, area: PlotArea): [number, number] => [
-  area.x(day - weekdayOf(day) + 3.5),
-  area.y(weekdayOf(day) + 0.5),
-];
+const centreOf = (
+  day: Day,
+  scales: Record<'x' | 'y', (value: number) => number>,
+): [number, number] => [scales.x(day - weekdayOf(day) + 3.5), scales.y(weekdayOf(day) + 0.5)];
 
 const CalendarPlot = ({ label, days, marks, picked, onPick }: Props): ReactElement => {
   const colors = useColors();
@@ -55,11 +55,15 @@ const CalendarPlot = ({ label, days, marks, picked, onPick }: Props): ReactEleme
     const cell = Math.min(area.height / 7, (7 * area.width) / daysIn({ from, to }));
     const markOn = new Map(marks.map((mark) => [mark.day, mark]));
     const paths = new Map<string, string>();
+    const scales = { x: quickScale(area.x), y: quickScale(area.y) };
+    const stampRestDay = markerStamp('square', 1);
     for (let day = days.from; day <= days.to; day++) {
       const mark = markOn.get(day);
-      const radius = mark ? cell * (0.2 + 0.28 * mark.size) : 1;
+      const [atX, atY] = centreOf(day, scales);
       const color = mark?.look.color ?? colors.outlineVariant;
-      const path = markerPath(mark?.look.marker ?? 'square', ...centreOf(day, area), radius);
+      const path = mark
+        ? markerPath(mark.look.marker ?? 'square', atX, atY, cell * (0.2 + 0.28 * mark.size))
+        : stampRestDay(atX, atY);
       paths.set(color, (paths.get(color) ?? '') + path);
     }
     const [pickedX, pickedY] = centreOf(picked, area);

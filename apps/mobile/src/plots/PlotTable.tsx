@@ -1,7 +1,7 @@
 // A plot's figures as a table, a page at a time. Only the page shown is put into words.
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { TYPE, useColors } from '../theme/tokens';
 import IconAction from '../ui/IconAction';
 import Text from '../ui/Text';
@@ -31,7 +31,6 @@ const FIRST_COLUMN_WIDTH = 96;
 const COLUMN_WIDTH = 66;
 
 const PlotTable = ({ label, headings, rowCount, rowAt }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const [{ width }, measured] = useOwnSize();
   const [wantedPage, setPage] = useState(0);

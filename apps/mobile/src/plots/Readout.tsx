@@ -1,7 +1,7 @@
 // The figures of the mark that was touched. Arrows step to its neighbours, for marks finer than a thumb.
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { PRESSED, SIZES, TYPE, useColors } from '../theme/tokens';
 import IconAction from '../ui/IconAction';
 import Text from '../ui/Text';
@@ -19,7 +19,6 @@ type Props = {
 const stay = (): void => undefined;
 
 const Readout = ({ title, figures, detail, link, onPrevious, onNext }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View

@@ -1,8 +1,8 @@
 // Says when the charts are not the whole story yet: an import is running, or there are no rides.
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useViewer } from '../api/useViewer';
+import { t } from '../i18n';
 import ImportBanner from '../providers/ImportBanner';
 import { TYPE } from '../theme/tokens';
 import EmptyBanner from '../ui/EmptyBanner';
@@ -11,7 +11,6 @@ import Text from '../ui/Text';
 type Props = { isEmpty: boolean; pendingRides: number };
 
 const HistoryNotices = ({ isEmpty, pendingRides }: Props): ReactElement => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isRider } = useViewer();
   const link = {

@@ -1,9 +1,9 @@
 // The controls that every chart shares, above five sections of cards.
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UnpackedHistory } from '../api/useHistory';
 import { useToday } from '../format/useToday';
+import { t } from '../i18n';
 import { clamp } from '../plots/labels';
 import { SIZES } from '../theme/tokens';
 import TopBar from '../ui/TopBar';
@@ -20,7 +20,6 @@ type Props = { history: UnpackedHistory; isLoading: boolean; onRefresh: () => vo
 const SMALL_PHONE_WIDTH = 360;
 
 const ProgressScreen = ({ history, isLoading, onRefresh }: Props): ReactElement => {
-  const { t } = useTranslation();
   const [{ width }, measured] = useOwnSize();
   const [index, setIndex] = useState(0);
   const view = useProgressView(history, useToday(), clamp(width, SMALL_PHONE_WIDTH, SIZES.column));
@@ -35,7 +34,7 @@ const ProgressScreen = ({ history, isLoading, onRefresh }: Props): ReactElement 
         {hasControls && <ControlChips />}
       </TopBar>
     ),
-    [hasControls, isLoading, onRefresh, t],
+    [hasControls, isLoading, onRefresh],
   );
 
   return (

@@ -1,16 +1,15 @@
 // Fetches the history that every chart of the tab is drawn from.
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../api/errors';
 import { useRefresh } from '../api/queries';
 import { useHistory } from '../api/useHistory';
+import { t } from '../i18n';
 import QueryView from '../ui/QueryView';
 import ScrollColumn from '../ui/ScrollColumn';
 import TopBar from '../ui/TopBar';
 import ProgressScreen from './ProgressScreen';
 
 const ProgressTab = (): ReactElement => {
-  const { t } = useTranslation();
   const query = useHistory();
   const refresh = useRefresh();
   const bar = {

@@ -1,8 +1,8 @@
 // The icon sub-tabs, joined to the top bar. Only the open section is drawn.
 import { memo, useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tabs, TabScreen, TabsProvider } from 'react-native-paper-tabs';
+import { t } from '../i18n';
 import { useColors } from '../theme/tokens';
 import { useTextShrink } from '../ui/useTextShrink';
 import { markOpenTab } from './markOpenTab';
@@ -15,7 +15,6 @@ type Props = { index: number; margin: number; onChange: (index: number) => void 
 const MAX_LABEL_SCALE = 1.2;
 
 const SectionTabs = ({ index, margin, onChange }: Props): ReactElement => {
-  const { t } = useTranslation();
   const style = { backgroundColor: useColors().elevation.level2, paddingHorizontal: margin };
   const shrink = useTextShrink(MAX_LABEL_SCALE);
   // The library fades the labels of the other tabs below a readable contrast.

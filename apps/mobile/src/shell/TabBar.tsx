@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
 import { baseTheme, PRESSED, SIZES, useColors } from '../theme/tokens';
 import Text from '../ui/Text';
 import type { TabKey } from './routes';
@@ -18,7 +18,6 @@ type Props = { tabs: readonly TabKey[]; current: TabKey; onChoose: (tab: TabKey)
 
 /** The bottom bar: a pale pill and a filled icon mark the open tab. */
 const TabBar = ({ tabs, current, onChoose }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   return (

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 import { formatDate, isoDateOf, noonOf } from '../format/dates';
+import { t } from '../i18n';
 import { baseTheme } from '../theme/tokens';
 import ChoiceToggle from './ChoiceToggle';
 import DialogFrame from './DialogFrame';
@@ -36,7 +36,6 @@ type Props = {
 /** A range is chosen one end at a time, because only that calendar can jump by years. */
 const CalendarDialog = (props: Props): ReactElement => {
   const { mode, title, value, latest, onChoose, onDismiss } = props;
-  const { t } = useTranslation();
   const [dates, setDates] = useState<Partial<DateRange>>(value ?? {});
   const [end, setEnd] = useState<keyof DateRange>('from');
   const shown = dates[end] ?? dates.from;

@@ -1,5 +1,4 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -9,6 +8,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
 import { useSheet } from '../stores/sheet';
 import { SIZES, TYPE, useColors } from '../theme/tokens';
 import ActionButton from './ActionButton';
@@ -42,7 +42,6 @@ const RADIUS = 35;
  */
 const DialogCard = (props: DialogProps): ReactElement => {
   const { title, onDismiss, dismissLabel, confirm, error, isSheet, children } = props;
-  const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const noteCover = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { errorText } from '../api/errors';
+import { t } from '../i18n';
 import DialogFrame from './DialogFrame';
 import TextField, { type TextFieldProps } from './TextField';
 
@@ -19,7 +19,6 @@ type Props<Value> = {
 /** A dialog of one field. It stays open, with the text, until its owner has saved it. */
 const FieldDialog = <Value,>(props: Props<Value>): ReactElement => {
   const { title, field, initialText, read, rule, onSave, saving, onDismiss } = props;
-  const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [wasSubmitted, setSubmitted] = useState(false);
   const value = read(text);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { errorText, isRefusal } from '../api/errors';
+import { t } from '../i18n';
 import EmptyBanner from './EmptyBanner';
 import Skeleton from './Skeleton';
 
@@ -12,7 +12,6 @@ type Props<Data> = {
 
 /** A skeleton, then the data or the error with a retry. A failed refresh keeps the content. */
 const QueryView = <Data,>({ query, skeleton, children }: Props<Data>): ReactNode => {
-  const { t } = useTranslation();
   if (isRefusal(query.error)) {
     return <EmptyBanner icon="lock-outline" title={errorText(query.error)} />;
   }

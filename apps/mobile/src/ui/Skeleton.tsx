@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n';
 import { SIZES, useColors } from '../theme/tokens';
 
 type Props = { count?: number; height?: number };
 
 /** Blank cards that hold the place of what is loading. */
 const Skeleton = ({ count = 3, height = 120 }: Props): ReactElement => {
-  const { t } = useTranslation();
   const backgroundColor = useColors().wash;
   return (
     <View role="progressbar" aria-label={t('common.loading')} style={styles.stack}>

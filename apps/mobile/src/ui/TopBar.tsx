@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../i18n';
 import { useSession } from '../stores/session';
 import { baseTheme, SIZES, useColors } from '../theme/tokens';
 import IconAction from './IconAction';
@@ -29,7 +29,6 @@ const MAX_SCALE = 1.5;
 const TopBar = (props: Props): ReactElement => {
   const { title, subtitle, isTab, isLoading, onRefresh, children, actions } = props;
   const { maxWidth = SIZES.column } = props;
-  const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();

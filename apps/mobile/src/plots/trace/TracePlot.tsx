@@ -1,8 +1,8 @@
 // One series of a ride along its time or distance, with the cursor and selection that all share.
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Measure } from '../../format/measures';
+import { t } from '../../i18n';
 import { TYPE, useColors } from '../../theme/tokens';
 import Text from '../../ui/Text';
 import type { Axis } from '../axes';
@@ -46,7 +46,6 @@ const GUTTER = 42;
 const END_GUTTER = tagWidthOf('88.8');
 
 const TracePlot = ({ trace, course, scrub, lighting }: Props): ReactElement | null => {
-  const { t } = useTranslation();
   const colors = useColors();
   const { title, values, measure, color, height, minSpan, average, isProfile } = trace;
   const { ruler } = course;

@@ -1,15 +1,14 @@
 // The top bar's two buttons: range with grouping, and filter.
 import { dayOfIso, isFiltering, isoOfDay } from '@terrain/analytics';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatFigure } from '../../format/figures';
+import { t } from '../../i18n';
 import BarChip from '../../ui/BarChip';
 import CalendarDialog from '../../ui/CalendarDialog';
 import ChoicesSheet from './ChoicesSheet';
 import { useView } from './viewContext';
 
 const ControlChips = (): ReactElement => {
-  const { t } = useTranslation();
   const view = useView();
   const [open, setOpen] = useState<'range' | 'filter' | 'dates' | null>(null);
   const { range, filter } = view.choices;

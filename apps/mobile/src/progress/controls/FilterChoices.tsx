@@ -1,8 +1,8 @@
 // Narrows every chart to some tiers, bikes or kinds of ride.
 import { isFiltering, NO_FILTER } from '@terrain/analytics';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import Legend from '../../plots/Legend';
 import { TYPE } from '../../theme/tokens';
 import PillAction from '../../ui/PillAction';
@@ -11,7 +11,6 @@ import { filterEntries } from './filterEntries';
 import { useView } from './viewContext';
 
 const FilterChoices = (): ReactElement => {
-  const { t } = useTranslation();
   const view = useView();
   const { groups, choices, choose, filtered, history } = view;
   const parts = [

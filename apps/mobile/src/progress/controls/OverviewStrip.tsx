@@ -1,9 +1,9 @@
 // The whole history in miniature, with the range as a window on it that the rider drags.
 import { bucketRides, daysIn, finestUnitFor, totalOf, type DayRange } from '@terrain/analytics';
 import { startTransition, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
+import { t } from '../../i18n';
 import type { Axis } from '../../plots/axes';
 import { dayAxis } from '../../plots/dayAxis';
 import { clamp } from '../../plots/labels';
@@ -22,7 +22,6 @@ const HANDLE = 10;
 const SHARE: Axis = { domain: [0, 1], ticks: () => [] };
 
 const OverviewStrip = ({ view }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const { filtered, span, today, choose } = view;
   // The window follows the finger from here, while the charts catch up as they can.

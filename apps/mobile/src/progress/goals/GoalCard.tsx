@@ -2,9 +2,9 @@
 import { GOAL_SCALES, goalProgress, ridesIn, type Day, type HistoryRide } from '@terrain/analytics';
 import type { Goal } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatPercent } from '../../format/figures';
+import { t } from '../../i18n';
 import { SIZES, TYPE, useColors } from '../../theme/tokens';
 import IconAction from '../../ui/IconAction';
 import PillAction from '../../ui/PillAction';
@@ -19,7 +19,6 @@ import { useRidesLink } from '../parts/useRidesLink';
 type Props = { goal: Goal; rides: readonly HistoryRide[]; today: Day; onEdit?: () => void };
 
 const GoalCard = ({ goal, rides, today, onEdit }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const linkTo = useRidesLink();
   const measure = useQuantityMeasure(GOAL_SCALES[goal.type].quantity);

@@ -9,11 +9,11 @@ import {
 } from '@terrain/analytics';
 import { goalDraft, MAX_GOAL_TARGET, type Goal } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { errorText } from '../../api/errors';
 import { useApiMutation } from '../../api/mutations';
 import { parseFigure } from '../../format/figures';
+import { t } from '../../i18n';
 import { SIZES, useColors } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
 import ConfirmDialog from '../../ui/ConfirmDialog';
@@ -25,7 +25,6 @@ import { useQuantityMeasure } from '../parts/useMeasures';
 type Props = { goal?: Goal; today: Day; onDismiss: () => void };
 
 const GoalDialog = ({ goal, today, onDismiss }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const [type, setType] = useState(goal?.type ?? 'distance');
   const [period, setPeriod] = useState(goal?.period ?? 'week');

@@ -1,9 +1,9 @@
 // The rider's goals. They count every ride, whatever the range and the filter.
 import { FREE_GOALS, MAX_GOALS, type Goal } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../api/useViewer';
 import { useSubscriberAction } from '../../billing/useSubscriberAction';
+import { t } from '../../i18n';
 import ActionButton from '../../ui/ActionButton';
 import EmptyBanner from '../../ui/EmptyBanner';
 import QueryView from '../../ui/QueryView';
@@ -15,7 +15,6 @@ import { useGoals } from './useGoals';
 type Props = { view: ProgressView };
 
 const GoalsSection = ({ view: { history, today } }: Props): ReactElement => {
-  const { t } = useTranslation();
   const query = useGoals();
   const { hasActions, guardWrite } = useViewer();
   const asSubscriber = useSubscriberAction();

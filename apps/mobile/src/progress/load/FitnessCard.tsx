@@ -2,9 +2,9 @@
 import { fitnessCurves, isWithin, totalOf, type Day } from '@terrain/analytics';
 import { range as numbers } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatFigure } from '../../format/figures';
 import { TSS } from '../../format/measures';
+import { t } from '../../i18n';
 import { dayAxis } from '../../plots/dayAxis';
 import { clamp } from '../../plots/labels';
 import Legend from '../../plots/Legend';
@@ -29,7 +29,6 @@ const MAX_BOLD_DAYS = 400;
 const MIN_SHOWN_FITNESS = 0.5;
 
 const FitnessCard = ({ view }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const linkTo = useRidesLink();
   const { filtered, inRange, range, rangeLabel } = view;
@@ -50,7 +49,7 @@ const FitnessCard = ({ view }: Props): ReactElement => {
       upper: [lineOf('fatigue', colors.secondary, fine), lineOf('fitness', colors.primary, bold)],
       lower: [lineOf('form', colors.onSurfaceVariant, fine)],
     };
-  }, [filtered, range, colors, t]);
+  }, [filtered, range, colors]);
 
   const [fatigue, fitness] = upper;
   const [form] = lower;

@@ -1,11 +1,11 @@
 // How hard last week was, against the weeks before it.
 import { totalOf, weekLoadOf } from '@terrain/analytics';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../format/durations';
 import { formatPercent } from '../../format/figures';
 import { TSS } from '../../format/measures';
+import { t } from '../../i18n';
 import PlotCard from '../../plots/PlotCard';
 import { SIZES, TYPE } from '../../theme/tokens';
 import PillAction from '../../ui/PillAction';
@@ -23,7 +23,6 @@ type Props = { view: ProgressView };
 const USUAL_WITHIN = 0.15;
 
 const LastWeekCard = ({ view: { filtered, today } }: Props): ReactElement => {
-  const { t } = useTranslation();
   const linkTo = useRidesLink();
   const [{ week, rides, tss, usualTss }, running] = useMemo(
     () => [today - 7, today].map((day) => weekLoadOf(filtered, day)),

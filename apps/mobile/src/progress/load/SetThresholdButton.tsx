@@ -2,14 +2,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ThresholdKind } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useViewer } from '../../api/useViewer';
+import { t } from '../../i18n';
 import ActionButton from '../../ui/ActionButton';
 
 type Props = { kind: ThresholdKind };
 
 const SetThresholdButton = ({ kind }: Props): ReactElement | null => {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   if (!useViewer().isRider) return null;
   return (

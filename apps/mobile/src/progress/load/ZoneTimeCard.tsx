@@ -2,9 +2,9 @@
 import { timeShareWith, wholePercents, zoneTotalsOf } from '@terrain/analytics';
 import Color from 'color';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import { ZONE_SCALES } from '../../rides/detail/zones/zoneScales';
 import { ZONE_LOOKS } from '../../theme/zoneLooks';
 import ChoiceToggle from '../../ui/ChoiceToggle';
@@ -22,7 +22,6 @@ const NEEDS = {
 const FILL_PALENESS = 0.5;
 
 const ZoneTimeCard = ({ view }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { hours } = useUnits();
   const { inRange, periods } = view;
   const [chosen, setChosen] = useState<(typeof KINDS)[number]>();
@@ -52,7 +51,7 @@ const ZoneTimeCard = ({ view }: Props): ReactElement => {
       stacks: { looks, amounts },
       shares: percents.map((percent) => formatPercent(percent / 100)),
     };
-  }, [periods, kind, field, t]);
+  }, [periods, kind, field]);
 
   return (
     <PeriodBarsCard

@@ -1,8 +1,8 @@
 // A card of bars, one for each period, that shows a touched bar's figures and leads to its rides.
 import type { HistoryRide } from '@terrain/analytics';
 import { useMemo, type ComponentProps, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Measure } from '../../format/measures';
+import { t } from '../../i18n';
 import BarPlot from '../../plots/BarPlot';
 import Legend from '../../plots/Legend';
 import PlotCard from '../../plots/PlotCard';
@@ -42,7 +42,6 @@ const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b
 const PeriodBarsCard = (props: Props): ReactElement => {
   const { view, stacks, measure, emptyText, reference, isBehind, legendDetails, footer, ...card } =
     props;
-  const { t } = useTranslation();
   const linkTo = useRidesLink();
   const { buckets, unit, axis } = view.periods;
   const { looks, amounts } = stacks;

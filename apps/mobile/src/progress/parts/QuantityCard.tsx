@@ -10,8 +10,8 @@ import {
 } from '@terrain/analytics';
 import type { Goal } from '@terrain/contract';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../i18n';
 import { useColors } from '../../theme/tokens';
 import ChoiceRow from '../../ui/ChoiceRow';
 import type { ProgressView } from '../controls/useProgressView';
@@ -28,7 +28,6 @@ type Props = {
 };
 
 const QuantityCard = ({ view, quantity, goals = [], emptyText, note }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { primary, primaryContainer } = useColors();
   const measure = useQuantityMeasure(quantity);
   const { periods, groups, choices, choose } = view;

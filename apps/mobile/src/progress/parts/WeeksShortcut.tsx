@@ -1,14 +1,13 @@
 // From months or years to the latest weeks, and back to the whole history, in one tap.
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import PillAction from '../../ui/PillAction';
 import type { ProgressView } from '../controls/useProgressView';
 
 type Props = { view: ProgressView };
 
 const WeeksShortcut = ({ view: { periods, choices, choose } }: Props): ReactElement => {
-  const { t } = useTranslation();
   const range = periods.unit === 'week' ? 'all' : '12-weeks';
   // The empty view keeps what stands beside it in its place.
   if (periods.unit === 'week' && choices.range === 'all') return <View />;

@@ -10,11 +10,12 @@ import {
   type Day,
   type HistoryRide,
 } from '@terrain/analytics';
+import { bisector } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../format/durations';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import CalendarPlot from '../../plots/CalendarPlot';
 import Legend from '../../plots/Legend';
 import PlotCard from '../../plots/PlotCard';
@@ -32,6 +33,7 @@ type Props = { view: ProgressView };
 const PAGE_WEEKS = 52;
 const PAGE_DAYS = PAGE_WEEKS * 7;
 const FULL_SIZE_S = 4 * 3600;
+const byDay = bisector((ride: HistoryRide) => ride.day);
 
 function markOf(day: Day, rides: HistoryRide[]) {
   const longest = rides.reduce((a, b) => ((b.movingS ?? 0) > (a.movingS ?? 0) ? b : a));
@@ -40,7 +42,6 @@ function markOf(day: Day, rides: HistoryRide[]) {
 }
 
 const CalendarCard = ({ view: { inRange, range, groups } }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { distance, hours } = useUnits();
   const linkTo = useRidesLink();
   const [touched, setTouched] = useState<Day>(NaN);
@@ -69,8 +70,8 @@ const CalendarCard = ({ view: { inRange, range, groups } }: Props): ReactElement
       : [{ from, to }];
 
   const rides = marks.find((mark) => mark.day === day)?.rides ?? [];
-  const earlier = inRange.filter((ride) => ride.day < day).at(-1);
-  const later = inRange.find((ride) => ride.day > day);
+  const earlier: HistoryRide | undefined = inRange[byDay.left(inRange, day) - 1];
+  const later = inRange.at(byDay.right(inRange, day));
   const pickedName = dayText(day, 'weekday');
   const figures = `${distance.text(totalOf(rides, 'distanceM'))} · ${formatDuration(totalOf(rides, 'movingS'))}`;
 

@@ -1,10 +1,10 @@
 // Totals over every ride that passes the filter, whatever the range.
 import { longestWeekStreakOf, ridingDaysOf, totalOf } from '@terrain/analytics';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatFigure } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import PlotCard from '../../plots/PlotCard';
 import { SIZES } from '../../theme/tokens';
 import RuledFigure from '../../ui/RuledFigure';
@@ -15,7 +15,6 @@ import { dayText } from '../parts/periodText';
 type Props = { view: ProgressView };
 
 const LifetimeCard = ({ view: { filtered, firstRideDay } }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { distance, hours, climb } = useUnits();
   const figures = useMemo(
     () => [
@@ -27,7 +26,7 @@ const LifetimeCard = ({ view: { filtered, firstRideDay } }: Props): ReactElement
         t('progress.lifetime.streak'),
       ],
     ],
-    [filtered, hours, climb, t],
+    [filtered, hours, climb],
   );
   return (
     <PlotCard

@@ -1,10 +1,10 @@
 // The fastest, longest, highest and strongest ride of each tier, each leading to that ride.
 import { tierRecords } from '@terrain/analytics';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import PlotCard from '../../plots/PlotCard';
 import { tierLook } from '../../theme/tierLooks';
 import { PRESSED, SIZES, TYPE } from '../../theme/tokens';
@@ -16,7 +16,6 @@ import { useRidesLink } from '../parts/useRidesLink';
 type Props = { view: ProgressView };
 
 const TierRecordsCard = ({ view: { inRange, rangeLabel } }: Props): ReactElement => {
-  const { t } = useTranslation();
   const units = useUnits();
   const linkTo = useRidesLink();
   const tiers = useMemo(() => tierRecords(inRange), [inRange]);

@@ -1,9 +1,9 @@
 // Which bike is quickest, once terrain is taken out of it.
 import { rankBikes, TIERS, type BikeStanding } from '@terrain/analytics';
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatChange } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import PlotCard from '../../plots/PlotCard';
 import { tierLook } from '../../theme/tierLooks';
 import type { ProgressView } from '../controls/useProgressView';
@@ -18,7 +18,6 @@ type Props = { view: ProgressView };
 const MIN_FULL_SWING = 0.05;
 
 const BikesCard = ({ view }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { speed } = useUnits();
   const linkTo = useRidesLink();
   const rides = view.comparable;

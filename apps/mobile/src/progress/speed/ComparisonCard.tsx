@@ -1,10 +1,10 @@
 // Where a subscriber stands among this service's other riders, tier by tier.
 import { MIN_COMPARED_RIDERS, MIN_COMPARED_RIDES } from '@terrain/analytics';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../api/queries';
 import { useViewer } from '../../api/useViewer';
 import { useSubscriberAction } from '../../billing/useSubscriberAction';
+import { t } from '../../i18n';
 import { TYPE, useColors } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
 import QueryView from '../../ui/QueryView';
@@ -13,7 +13,6 @@ import Text from '../../ui/Text';
 import ComparisonRow from './ComparisonRow';
 
 const ComparisonCard = (): ReactElement | null => {
-  const { t } = useTranslation();
   const color = useColors().onSurfaceVariant;
   const { isPro, hasActions } = useViewer();
   const asSubscriber = useSubscriberAction();

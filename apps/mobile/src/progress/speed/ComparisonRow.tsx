@@ -2,16 +2,15 @@
 import { MIN_COMPARED_RIDERS, MIN_COMPARED_RIDES } from '@terrain/analytics';
 import type { TierComparison } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatPercent } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import { tierSeriesLook } from '../controls/groups';
 import FigureRow from '../parts/FigureRow';
 import ShareBar from '../parts/ShareBar';
 
 const ComparisonRow = (props: TierComparison): ReactElement => {
   const { tier, speedMs, riderCount, medianSpeedMs, percentile } = props;
-  const { t } = useTranslation();
   const { speed } = useUnits();
   const look = tierSeriesLook(tier);
   const riders = t('progress.comparison.riders', { count: riderCount });

@@ -1,8 +1,8 @@
 // Each tier over the range's last twelve months at most, against the same dates a year earlier.
 import { againstYearBefore, isComparable, ridesIn, type Measure } from '@terrain/analytics';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { t } from '../../i18n';
 import PlotCard from '../../plots/PlotCard';
 import TrendBadge from '../../tiers/TrendBadge';
 import ChoiceToggle from '../../ui/ChoiceToggle';
@@ -17,7 +17,6 @@ import { MEASURE_CHOICES } from '../parts/measureChoices';
 type Props = { view: ProgressView };
 
 const LastYearCard = ({ view: { filtered, range } }: Props): ReactElement => {
-  const { t } = useTranslation();
   const linkTo = useRidesLink();
   const [measure, setMeasure] = useState<Measure>('speed');
   const shown = useRideMeasure(measure);

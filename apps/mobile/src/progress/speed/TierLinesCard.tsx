@@ -9,7 +9,7 @@ import {
   type Measure,
 } from '@terrain/analytics';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../i18n';
 import { middleOf } from '../../plots/dayAxis';
 import Legend from '../../plots/Legend';
 import LinePlot from '../../plots/LinePlot';
@@ -31,7 +31,6 @@ type Props = { view: ProgressView };
 const MAX_POINTS = 26;
 
 const TierLinesCard = ({ view }: Props): ReactElement => {
-  const { t } = useTranslation();
   const linkTo = useRidesLink();
   const { comparable: rides, range, rangeLabel, today } = view;
   const [measure, setMeasure] = useState<Measure>('speed');

@@ -1,9 +1,9 @@
 // Load and zones in one line above the map, which leads down to them.
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
+import { t } from '../../i18n';
 import { PRESSED, SIZES, TYPE, useColors } from '../../theme/tokens';
 import Text from '../../ui/Text';
 import { loadFiguresOf } from './load/workings';
@@ -12,7 +12,6 @@ import ZoneStrip from './zones/ZoneStrip';
 type Props = { ride: RideDetail; onPress: () => void };
 
 const LoadGlance = ({ ride, onPress }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const { tss, ifactor } = loadFiguresOf(ride);
   const figures = tss !== null && ifactor !== null && t('detail.glance-figures', { tss, ifactor });

@@ -1,9 +1,9 @@
 // One ride, for its rider, a follower or a share link's viewer.
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { isRefusal } from '../../api/errors';
 import { useRefresh } from '../../api/queries';
 import { formatDate, formatRideClock } from '../../format/dates';
+import { t } from '../../i18n';
 import type { ScreenProps } from '../../shell/routes';
 import TierScope from '../../theme/TierScope';
 import QueryView from '../../ui/QueryView';
@@ -15,7 +15,6 @@ import { usePageWidth } from './usePageWidth';
 import { useRide } from './useRideDetail';
 
 const RideDetailScreen = ({ route }: ScreenProps<'RideDetail'>): ReactElement => {
-  const { t } = useTranslation();
   const query = useRide(route.params.rideId);
   const refresh = useRefresh();
   const { maxWidth } = usePageWidth();

@@ -2,12 +2,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RideDetail } from '@terrain/contract';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from 'react-native-paper';
 import { useViewer } from '../../api/useViewer';
 import { useSubscriberAction } from '../../billing/useSubscriberAction';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import { tierLook } from '../../theme/tierLooks';
 import { TYPE } from '../../theme/tokens';
 import ActionButton from '../../ui/ActionButton';
@@ -16,7 +16,6 @@ import Text from '../../ui/Text';
 type Props = { ride: RideDetail; canWatch: boolean };
 
 const RideHeading = ({ ride, canWatch }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { climbRate } = useUnits();
   const navigation = useNavigation();
   const { hasActions } = useViewer();

@@ -1,9 +1,9 @@
 // A ride with no samples: why it has no charts, the averages that its source gave, and its outline.
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import RouteSketch from '../../map/RouteSketch';
 import EmptyBanner from '../../ui/EmptyBanner';
 import FigureRow from './FigureRow';
@@ -11,7 +11,6 @@ import FigureRow from './FigureRow';
 type Props = { ride: RideDetail; height: number };
 
 const RoutePreview = ({ ride, height }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { power, heartRate, cadence } = useUnits();
   const gap = ride.streamState === 'pending' ? 'importing' : 'totals-only';
   const averages = [

@@ -2,8 +2,8 @@
 import type { Stretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
 import { memo, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { t } from '../../i18n';
 import RouteMap from '../../map/RouteMap';
 import { clamp } from '../../plots/labels';
 import type { Lighting } from '../../plots/trace/LitStretches';
@@ -35,7 +35,6 @@ export function useMapHeight(): number {
 }
 
 const RouteSection = ({ ride, samples, scrub, lighting, selection }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const height = useMapHeight();
   const profile = useProfile(ride, samples);

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { Stretch, StretchFigures } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatStopwatch } from '../../format/durations';
 import { formatFigure } from '../../format/figures';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import { TYPE, useColors } from '../../theme/tokens';
 import Column from '../../ui/Column';
 import IconAction from '../../ui/IconAction';
@@ -25,7 +25,6 @@ type Props = {
 };
 
 const SelectionPanel = ({ ride, stretch, figures, canWatch, onClear }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const navigation = useNavigation();
   const { power, heartRate, distance, climb, speed } = useUnits();

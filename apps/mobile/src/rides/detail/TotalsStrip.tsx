@@ -1,10 +1,10 @@
 // The ride's totals, pinned under the top bar.
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatStopwatch } from '../../format/durations';
 import { useUnits } from '../../format/useUnits';
+import { t } from '../../i18n';
 import { useColors } from '../../theme/tokens';
 import Column from '../../ui/Column';
 import FigureRow from './FigureRow';
@@ -12,7 +12,6 @@ import FigureRow from './FigureRow';
 type Props = { ride: RideDetail };
 
 const TotalsStrip = ({ ride }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const { distance, climb, speed } = useUnits();
   return (

@@ -1,10 +1,10 @@
 // Where the ride came from, with its sources' credits, and the rider's corrections.
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useViewer } from '../../../api/useViewer';
 import { formatDuration } from '../../../format/durations';
+import { t } from '../../../i18n';
 import { SIZES } from '../../../theme/tokens';
 import CreditsLine from '../../../ui/CreditsLine';
 import ListRow from '../../../ui/ListRow';
@@ -14,7 +14,6 @@ import RideEditRows from './RideEditRows';
 type Props = { ride: RideDetail };
 
 const AboutCard = ({ ride }: Props): ReactElement => {
-  const { t } = useTranslation();
   const canEdit = useViewer().hasActions && ride.isOwn;
   const links = ride.sources.map((source) => source.link).filter((link) => link !== null);
   return (

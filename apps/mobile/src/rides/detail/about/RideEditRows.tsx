@@ -2,9 +2,9 @@
 import { RIDE_KINDS } from '@terrain/analytics';
 import { rideChanges, visibility, type RideChanges, type RideDetail } from '@terrain/contract';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../api/queries';
 import { useViewer } from '../../../api/useViewer';
+import { t } from '../../../i18n';
 import ChoiceDialog from '../../../ui/ChoiceDialog';
 import FieldDialog from '../../../ui/FieldDialog';
 import ListRow from '../../../ui/ListRow';
@@ -14,7 +14,6 @@ type Props = { ride: RideDetail };
 type Field = 'visibility' | 'name' | 'kind' | 'bike';
 
 const RideEditRows = ({ ride }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { guardWrite } = useViewer();
   const [field, setField] = useState<Field | null>(null);
   const bikes = useApiQuery('listBikes', {}).data?.bikes ?? [];

@@ -1,10 +1,10 @@
 // The ride's best powers. Tapping one selects its stretch.
 import type { BestPower, Stretch } from '@terrain/analytics';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../../format/durations';
 import { useUnits } from '../../../format/useUnits';
+import { t } from '../../../i18n';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
 import Text from '../../../ui/Text';
 import Note from '../Note';
@@ -16,7 +16,6 @@ type Props = {
 };
 
 const BestPowers = ({ bestPowers, selection, onSelect }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const { power } = useUnits();
   return (

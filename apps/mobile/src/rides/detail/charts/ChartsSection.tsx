@@ -2,7 +2,7 @@
 import type { Stretch } from '@terrain/analytics';
 import type { RideDetail } from '@terrain/contract';
 import { Fragment, memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../../i18n';
 import type { Lighting } from '../../../plots/trace/LitStretches';
 import TracePlot from '../../../plots/trace/TracePlot';
 import type { Scrub } from '../../../plots/trace/useScrub';
@@ -21,7 +21,6 @@ type Props = {
 };
 
 const ChartsSection = ({ ride, samples, scrub, lighting, selection }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { course, charts } = useTimeCharts(ride, samples);
   const { bestPowers } = samples.facts;
   const hasChart = charts.some((chart) => chart.trace);

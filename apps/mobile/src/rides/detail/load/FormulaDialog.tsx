@@ -1,8 +1,8 @@
 // A figure's formula, worked through with this ride's numbers.
 import type { RideDetail } from '@terrain/contract';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n';
 import { SIZES, TYPE, useColors } from '../../../theme/tokens';
 import DialogFrame from '../../../ui/DialogFrame';
 import Text from '../../../ui/Text';
@@ -11,7 +11,6 @@ import { loadFiguresOf, workingNumbersOf, type LoadFigure } from './workings';
 type Props = { ride: RideDetail; figure: LoadFigure; onDismiss: () => void };
 
 const FormulaDialog = ({ ride, figure, onDismiss }: Props): ReactElement => {
-  const { t } = useTranslation();
   const colors = useColors();
   const key = `detail.formulas.${figure}` as const;
   const result = loadFiguresOf(ride)[figure];

@@ -2,7 +2,7 @@
 import type { HistoryRide } from '@terrain/analytics';
 import type { RideDetail, ThresholdKind } from '@terrain/contract';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from '../../../i18n';
 import { TYPE } from '../../../theme/tokens';
 import Text from '../../../ui/Text';
 import Note from '../Note';
@@ -21,7 +21,6 @@ type Props = {
 };
 
 const LoadSection = ({ ride, peers, isFirst, onEditSetting }: Props): ReactElement => {
-  const { t } = useTranslation();
   const standing = ride.tss === null ? null : loadStandingOf(peers, ride.tss);
   return (
     <Part title={t('detail.load.title')} isFirst={isFirst}>

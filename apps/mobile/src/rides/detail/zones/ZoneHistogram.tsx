@@ -1,9 +1,9 @@
 // Time at each few watts or beats, in the colours of the zones.
 import { maxIndex, sum } from 'd3-array';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatStopwatch } from '../../../format/durations';
 import { useUnits } from '../../../format/useUnits';
+import { t } from '../../../i18n';
 import { numberAxis } from '../../../plots/axes';
 import BarPlot from '../../../plots/BarPlot';
 import { clamp } from '../../../plots/labels';
@@ -16,7 +16,6 @@ import { ZONE_SCALES, type ZoneKind } from './zoneScales';
 type Props = { kind: ZoneKind; floors: number[]; secondsAt: Uint32Array };
 
 const ZoneHistogram = ({ kind, floors, secondsAt }: Props): ReactElement => {
-  const { t } = useTranslation();
   const { names, measure, binStep } = ZONE_SCALES[kind];
   const { unit } = useUnits()[measure];
   const [pickedValue, setPickedValue] = useState<number | null>(null);

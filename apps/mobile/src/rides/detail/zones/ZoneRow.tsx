@@ -1,8 +1,8 @@
 // One zone: its disc, name and range, its time and share, and its bar against the usual share.
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatStopwatch } from '../../../format/durations';
+import { t } from '../../../i18n';
 import { PRESSED, TYPE, useColors } from '../../../theme/tokens';
 import type { ZoneLook } from '../../../theme/zoneLooks';
 import Text from '../../../ui/Text';
@@ -25,7 +25,6 @@ type Props = {
 const ZoneRow = (props: Props): ReactElement => {
   const { number, look, name, range, seconds, percent, usualPercent, coastingS } = props;
   const { bar, isLit, onPress } = props;
-  const { t } = useTranslation();
   const colors = useColors();
   const faint = [TYPE.caption, { color: colors.onSurfaceVariant }];
   // One width for every row, at any text size, keeps the bars on one scale.

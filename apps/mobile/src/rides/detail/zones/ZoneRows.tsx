@@ -2,9 +2,9 @@
 import { wholePercents } from '@terrain/analytics';
 import { sum } from 'd3-array';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUnits } from '../../../format/useUnits';
+import { t } from '../../../i18n';
 import { ZONE_LOOKS } from '../../../theme/zoneLooks';
 import ZoneBar from './ZoneBar';
 import ZoneRow from './ZoneRow';
@@ -22,7 +22,6 @@ type Props = {
 
 const ZoneRows = (props: Props): ReactElement => {
   const { kind, floors, zoneS, coastingS, usualPercents, litIndex, onLight } = props;
-  const { t } = useTranslation();
   const { names, measure } = ZONE_SCALES[kind];
   const { unit } = useUnits()[measure];
   const percents = wholePercents(zoneS);

@@ -1,8 +1,8 @@
 // The zones as one stacked bar.
 import { wholePercents, type ZoneTimes } from '@terrain/analytics';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../i18n';
 import { ZONE_LOOKS } from '../../../theme/zoneLooks';
 import Text from '../../../ui/Text';
 
@@ -13,7 +13,6 @@ const MIN_NUMBERED_PERCENT = 9;
 
 /** Power's zones where the ride has them, else heart rate's. */
 const ZoneStrip = ({ times }: Props): ReactElement | null => {
-  const { t } = useTranslation();
   const kind = times.powerZoneS ? 'power' : 'hr';
   const zoneS = times.powerZoneS ?? times.hrZoneS;
   if (!zoneS) return null;

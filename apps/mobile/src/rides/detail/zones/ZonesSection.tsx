@@ -2,8 +2,8 @@
 import type { HistoryRide, StretchFigures } from '@terrain/analytics';
 import type { RideDetail, ThresholdKind } from '@terrain/contract';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { formatStopwatch } from '../../../format/durations';
+import { t } from '../../../i18n';
 import ChoiceToggle from '../../../ui/ChoiceToggle';
 import PillAction from '../../../ui/PillAction';
 import EmptyBanner from '../../../ui/EmptyBanner';
@@ -30,7 +30,6 @@ type Props = {
 
 const ZonesSection = (props: Props): ReactElement => {
   const { ride, samples, selected, peers, litZone, onLight, onEditSetting } = props;
-  const { t } = useTranslation();
   const [chosenKind, setKind] = useState<ZoneKind | null>(null);
   const [form, setForm] = useState<'rows' | 'histogram'>('rows');
   const kind = chosenKind ?? (lacksSensor(ride, 'power') ? 'hr' : 'power');
