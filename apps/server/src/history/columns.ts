@@ -10,8 +10,8 @@ type List = (column: RawBuilder<unknown>) => RawBuilder<string>;
 const texts: List = (column) => sql`array_to_json(array_agg(${column}))::text`;
 const numbers: List = (column) =>
   sql`'[' || array_to_string(array_agg(${column}), ',', 'null') || ']'`;
-const arrays: List = (column) => sql`
-  '[' || replace(replace(string_agg(coalesce(${column}::text, 'null'), ','), '{', '['), '}', ']') || ']'`;
+const arrays: List = (column) =>
+  sql`'[' || string_agg(coalesce(${column}::text, 'null'), ',') || ']'`;
 /** Drops decimals finer than any screen shows. */
 const rounded =
   (perUnit: number): List =>
@@ -71,5 +71,7 @@ export async function readColumns(
     .$castTo<Record<Field, string | null> & Extras>()
     .executeTakeFirstOrThrow();
   const members = FIELDS.map((field) => `"${field}":${lists[field] ?? '[]'}`);
-  return { columnsJson: `{${members.join()}}`, origins, pendingRides };
+  // PostgreSQL writes its arrays in braces, which no id or fixed word here holds.
+  const json = members.join().replaceAll('{', '[').replaceAll('}', ']');
+  return { columnsJson: `{${json}}`, origins, pendingRides };
 }
