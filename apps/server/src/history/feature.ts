@@ -9,7 +9,7 @@ import { historyTag, readHistoryJson } from './readHistory.ts';
 const CACHE_BYTES = 32 * 2 ** 20;
 const CACHE_MS = 15 * 60_000;
 
-/** Packing this much takes about as long as handing it to another thread. */
+/** A busy process packs this much sooner than it would hear back from another thread. */
 const PACKED_IN_PLACE_BYTES = 2 ** 17;
 
 const compress = (json: string): Buffer | Promise<Buffer> =>
